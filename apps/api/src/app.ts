@@ -1,0 +1,31 @@
+import multipart from '@fastify/multipart';
+import { PHOTO_LIMITS } from '@wagabout/contract';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { authenticate } from './accounts/sessions.ts';
+import { areas } from './areas.ts';
+import type { Dependencies } from './platform/dependencies.ts';
+import { notFound } from './platform/errors.ts';
+import { replyWithError } from './platform/http/error-reply.ts';
+import { registerRoute } from './platform/http/register-route.ts';
+import { registerSocket } from './platform/sockets/register-socket.ts';
+
+const MAX_BODY_BYTES = 128 * 1024;
+
+export async function buildApp(dependencies: Dependencies): Promise<FastifyInstance> {
+  const app: FastifyInstance = Fastify({
+    loggerInstance: dependencies.log,
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: dependencies.settings.TRUSTED_PROXIES,
+    frameworkErrors: replyWithError,
+  });
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw notFound('There is nothing at this address.');
+  });
+  await app.register(multipart, { limits: { files: 1, fields: 5, fileSize: PHOTO_LIMITS.bytes } });
+
+  const host = { app, context: dependencies, authenticate };
+  await registerSocket(host, areas);
+  for (const route of areas.flatMap((area) => area.routes)) registerRoute(host, route);
+  return app;
+}

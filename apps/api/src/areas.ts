@@ -1,0 +1,15 @@
+import { accountsArea } from './accounts/area.ts';
+import { dogsArea } from './dogs/area.ts';
+import { healthArea } from './health/area.ts';
+import { notificationsArea } from './notifications/area.ts';
+import { photosArea } from './photos/area.ts';
+import type { Area } from './platform/area.ts';
+
+export const areas: Area[] = [
+  // In alphabetical order.
+  accountsArea,
+  dogsArea,
+  healthArea,
+  notificationsArea,
+  photosArea,
+];

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { NOTIFICATION_TOGGLES } from '@wagabout/contract';
+import { sql, type Expression, type Insertable, type Selectable, type SqlBool } from 'kysely';
+import type { Database } from '../platform/database/connection.ts';
+import { isAnyOf } from '../platform/database/expressions.ts';
+import type { Notifications } from '../platform/database/tables.ts';
+import { noBlockBetween } from '../safety/block-rule.ts';
+
+export type NotificationRow = Selectable<Notifications>;
+
+export async function insertNotification(
+  db: Database,
+  notification: Insertable<Notifications>,
+  isRecipient: Expression<SqlBool>,
+): Promise<string> {
+  const id = randomUUID();
+  const { kind, actorId, createdAt } = notification;
+  const toggle = NOTIFICATION_TOGGLES[kind];
+
+  let recipients = db
+    .selectFrom('users')
+    .select([sql.val(id).as('notificationId'), 'users.id', sql.val(createdAt).as('createdAt')])
+    .where(isRecipient);
+  if (toggle) recipients = recipients.where(sql.ref<boolean>(`notify_${toggle}`));
+  if (actorId) {
+    recipients = recipients
+      .where('users.id', '<>', actorId)
+      .where((eb) => noBlockBetween(actorId, eb.ref('users.id')));
+  }
+
+  await db
+    .with('stored', (db) => db.insertInto('notifications').values({ ...notification, id }))
+    .insertInto('notificationRecipients')
+    .columns(['notificationId', 'userId', 'createdAt'])
+    .expression(recipients)
+    .execute();
+  return id;
+}
+
+/** The notification, with those of the given owners who received it. */
+export function selectForRecipients(
+  db: Database,
+  id: string,
+  userIds: string[],
+): Promise<(NotificationRow & { recipientIds: string[] }) | undefined> {
+  const recipientIds = db
+    .selectFrom('notificationRecipients')
+    .select('userId')
+    .where('notificationId', '=', id)
+    .where(isAnyOf('userId', userIds));
+  return db
+    .selectFrom('notifications')
+    .selectAll()
+    .select(sql<string[]>`array${recipientIds}`.as('recipientIds'))
+    .where('id', '=', id)
+    .executeTakeFirst();
+}

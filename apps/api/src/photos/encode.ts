@@ -1,0 +1,46 @@
+import { PHOTO_LIMITS, type PhotoSize } from '@wagabout/contract';
+import pLimit from 'p-limit';
+import sharp, { type Metadata, type ResizeOptions } from 'sharp';
+import { invalid } from '../platform/errors.ts';
+
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+const MAX_MEGAPIXELS = 50;
+const THUMB_PIXELS = 400;
+
+// Decoded photos are large, so only a few are in memory at once and none is cached.
+const inSmallNumbers = pLimit(2);
+sharp.cache(false);
+
+function refuseUnreadable(): never {
+  throw invalid({ file: 'This file isn’t a photo we can read. Use a JPEG, PNG or WebP.' });
+}
+
+function requireAcceptable({ format, compression, width, height }: Metadata): void {
+  if (!ACCEPTED_FORMATS.includes(format)) {
+    const name = compression === 'hevc' ? 'HEIC' : format.toUpperCase();
+    throw invalid({ file: `${name} files aren’t supported. Use a JPEG, PNG or WebP.` });
+  }
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    throw invalid({ file: `Choose a photo of ${MAX_MEGAPIXELS} megapixels or less.` });
+  }
+}
+
+/** sharp writes sRGB and leaves out all metadata unless told otherwise. */
+function toJpeg(bytes: Buffer, edge: number, fit: ResizeOptions['fit']): Promise<Buffer> {
+  return sharp(bytes, { autoOrient: true, failOn: 'error' })
+    .resize(edge, edge, { fit, withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 82 })
+    .toBuffer();
+}
+
+export async function encodePhoto(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
+  if (upload.length === 0) refuseUnreadable();
+  requireAcceptable(
+    await sharp(upload, { limitInputPixels: false }).metadata().catch(refuseUnreadable),
+  );
+  return inSmallNumbers(async () => {
+    const full = await toJpeg(upload, PHOTO_LIMITS.edgePixels, 'inside').catch(refuseUnreadable);
+    return { full, thumb: await toJpeg(full, THUMB_PIXELS, 'outside') };
+  });
+}

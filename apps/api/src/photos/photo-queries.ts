@@ -1,0 +1,86 @@
+import { sql, type Insertable, type RawBuilder } from 'kysely';
+import type { Database } from '../platform/database/connection.ts';
+import { isAnyOf } from '../platform/database/expressions.ts';
+import type { Photos } from '../platform/database/tables.ts';
+import { isOperator, isStaff, type Viewer } from '../platform/viewer.ts';
+
+export async function insertPhoto(db: Database, photo: Insertable<Photos>): Promise<void> {
+  await db.insertInto('photos').values(photo).execute();
+}
+
+/** The lock keeps the cleanup job away until the transaction that attaches them is over. */
+export async function lockOwnPhotos(
+  db: Database,
+  uploaderId: string,
+  keys: string[],
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('photos')
+    .select('key')
+    .where('uploaderId', '=', uploaderId)
+    .where(isAnyOf('key', keys))
+    .forKeyShare()
+    .execute();
+  return rows.map((row) => row.key);
+}
+
+const isOnPublicRecord = sql<boolean>`(
+  exists (select from reports where photo_key = photos.key)
+  or exists (select from events where cover_key = photos.key)
+  or exists (select from partners where logo_key = photos.key)
+)`;
+
+function isOnDog(condition: RawBuilder<unknown> = sql`true`): RawBuilder<boolean> {
+  return sql<boolean>`exists (
+    select from dogs
+    where owner_id = photos.uploader_id and photos.key = any(photo_keys) and (${condition})
+  )`;
+}
+
+function isInMessage(condition: RawBuilder<unknown> = sql`true`): RawBuilder<boolean> {
+  return sql<boolean>`exists (select from messages where image_key = photos.key and (${condition}))`;
+}
+
+export async function isPhotoVisibleTo(
+  db: Database,
+  viewer: Viewer,
+  key: string,
+): Promise<boolean> {
+  const isMember = sql`exists (
+    select from conversation_members
+    where conversation_id = messages.conversation_id and user_id = ${viewer.id}
+  )`;
+  const messageIsFlagged = sql`exists (
+    select from flagged_messages
+    where conversation_id = messages.conversation_id and seq = messages.seq
+  )`;
+  const dogIsFlagged = sql`exists (
+    select from flags where target_type = 'dog' and target_id = dogs.id and status = 'open'
+  )`;
+  const row = await db
+    .selectFrom('photos')
+    .select('key')
+    .where('key', '=', key)
+    .where((eb) =>
+      eb.or([
+        eb('uploaderId', '=', viewer.id),
+        isOnDog(isStaff(viewer) ? sql`listed or ${dogIsFlagged}` : sql`listed`),
+        isOnPublicRecord,
+        isInMessage(isOperator(viewer) ? sql`${isMember} or ${messageIsFlagged}` : isMember),
+      ]),
+    )
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function deleteUnusedPhotos(db: Database, uploadedBefore: Date): Promise<string[]> {
+  const unused = db
+    .selectFrom('photos')
+    .select('key')
+    .where('createdAt', '<', uploadedBefore)
+    .where((eb) => eb.not(eb.or([isOnDog(), isOnPublicRecord, isInMessage()])))
+    .forUpdate()
+    .skipLocked();
+  const rows = await db.deleteFrom('photos').where('key', 'in', unused).returning('key').execute();
+  return rows.map((row) => row.key);
+}

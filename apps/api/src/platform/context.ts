@@ -1,0 +1,27 @@
+import type { Clock } from './clock.ts';
+import type { Database } from './database/connection.ts';
+import type { VerifyIdToken } from './id-tokens.ts';
+import type { Log } from './log.ts';
+import type { MediaStore } from './media-store.ts';
+import type { RateLimiter } from './rate-limiter.ts';
+import type { Settings } from './settings.ts';
+
+/** What a rule may use of the world outside it. */
+export interface Context {
+  db: Database;
+  clock: Clock;
+  media: MediaStore;
+  verifyIdToken: VerifyIdToken;
+  rateLimiter: RateLimiter;
+  settings: Settings;
+  log: Log;
+}
+
+/** Runs the work in one transaction, joining the caller's when there is one. */
+export function inTransaction<Caller extends Pick<Context, 'db'>, Result>(
+  context: Caller,
+  work: (context: Caller) => Promise<Result>,
+): Promise<Result> {
+  if (context.db.isTransaction) return work(context);
+  return context.db.transaction().execute((db) => work({ ...context, db }));
+}

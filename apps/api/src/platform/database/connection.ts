@@ -1,0 +1,37 @@
+import { noop } from 'es-toolkit';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { DB } from './tables.ts';
+
+export type Database = Kysely<DB>;
+
+export interface Connection {
+  db: Database;
+  pool: pg.Pool;
+}
+
+const POOL_SIZE = 10;
+export const CONNECT_TIMEOUT_MS = 3000;
+
+export function connect(url: string): Connection {
+  const types = new pg.TypeOverrides();
+  // A calendar date has no time zone, and a Date would give it the server's.
+  types.setTypeParser(pg.types.builtins.DATE, String);
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    types,
+  });
+  // A cut connection fails its own query. Left unheard, its error event would end the process.
+  pool.on('error', noop);
+  pool.on('connect', (client) => client.on('error', noop));
+
+  const db = new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+  return { db, pool };
+}

@@ -1,0 +1,28 @@
+import { sql, type Kysely } from 'kysely';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    create type report_type as enum ('lost', 'found');
+    create type report_status as enum ('open', 'resolved', 'removed');
+
+    create table reports (
+      id uuid primary key default gen_random_uuid(),
+      reporter_id uuid not null references users on delete cascade,
+      type report_type not null,
+      dog_id uuid references dogs on delete set null,
+      photo_key uuid not null references photos,
+      description text not null check (char_length(description) between 1 and 8000),
+      lat float8 not null check (lat between -90 and 90),
+      lng float8 not null check (lng between -180 and 180),
+      last_seen_at timestamptz(3) not null,
+      contact_text text check (char_length(contact_text) <= 1600),
+      status report_status not null default 'open',
+      expires_at timestamptz(3) not null,
+      created_at timestamptz(3) not null
+    );
+    create index reports_open on reports (lat, lng) where status = 'open';
+    create index reports_reporter on reports (reporter_id);
+    create index reports_dog on reports (dog_id) where dog_id is not null;
+    create index reports_photo on reports (photo_key);
+  `.execute(db);
+}

@@ -1,0 +1,40 @@
+import type { Page } from '@wagabout/contract';
+import type { z } from 'zod';
+import { invalid } from '../errors.ts';
+
+export const PAGE_SIZE = 20;
+
+/** A query asks for one row more than a page, to learn whether another page follows. */
+export const ROWS_TO_FETCH = PAGE_SIZE + 1;
+
+/** The sort key of the last row that the caller has, or undefined for the first page. */
+export function readCursor<Key>(
+  keySchema: z.ZodType<Key>,
+  cursor: string | undefined,
+): Key | undefined {
+  if (!cursor) return undefined;
+  try {
+    return keySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw invalid({ cursor: 'This cursor did not come from this list.' });
+  }
+}
+
+export function toPage<Row, Item>(
+  rows: Row[],
+  toItem: (row: Row) => Item,
+  sortKeyOf: (row: Row) => unknown,
+): Page<Item> {
+  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return {
+    items: rows.slice(0, PAGE_SIZE).map((row) => toItem(row)),
+    nextCursor: lastRow
+      ? Buffer.from(JSON.stringify(sortKeyOf(lastRow))).toString('base64url')
+      : null,
+  };
+}
+
+/** For a list that a limit elsewhere keeps short. */
+export function wholeList<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null };
+}

@@ -1,0 +1,24 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { Refusal, invalid, overLimit } from '../errors.ts';
+import type { Log } from '../log.ts';
+
+/** What to tell the caller about anything thrown. A fault is logged and its details withheld. */
+export function toRefusal(error: unknown, log: Log): Refusal {
+  if (error instanceof Refusal) return error;
+
+  // Fastify and its plugins put a 4xx status on a request that they cannot read.
+  if (error instanceof Error && 'statusCode' in error && Number(error.statusCode) < 500) {
+    return error.statusCode === 413
+      ? overLimit('This request is too large.')
+      : invalid({ body: error.message });
+  }
+
+  log.error({ err: error }, 'unexpected error');
+  return new Refusal(500, { code: 'fault', message: 'Something went wrong. Try again.' });
+}
+
+export function replyWithError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, body, retryAfterSeconds } = toRefusal(error, request.log);
+  if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
+  reply.status(status).send(body);
+}

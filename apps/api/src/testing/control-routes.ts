@@ -1,0 +1,46 @@
+import { runOnce } from 'graphile-worker';
+import { sql } from 'kysely';
+import { updateUser } from '../accounts/account-queries.ts';
+import { grantRole } from '../accounts/roles.ts';
+import { areas } from '../areas.ts';
+import { systemClock } from '../platform/clock.ts';
+import { jobRunnerOptions } from '../platform/jobs/runner.ts';
+import { createRateLimiter } from '../platform/rate-limiter.ts';
+
+async function emptyTables(db) {
+  const { rows } = await sql`
+    select tablename from pg_tables where schemaname = 'public' and tablename not like 'kysely%'
+  `.execute(db);
+  const deletes = rows.map(({ tablename }, n) => `d${n} as (delete from ${tablename})`);
+  await sql.raw(`with ${deletes.join()} select`).execute(db);
+}
+
+/** What tests do to the server from outside. Over HTTP, so that the phone's tests can too. */
+export function addControlRoutes(app, context) {
+  const finishJobs = () => runOnce({ ...jobRunnerOptions(context, areas), concurrency: 1 });
+
+  const controls = {
+    async reset() {
+      await finishJobs();
+      await emptyTables(context.db);
+      context.clock = systemClock;
+      context.rateLimiter = createRateLimiter();
+    },
+    setTime({ instant }) {
+      const offset = Date.parse(instant) - Date.now();
+      context.clock = { now: () => new Date(Date.now() + offset) };
+    },
+    async runJob({ name }) {
+      const jobs = areas.flatMap((area) => area.jobs ?? []);
+      await jobs.find((job) => job.name === name).run(context);
+    },
+    finishJobs,
+    grantRole: ({ userId, role, partnerName }) => grantRole(context, userId, role, partnerName),
+    suspend: ({ userId, reason }) => updateUser(context.db, userId, { suspensionReason: reason }),
+  };
+
+  app.post('/test/:control', async ({ params, body }) => {
+    await controls[params.control](body);
+    return {};
+  });
+}

@@ -1,0 +1,21 @@
+import { bodyOf, signedOut } from './client.ts';
+
+const control = async (name, body = {}) => bodyOf(await signedOut.post(`/test/${name}`, body));
+
+/** Empties the database, and puts the clock and the rate limits back. */
+export const resetServer = () => control('reset');
+
+/** Sets the server's clock, which runs on from there. */
+export const setServerTime = (instant) => control('setTime', { instant });
+
+/** Runs a scheduled job now. */
+export const runJob = (name) => control('runJob', { name });
+
+/** Runs every queued job to its end. Nothing runs them in a test otherwise. */
+export const finishJobs = () => control('finishJobs');
+
+export const giveRole = (owner, role, partnerName) =>
+  control('grantRole', { userId: owner.id, role, partnerName });
+
+export const markSuspended = (owner, reason = 'Spam') =>
+  control('suspend', { userId: owner.id, reason });

@@ -1,0 +1,41 @@
+import { randomBytes } from 'node:crypto';
+import pg from 'pg';
+
+export const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/wagabout_dev';
+
+/** The address of another database on the developer's PostgreSQL server. */
+export function databaseUrl(name: string): string {
+  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  url.pathname = name;
+  return url.href;
+}
+
+async function administer(statement: string): Promise<void> {
+  const client = new pg.Client(databaseUrl('postgres'));
+  try {
+    await client.connect();
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabase(name: string): Promise<void> {
+  await administer(`create database ${pg.escapeIdentifier(name)} encoding utf8 template template0`);
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  await administer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+}
+
+export interface ScratchDatabase {
+  url: string;
+  drop(): Promise<void>;
+}
+
+/** An empty database under a random name, so the developer's own is never touched. */
+export async function createScratchDatabase(): Promise<ScratchDatabase> {
+  const name = `wagabout_test_${randomBytes(6).toString('hex')}`;
+  await createDatabase(name);
+  return { url: databaseUrl(name), drop: () => dropDatabase(name) };
+}

@@ -1,0 +1,42 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { buildApp } from '../app.ts';
+import { migrate } from '../platform/database/migrate.ts';
+import { createDependencies } from '../platform/dependencies.ts';
+import { serverSettingsSchema } from '../platform/settings.ts';
+import { addControlRoutes } from './control-routes.ts';
+import { createScratchDatabase } from './databases.ts';
+
+/** The real app on a database of its own. An ID token is taken as the provider's subject. */
+export async function startTestServer({ settings: extraSettings = {}, ...replacements } = {}) {
+  const database = await createScratchDatabase();
+  const settings = serverSettingsSchema.parse({
+    DATABASE_URL: database.url,
+    PUBLIC_URL: 'https://wagabout.example',
+    MEDIA_DIR: await mkdtemp(path.join(tmpdir(), 'wagabout-media-')),
+    OIDC_ISSUER: 'https://provider.example',
+    OIDC_CLIENT_ID: 'wagabout',
+    LOG_LEVEL: 'error',
+    ...extraSettings,
+  });
+  const context = {
+    ...createDependencies(settings),
+    verifyIdToken: async (idToken) => idToken,
+    ...replacements,
+  };
+  await migrate(context);
+  const app = await buildApp(context);
+  addControlRoutes(app, context);
+
+  return {
+    url: await app.listen({ host: '127.0.0.1', port: 0 }),
+    context,
+    async stop() {
+      await app.close();
+      await context.db.destroy();
+      await database.drop();
+      await rm(settings.MEDIA_DIR, { recursive: true });
+    },
+  };
+}
