@@ -1,4 +1,5 @@
 export * from './accounts.ts';
+export * from './directions.ts';
 export * from './dogs.ts';
 export * from './endpoint.ts';
 export * from './errors.ts';
@@ -9,6 +10,11 @@ export * from './geocoding.ts';
 export * from './health.ts';
 export * from './notifications.ts';
 export * from './photos.ts';
+export * from './place-duplicates.ts';
+export * from './place-review.ts';
+export * from './place-search.ts';
+export * from './places.ts';
 export * from './rate-limits.ts';
 export * from './safety.ts';
 export * from './text.ts';
+export * from './words.ts';
