@@ -3,7 +3,8 @@ import { sql, type Kysely } from 'kysely';
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     create type event_visibility as enum ('public', 'private');
-    create type rsvp_response as enum ('pending', 'going', 'maybe', 'no');
+    -- In the order of a guest list. A removed guest keeps a row, so that they cannot rejoin.
+    create type rsvp_response as enum ('going', 'maybe', 'waitlisted', 'pending', 'no', 'removed');
 
     create table events (
       id uuid primary key default gen_random_uuid(),
@@ -15,6 +16,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       starts_at timestamptz(3) not null,
       ends_at timestamptz(3) not null,
       time_zone text not null,
+      -- The venue is copied from the place, so that it outlives the place.
       place_id uuid references places on delete set null,
       venue_name text,
       address text not null,
@@ -24,24 +26,48 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       capacity integer not null check (capacity between 2 and 200),
       cover_key uuid references photos,
       link text,
+      invite_code text unique,
+      -- Counts edits, so that a calendar replaces its older copy.
+      revision integer not null default 0,
+      -- Null once the reminder has gone out, or when none is due.
+      remind_at timestamptz(3),
       cancelled_at timestamptz(3),
       removed_at timestamptz(3),
       created_at timestamptz(3) not null,
       check (ends_at > starts_at),
       check (partner_id is null or visibility = 'public')
     );
+    create index events_discover on events (lat, lng, ends_at)
+      where visibility = 'public' and cancelled_at is null and removed_at is null;
     create index events_host on events (host_id);
+    create index events_partner on events (partner_id, starts_at) where partner_id is not null;
+    create index events_place on events (place_id, ends_at) where place_id is not null;
     create index events_cover on events (cover_key) where cover_key is not null;
+    create index events_reminder on events (remind_at) where remind_at is not null;
 
     create table event_guests (
       event_id uuid not null references events on delete cascade,
       user_id uuid not null references users on delete cascade,
       invited_by uuid references users on delete set null,
       response rsvp_response not null default 'pending',
+      -- Drawn again whenever the response changes. It is the order of the waitlist.
+      turn bigserial,
+      -- Null stands for all of the guest's visible dogs.
+      dog_ids uuid[],
+      checked_in boolean not null default false,
       updated_at timestamptz(3) not null,
       primary key (event_id, user_id)
     );
+    create index event_guests_in_order on event_guests (event_id, response, turn);
     create index event_guests_user on event_guests (user_id);
     create index event_guests_inviter on event_guests (invited_by);
+
+    create table event_announcements (
+      id uuid primary key default gen_random_uuid(),
+      event_id uuid not null references events on delete cascade,
+      text text not null check (char_length(text) between 1 and 8000),
+      created_at timestamptz(3) not null
+    );
+    create index event_announcements_event on event_announcements (event_id, created_at, id);
   `.execute(db);
 }
