@@ -2,6 +2,7 @@ import { accountsArea } from './accounts/area.ts';
 import { dogsArea } from './dogs/area.ts';
 import { healthArea } from './health/area.ts';
 import { notificationsArea } from './notifications/area.ts';
+import { pagesArea } from './pages/area.ts';
 import { photosArea } from './photos/area.ts';
 import type { Area } from './platform/area.ts';
 
@@ -11,5 +12,6 @@ export const areas: Area[] = [
   dogsArea,
   healthArea,
   notificationsArea,
+  pagesArea,
   photosArea,
 ];

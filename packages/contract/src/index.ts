@@ -13,6 +13,7 @@ export * from './geo.ts';
 export * from './geocoding.ts';
 export * from './health.ts';
 export * from './notifications.ts';
+export * from './pages.ts';
 export * from './partners.ts';
 export * from './photos.ts';
 export * from './place-duplicates.ts';

@@ -21,6 +21,8 @@ export const serverSettingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
   PUBLIC_URL: addressSchema.transform((address) => address.replace(/\/$/, '')),
+  APP_STORE_URL: addressSchema.optional(),
+  PLAY_STORE_URL: addressSchema.optional(),
   MEDIA_DIR: z.string(),
   OIDC_ISSUER: addressSchema,
   OIDC_CLIENT_ID: listSchema.pipe(z.array(z.string()).min(1, 'must name a client')),

@@ -51,7 +51,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       invited_by uuid references users on delete set null,
       response rsvp_response not null default 'pending',
       -- Drawn again whenever the response changes. It is the order of the waitlist.
-      turn bigserial,
+      turn serial,
       -- Null stands for all of the guest's visible dogs.
       dog_ids uuid[],
       checked_in boolean not null default false,
