@@ -1,5 +1,6 @@
 import { accountsArea } from './accounts/area.ts';
 import { dogsArea } from './dogs/area.ts';
+import { geocodingArea } from './geocoding/area.ts';
 import { healthArea } from './health/area.ts';
 import { notificationsArea } from './notifications/area.ts';
 import { pagesArea } from './pages/area.ts';
@@ -10,6 +11,7 @@ export const areas: Area[] = [
   // In alphabetical order.
   accountsArea,
   dogsArea,
+  geocodingArea,
   healthArea,
   notificationsArea,
   pagesArea,

@@ -1,0 +1,8 @@
+import { geocodingEndpoints } from '@wagabout/contract';
+import type { Area } from '../platform/area.ts';
+import { route } from '../platform/http/route.ts';
+import { geocode } from './geocode.ts';
+
+export const geocodingArea: Area = {
+  routes: [route(geocodingEndpoints.search, ({ viewer, query }) => geocode(viewer, query))],
+};

@@ -1,0 +1,76 @@
+import { expect, test } from 'vitest';
+import { lookUp } from '../testing/geocoding.ts';
+import { newOwner, signIn } from '../testing/owners.ts';
+import { serverForTests } from '../testing/server.ts';
+
+serverForTests();
+
+test.each([
+  ['austin', 'Austin, TX'],
+  ['Aus', 'Austin, TX'],
+  ['AUSTIN,TEXAS', 'Austin, TX'],
+  ['Austin, TX, USA', 'Austin, TX'],
+  ['austin minn', 'Austin, MN'],
+  ['Saint Louis MO', 'St. Louis, MO'],
+  ['st paul', 'Saint Paul, MN'],
+  ['Ft. Worth', 'Fort Worth, TX'],
+  ['San José', 'San Jose, CA'],
+  ['canon city co', 'Cañon City, CO'],
+  ['Coeur d’Alene', "Coeur d'Alene, ID"],
+  ['winston salem', 'Winston-Salem, NC'],
+  ['New York, New York', 'New York, NY'],
+  ['New York City', 'New York, NY'],
+  ['Washington, D.C.', 'Washington, DC'],
+  ['Hartford CT', 'Hartford, CT'],
+  ['Omaha NE', 'Omaha, NE'],
+  ['Springfield MA', 'Springfield, MA'],
+  ['Charleston, W. Virginia', 'Charleston, WV'],
+  ['San Juan, Puerto Rico', 'San Juan, PR'],
+  ['San Juan, PR 00901', 'San Juan, PR'],
+  ['Terlingua', 'Terlingua, TX'],
+  ['Zilker Park, Austin, TX', 'Austin, TX'],
+])('finds the town in %j', async (typed, label) => {
+  const [best] = await lookUp(await signIn(), typed);
+
+  expect(best).toMatchObject({ label, precision: 'city' });
+});
+
+test.each(['78701', '78701-4321', 'Austin, TX 78701'])(
+  'finds the ZIP code in %j',
+  async (typed) => {
+    const [best] = await lookUp(await signIn(), typed);
+
+    expect(best).toEqual({
+      label: 'Austin, TX 78701',
+      point: { lat: expect.closeTo(30.27, 1), lng: expect.closeTo(-97.74, 1) },
+      precision: 'postcode',
+    });
+  },
+);
+
+test('offers ZIP codes for an unfinished one', async () => {
+  const [best] = await lookUp(await signIn(), '0213');
+
+  expect(best.label).toMatch(/, MA 0213\d$/);
+});
+
+test('puts the larger of two towns first for someone with no home yet', async () => {
+  const [best] = await lookUp(await signIn(), 'Portland');
+
+  expect(best.label).toBe('Portland, OR');
+});
+
+test('puts a near town ahead of a larger one that is far away', async () => {
+  const inBoston = await newOwner({ dog: null, homePoint: { lat: 42.36, lng: -71.06 } });
+
+  const [best] = await lookUp(inBoston, 'Portland');
+
+  expect(best.label).toBe('Portland, ME');
+});
+
+test.each(['', '%_\\', 'Xqzzy', 'Winnipeg', '00000', '🐕'])(
+  'finds nothing for %j',
+  async (typed) => {
+    expect(await lookUp(await signIn(), typed)).toEqual([]);
+  },
+);
