@@ -5,6 +5,7 @@ import { healthArea } from './health/area.ts';
 import { notificationsArea } from './notifications/area.ts';
 import { pagesArea } from './pages/area.ts';
 import { photosArea } from './photos/area.ts';
+import { placesArea } from './places/area.ts';
 import type { Area } from './platform/area.ts';
 
 export const areas: Area[] = [
@@ -16,4 +17,5 @@ export const areas: Area[] = [
   notificationsArea,
   pagesArea,
   photosArea,
+  placesArea,
 ];

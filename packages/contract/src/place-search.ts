@@ -34,7 +34,7 @@ const placeFiltersSchema = z.object({
   category: queryListOf(placeCategorySchema),
   /** A place must have all of these. */
   amenity: queryListOf(amenitySchema),
-  /** Words of its name, address or city. The last may be unfinished. */
+  /** Words of its name, address or city. Any may be unfinished. */
   q: line(200).default(''),
 });
 export type PlaceFilters = z.infer<typeof placeFiltersSchema>;

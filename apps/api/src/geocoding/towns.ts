@@ -86,3 +86,11 @@ export function townAround({ towns }: Gazetteer, point: Point): Town | undefined
 export function toTownResult({ name, state, lat, lng }: Locality): GeocodeResult {
   return { label: `${name}, ${state}`, point: { lat, lng }, precision: 'city' };
 }
+
+/** Every word by which someone might name the town and its state. */
+export function spellOut(
+  { stateNames }: Gazetteer,
+  { name, state }: Pick<Locality, 'name' | 'state'>,
+): string {
+  return `${name} ${state} ${stateNames.get(state) ?? ''}`;
+}

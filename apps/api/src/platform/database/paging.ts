@@ -24,10 +24,11 @@ export function toPage<Row, Item>(
   rows: Row[],
   toItem: (row: Row) => Item,
   sortKeyOf: (row: Row) => unknown,
+  pageSize = PAGE_SIZE,
 ): Page<Item> {
-  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
   return {
-    items: rows.slice(0, PAGE_SIZE).map((row) => toItem(row)),
+    items: rows.slice(0, pageSize).map((row) => toItem(row)),
     nextCursor: lastRow
       ? Buffer.from(JSON.stringify(sortKeyOf(lastRow))).toString('base64url')
       : null,

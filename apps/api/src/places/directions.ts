@@ -1,0 +1,42 @@
+import { compassPointSchema, distanceKm, toRadians } from '@wagabout/contract';
+import type { Directions, Point } from '@wagabout/contract';
+import { requireOrigin } from '../accounts/origin.ts';
+import type { Context } from '../platform/context.ts';
+import type { Viewer } from '../platform/viewer.ts';
+import { selectPlace } from './place-queries.ts';
+import { requireVisible } from './places.ts';
+
+/** The compass point nearest to the great circle's initial bearing. */
+function headingTo(from: Point, to: Point): Directions['heading'] {
+  const [fromLat, toLat] = [toRadians(from.lat), toRadians(to.lat)];
+  const lngGap = toRadians(to.lng - from.lng);
+  const bearing = Math.atan2(
+    Math.sin(lngGap) * Math.cos(toLat),
+    Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(lngGap),
+  );
+  const points = compassPointSchema.options;
+  return points.at(Math.round((bearing / (2 * Math.PI)) * points.length)) ?? 'N';
+}
+
+function mapsLinksTo({ lat, lng }: Point, name: string): Directions['links'] {
+  // Android reads the label from between parentheses, so it can hold none of its own.
+  const label = encodeURIComponent(name.replace(/[()]/g, ''));
+  return {
+    ios: `https://maps.apple.com/?daddr=${lat},${lng}`,
+    android: `geo:${lat},${lng}?q=${lat},${lng}(${label})`,
+  };
+}
+
+export async function getDirections(
+  { db }: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<Directions> {
+  const place = requireVisible(viewer, await selectPlace(db, id));
+  const origin = requireOrigin(viewer);
+  return {
+    distanceKm: distanceKm(origin, place),
+    heading: headingTo(origin, place),
+    links: mapsLinksTo(place, place.name),
+  };
+}

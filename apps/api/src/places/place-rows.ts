@@ -1,0 +1,40 @@
+import type { Amenity, Place, PlaceFields } from '@wagabout/contract';
+import type { Insertable } from 'kysely';
+import { loadGazetteer } from '../geocoding/gazetteer.ts';
+import { toSearchWords } from '../geocoding/search-words.ts';
+import { spellOut, townAround } from '../geocoding/towns.ts';
+import type { Places } from '../platform/database/tables.ts';
+import type { PlaceRow } from './place-queries.ts';
+
+export function toPlace(row: PlaceRow): Place {
+  return {
+    ...row,
+    point: { lat: row.lat, lng: row.lng },
+    amenities: row.amenities as Amenity[],
+    confirmedAt: row.confirmedAt?.toISOString() ?? null,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function toPlaceColumns({
+  name,
+  category,
+  point,
+  address = '',
+  policy,
+  amenities,
+}: PlaceFields): Promise<Omit<Insertable<Places>, 'createdAt'>> {
+  // A search by city also finds the places whose address leaves the city out.
+  const gazetteer = await loadGazetteer();
+  const town = townAround(gazetteer, point);
+  return {
+    name,
+    category,
+    ...point,
+    address,
+    policy,
+    amenities,
+    nameWords: toSearchWords(name),
+    addressWords: toSearchWords(town ? `${address} ${spellOut(gazetteer, town)}` : address),
+  };
+}

@@ -1,0 +1,110 @@
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { allItems, signedOut } from '../testing/client.ts';
+import { newOwner, newPartner, newStaff, signIn } from '../testing/owners.ts';
+import { mapOf, newPlace, verifiedPlace } from '../testing/places.ts';
+import { serverForTests } from '../testing/server.ts';
+import { takeDownPlace } from './take-down.ts';
+
+const server = serverForTests();
+
+async function flagByOwners(count, place) {
+  const flag = { targetType: 'place', targetId: place.id, reason: 'Closed', createdAt: new Date() };
+  const owners = await Promise.all(range(count).map(() => signIn()));
+  await Promise.all(
+    owners.map(({ id }) =>
+      server.context.db
+        .insertInto('flags')
+        .values({ ...flag, reporterId: id })
+        .execute(),
+    ),
+  );
+}
+
+test('verifies a pending place for everyone', async () => {
+  const owner = await newOwner();
+  const place = await newPlace(owner);
+
+  await (await newStaff()).post(`/staff/places/${place.id}/verify`);
+
+  expect((await mapOf(owner)).items).toMatchObject([{ status: 'verified' }]);
+});
+
+test('tells the slower of two colleagues that the place is settled', async () => {
+  const place = await newPlace(await newOwner());
+  const colleagues = [await newStaff(), await newPartner()];
+
+  const replies = await Promise.all(
+    colleagues.map((one) => one.post(`/staff/places/${place.id}/verify`)),
+  );
+
+  expect(replies.map(({ body }) => body.code ?? body.status).sort()).toEqual([
+    'settled',
+    'verified',
+  ]);
+});
+
+test('does not let an owner verify', async () => {
+  const owner = await newOwner();
+  const place = await newPlace(owner);
+
+  expect((await owner.post(`/staff/places/${place.id}/verify`)).status).toBe(403);
+});
+
+test('lists and counts the pending places with their authors', async () => {
+  const [author, staff] = [await newOwner({ displayName: 'Jordan' }), await newStaff()];
+  await Promise.all(range(21).map(() => newPlace(author)));
+  await verifiedPlace(staff);
+
+  const pending = await allItems(staff, '/staff/places');
+
+  expect(pending.map((place) => place.author.displayName)).toEqual(Array(21).fill('Jordan'));
+  expect((await staff.get('/staff/places/counts')).body.pending).toBe(21);
+});
+
+test('keeps a place with two flags on the map', async () => {
+  const owner = await newOwner();
+  await flagByOwners(2, await newPlace(owner));
+
+  expect((await mapOf(owner)).items).toHaveLength(1);
+});
+
+test('hides a place that three owners flag at once', async () => {
+  const owner = await newOwner();
+  const place = await newPlace(owner);
+
+  await flagByOwners(3, place);
+
+  expect((await mapOf(owner)).items).toEqual([]);
+  expect((await owner.get(`/places/${place.id}`)).status).toBe(404);
+  expect((await signedOut.get(`/p/${place.id}`)).status).toBe(404);
+});
+
+test('lets staff open a place that flags have hidden', async () => {
+  const place = await newPlace(await newOwner());
+  await flagByOwners(3, place);
+
+  const reply = await (await newStaff()).get(`/places/${place.id}`);
+
+  expect(reply.body).toMatchObject({ hiddenByFlags: true, canEdit: true });
+});
+
+test('puts a place back when its flags are dismissed', async () => {
+  const owner = await newOwner();
+  await flagByOwners(3, await newPlace(owner));
+
+  await server.context.db.updateTable('flags').set({ status: 'dismissed' }).execute();
+
+  expect((await mapOf(owner)).items).toHaveLength(1);
+});
+
+test('does not let Verify bring back a removed place', async () => {
+  const staff = await newStaff();
+  const place = await newPlace(await newOwner());
+  await takeDownPlace(server.context, place.id);
+
+  const reply = await staff.post(`/staff/places/${place.id}/verify`);
+
+  expect(reply).toMatchObject({ status: 409, body: { code: 'settled' } });
+  expect((await mapOf(staff)).items).toEqual([]);
+});

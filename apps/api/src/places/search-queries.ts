@@ -1,0 +1,103 @@
+import type { Bounds, PlaceFilters, Point } from '@wagabout/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { toSearchQuery } from '../geocoding/search-words.ts';
+import type { Database } from '../platform/database/connection.ts';
+import { isAnyOf } from '../platform/database/expressions.ts';
+import { isInBounds, isWithinKm, kmFrom } from '../platform/database/geo.ts';
+import type { DB } from '../platform/database/tables.ts';
+import { PLACE_POINT, type PlaceRow } from './place-queries.ts';
+
+type PlacesQuery = SelectQueryBuilder<DB, 'places', object>;
+
+/** The point is the mean of the cell's places, and the bounds are the box around them. */
+export type CellRow = Point & Bounds & { count: number };
+export type NearPlaceRow = PlaceRow & { distanceKm: number };
+
+interface Ring {
+  center: Point;
+  after: [distanceKm: number, id: string] | undefined;
+  outerKm: number;
+}
+
+function matchingPlaces(db: Database, { category, amenity, q }: PlaceFilters): PlacesQuery {
+  return db
+    .selectFrom('places')
+    .where('listed', '=', true)
+    .$if(category.length > 0, (query) => query.where(isAnyOf('category', category)))
+    .$if(amenity.length > 0, (query) => query.where(sql<boolean>`amenities @> ${amenity}`))
+    .$if(q !== '', (query) =>
+      query.where(sql<boolean>`(name_words || address_words) @@ ${toSearchQuery(q)}`),
+    );
+}
+
+function placesInBox(db: Database, filters: PlaceFilters, box: Bounds): PlacesQuery {
+  const sidesOfDateLine =
+    box.west <= box.east
+      ? [box]
+      : [
+          { ...box, east: 180 },
+          { ...box, west: -180 },
+        ];
+  return matchingPlaces(db, filters).where(({ or }) =>
+    or(sidesOfDateLine.map((side) => isInBounds(PLACE_POINT, side))),
+  );
+}
+
+export function selectPlacesInBox(
+  db: Database,
+  filters: PlaceFilters,
+  box: Bounds,
+  limit: number,
+): Promise<PlaceRow[]> {
+  return placesInBox(db, filters, box).selectAll().limit(limit).execute();
+}
+
+export function selectCells(
+  db: Database,
+  filters: PlaceFilters,
+  box: Bounds,
+  cellDegrees: number,
+): Promise<CellRow[]> {
+  return placesInBox(db, filters, box)
+    .select(({ fn }) => [
+      fn.countAll<number>().as('count'),
+      fn.avg<number>('lat').as('lat'),
+      fn.avg<number>('lng').as('lng'),
+      fn.min('lng').as('west'),
+      fn.min('lat').as('south'),
+      fn.max('lng').as('east'),
+      fn.max('lat').as('north'),
+    ])
+    .groupBy([sql`floor(lat / ${cellDegrees})`, sql`floor(lng / ${cellDegrees})`])
+    .execute();
+}
+
+export function selectPlacesAt(
+  db: Database,
+  filters: PlaceFilters,
+  points: Point[],
+): Promise<PlaceRow[]> {
+  const [lats, lngs] = [points.map(({ lat }) => lat), points.map(({ lng }) => lng)];
+  return matchingPlaces(db, filters)
+    .selectAll()
+    .where(sql<boolean>`(lat, lng) in (select * from unnest(${lats}::float8[], ${lngs}::float8[]))`)
+    .execute();
+}
+
+export function selectPlacesInRing(
+  db: Database,
+  filters: PlaceFilters,
+  { center, after, outerKm }: Ring,
+  limit: number,
+): Promise<NearPlaceRow[]> {
+  const distance = kmFrom(PLACE_POINT, center);
+  const query = matchingPlaces(db, filters)
+    .selectAll()
+    .select(distance.as('distanceKm'))
+    .where(isWithinKm(PLACE_POINT, center, outerKm))
+    .orderBy('distanceKm')
+    .orderBy('id')
+    .limit(limit);
+  if (!after) return query.execute();
+  return query.where(sql<boolean>`(${distance}, id) > (${sql.join(after)})`).execute();
+}
