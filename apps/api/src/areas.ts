@@ -1,9 +1,11 @@
 import { accountsArea } from './accounts/area.ts';
 import { dogsArea } from './dogs/area.ts';
 import { geocodingArea } from './geocoding/area.ts';
+import { eventsArea } from './events/area.ts';
 import { healthArea } from './health/area.ts';
 import { notificationsArea } from './notifications/area.ts';
 import { pagesArea } from './pages/area.ts';
+import { partnersArea } from './partners/area.ts';
 import { photosArea } from './photos/area.ts';
 import { placesArea } from './places/area.ts';
 import type { Area } from './platform/area.ts';
@@ -13,9 +15,11 @@ export const areas: Area[] = [
   accountsArea,
   dogsArea,
   geocodingArea,
+  eventsArea,
   healthArea,
   notificationsArea,
   pagesArea,
+  partnersArea,
   photosArea,
   placesArea,
 ];

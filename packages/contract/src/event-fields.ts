@@ -74,7 +74,7 @@ export function findEventProblems(
   if (end - start > EVENT_LIMITS.lengthDays * DAY_MS) {
     problems.end = `An event can last up to ${EVENT_LIMITS.lengthDays} days.`;
   }
-  if (!event.placeId && !(event.point && event.address)) {
+  if (!event.placeId && !(event.point && (event.address || event.venueName))) {
     problems.placeId = 'Choose a place or an address.';
   }
   if (saved && event.capacity < saved.goingCount) {

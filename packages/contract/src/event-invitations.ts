@@ -14,7 +14,7 @@ const inviteesQuerySchema = pageQuerySchema.extend({
 });
 export type InviteesQuery = z.infer<typeof inviteesQuerySchema>;
 
-export const inviteCodeParamsSchema = z.object({ code: line(100) });
+export const inviteCodeSchema = line(100);
 
 export const invitationEndpoints = {
   candidates: {
@@ -56,7 +56,7 @@ export const invitationEndpoints = {
     path: '/invite-links/:code/accept',
     access: 'owner',
     rateLimit: 'posts',
-    params: inviteCodeParamsSchema,
+    params: z.object({ code: inviteCodeSchema }),
     response: eventSchema,
   },
 } satisfies Endpoints;

@@ -5,12 +5,16 @@ import { updateUser, upsertPartner } from './account-queries.ts';
 
 const OPERATOR_NAME = 'Wagabout';
 
+export function isOperatorName(name: string): boolean {
+  return name.toLowerCase() === OPERATOR_NAME.toLowerCase();
+}
+
 function organisationNameFor(role: Role, partnerName = ''): string | undefined {
   if (role === 'owner') return undefined;
   if (role === 'staff') return OPERATOR_NAME;
 
   const name = partnerName.trim();
-  if (name === '' || name.toLowerCase() === OPERATOR_NAME.toLowerCase()) {
+  if (name === '' || isOperatorName(name)) {
     throw invalid({ partner: 'Name the charity that this partner works for.' });
   }
   return name;

@@ -1,0 +1,57 @@
+import type { Event, EventChanges } from '@wagabout/contract';
+import { isEqual } from 'date-fns/isEqual';
+import type { Context } from '../platform/context.ts';
+import type { Viewer } from '../platform/viewer.ts';
+import { withManagedEvent } from './access.ts';
+import { requireNoProblems, toColumns, withChanges } from './event-fields.ts';
+import { updateEvent, type EventRow } from './event-queries.ts';
+import { getEvent, toEvent } from './event-view.ts';
+import { sendInvitations } from './invitations.ts';
+import { emitEventUpdated, tellAttendees } from './notices.ts';
+import { reminderTimeFor } from './reminders.ts';
+import { fillFreeSeats } from './seats.ts';
+import { requireScheduled } from './status.ts';
+import { describeTime, describeVenue } from './wording.ts';
+
+/** Empty when only the words changed. A new address at the same point is a corrected typo. */
+function describeChanges(before: EventRow, after: EventRow): string {
+  const sentences: string[] = [];
+  if (!isEqual(before.startsAt, after.startsAt) || !isEqual(before.endsAt, after.endsAt)) {
+    sentences.push(`New time: ${describeTime(after)}.`);
+  }
+  const isAtAnotherPlace = after.placeId !== null && after.placeId !== before.placeId;
+  if (isAtAnotherPlace || before.lat !== after.lat || before.lng !== after.lng) {
+    sentences.push(`New place: ${describeVenue(after)}.`);
+  }
+  return sentences.join(' ');
+}
+
+export function editEvent(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  changes: EventChanges,
+): Promise<Event> {
+  return withManagedEvent(context, viewer, id, async (context, before) => {
+    const now = context.clock.now();
+    requireScheduled(before, now);
+    const saved = toEvent(context, viewer, before);
+    const fields = withChanges(saved, changes);
+    requireNoProblems(fields, now, saved);
+
+    const columns = await toColumns(context, viewer, fields, saved);
+    const keepsItsStart = isEqual(before.startsAt, columns.startsAt);
+    const remindAt = keepsItsStart ? before.remindAt : reminderTimeFor(columns.startsAt);
+    const after = await updateEvent(context.db, id, { ...columns, remindAt });
+
+    await fillFreeSeats(context, after);
+    const body = describeChanges(before, after);
+    if (body) {
+      const title = `${after.title} has changed`;
+      await tellAttendees(context, viewer, after, { kind: 'event_changed', title, body });
+    }
+    await sendInvitations(context, viewer, id, changes.inviteeIds);
+    await emitEventUpdated(context, after);
+    return getEvent(context, viewer, id);
+  });
+}

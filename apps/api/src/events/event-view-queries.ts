@@ -1,0 +1,113 @@
+import type { GuestResponse, OwnerCard, PartnerCard } from '@wagabout/contract';
+import { sql, type RawBuilder } from 'kysely';
+import { ownerCardOf } from '../accounts/account-queries.ts';
+import { partnerCardOf } from '../partners/partner-queries.ts';
+import type { Database } from '../platform/database/connection.ts';
+import { ROWS_TO_FETCH } from '../platform/database/paging.ts';
+import type { RsvpResponse } from '../platform/database/tables.ts';
+import { noBlockBetween } from '../safety/block-rule.ts';
+import { isStanding, type EventRow } from './event-queries.ts';
+import { isDogOfGuest } from './guest-queries.ts';
+
+/** An event, with what one viewer may know of its host and guests. */
+export interface EventView extends EventRow {
+  host: OwnerCard | null;
+  partner: PartnerCard | null;
+  listedPlaceId: string | null;
+  counts: Record<GuestResponse | 'checkedIn', number>;
+  attendeePhotoKeys: string[];
+  ownResponse: RsvpResponse | null;
+  ownDogIds: string[];
+  ownWaitlistPlace: number | null;
+  sortKey: number[];
+}
+
+/** Both are SQL over `events` and `own`, which is the viewer's row among the guests. */
+export interface EventList {
+  where: RawBuilder<boolean>;
+  sortKey: RawBuilder<number[]>;
+}
+
+const counts = sql<EventView['counts']>`(
+  select json_build_object(
+    'going', count(*) filter (where response = 'going'),
+    'maybe', count(*) filter (where response = 'maybe'),
+    'waitlisted', count(*) filter (where response = 'waitlisted'),
+    'pending', count(*) filter (where response = 'pending'),
+    'no', count(*) filter (where response = 'no'),
+    'checkedIn', count(*) filter (where checked_in)
+  ) from event_guests where event_id = events.id
+)`;
+
+const listedPlaceId = sql<
+  string | null
+>`(select id from places where id = events.place_id and listed)`;
+
+const ownDogIds = sql<string[]>`array(
+  select id from dogs where owner_id = own.user_id and coalesce(id = any(own.dog_ids), listed)
+  order by created_at, id
+)`;
+
+const ownWaitlistPlace = sql<number | null>`case when own.response = 'waitlisted' then (
+  select count(*) from event_guests
+  where event_id = events.id and response = 'waitlisted' and turn <= own.turn
+) end`;
+
+function attendeePhotoKeys(viewerId: string): RawBuilder<string[]> {
+  return sql<string[]>`array(
+    select dogs.photo_keys[1] from event_guests join dogs on ${isDogOfGuest}
+    where event_id = events.id and response = 'going'
+      and ${noBlockBetween(viewerId, sql.ref('event_guests.user_id'))}
+    order by turn, dogs.created_at limit 4
+  )`;
+}
+
+function isVisibleTo(viewerId: string): RawBuilder<boolean> {
+  return sql<boolean>`(
+    ${isStanding}
+    and (events.visibility = 'public' or own.response <> 'removed')
+    and (events.partner_id is not null or ${noBlockBetween(viewerId, sql.ref('events.host_id'))})
+  )`;
+}
+
+/** Every event that a signed-in owner is shown comes through here, past one visibility rule. */
+export function selectEventViews(
+  db: Database,
+  viewerId: string,
+  { where, sortKey }: EventList,
+  after?: [sortKey: number[], id: string],
+): Promise<EventView[]> {
+  let query = db
+    .selectFrom('events')
+    .leftJoin('eventGuests as own', (join) =>
+      join.onRef('own.eventId', '=', 'events.id').on('own.userId', '=', viewerId),
+    )
+    .selectAll('events')
+    .select([
+      ownerCardOf('events.hostId').as('host'),
+      partnerCardOf('events.partnerId').as('partner'),
+      listedPlaceId.as('listedPlaceId'),
+      counts.as('counts'),
+      attendeePhotoKeys(viewerId).as('attendeePhotoKeys'),
+      'own.response as ownResponse',
+      ownDogIds.as('ownDogIds'),
+      ownWaitlistPlace.as('ownWaitlistPlace'),
+      sortKey.as('sortKey'),
+    ])
+    .where(isVisibleTo(viewerId))
+    .where(where);
+  if (after) query = query.where(sql<boolean>`(${sortKey}, events.id) > (${sql.join(after)})`);
+  return query.orderBy('sortKey').orderBy('events.id').limit(ROWS_TO_FETCH).execute();
+}
+
+export async function selectEventView(
+  db: Database,
+  viewerId: string,
+  id: string,
+): Promise<EventView | undefined> {
+  const [event] = await selectEventViews(db, viewerId, {
+    where: sql`events.id = ${id}`,
+    sortKey: sql`array[0]`,
+  });
+  return event;
+}

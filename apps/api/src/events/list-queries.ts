@@ -1,0 +1,60 @@
+import type { OrganizedQuery, Point } from '@wagabout/contract';
+import { sql, type RawBuilder } from 'kysely';
+import { isWithinKm } from '../platform/database/geo.ts';
+import { isOperator, type Viewer } from '../platform/viewer.ts';
+import { isScheduled } from './event-queries.ts';
+import type { EventList } from './event-view-queries.ts';
+import { isInvolved } from './guest-queries.ts';
+
+const startSeconds = sql`date_part('epoch', events.starts_at)`;
+const soonestFirst = sql<number[]>`array[${startSeconds}]`;
+const latestFirst = sql<number[]>`array[-${startSeconds}]`;
+const isOfficial = sql<boolean>`events.partner_id is not null`;
+
+function upcoming(now: Date, condition: RawBuilder<boolean>): EventList {
+  return { where: sql`${isScheduled(now)} and ${condition}`, sortKey: soonestFirst };
+}
+
+export function discoverList(
+  now: Date,
+  reach: { origin: Point; radiusKm: number; until: Date; officialOnly: boolean },
+): EventList {
+  return upcoming(
+    now,
+    sql`events.visibility = 'public' and events.starts_at <= ${reach.until}
+      and ${isWithinKm({ lat: 'events.lat', lng: 'events.lng' }, reach.origin, reach.radiusKm)}
+      and ${reach.officialOnly ? isOfficial : sql`true`}`,
+  );
+}
+
+export function placeList(now: Date, placeId: string): EventList {
+  return upcoming(now, sql`events.place_id = ${placeId}`);
+}
+
+export function partnerList(now: Date, partnerId: string): EventList {
+  return upcoming(now, sql`events.partner_id = ${partnerId}`);
+}
+
+export function organizedList(now: Date, viewer: Viewer, when: OrganizedQuery['when']): EventList {
+  const isTheirs = isOperator(viewer)
+    ? isOfficial
+    : sql<boolean>`events.partner_id = ${viewer.partnerId}`;
+  return when === 'upcoming'
+    ? upcoming(now, isTheirs)
+    : { where: sql`not ${isScheduled(now)} and ${isTheirs}`, sortKey: latestFirst };
+}
+
+export function mineList(now: Date, viewer: Viewer): EventList {
+  return {
+    where: sql`events.id = any(array(
+      select event_id from event_guests where user_id = ${viewer.id} and ${isInvolved}
+      union
+      select id from events where host_id = ${viewer.id} and partner_id = ${viewer.partnerId}
+    ))`,
+    sortKey: sql`case
+      when not ${isScheduled(now)} then array[3, -${startSeconds}]
+      when own.response = 'pending' then array[1, ${startSeconds}]
+      else array[2, ${startSeconds}]
+    end`,
+  };
+}

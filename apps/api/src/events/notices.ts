@@ -1,0 +1,49 @@
+import type { GuestResponse } from '@wagabout/contract';
+import { notify, type Notice } from '../notifications/notify.ts';
+import type { Context } from '../platform/context.ts';
+import { emit } from '../platform/sockets/broadcast.ts';
+import type { Viewer } from '../platform/viewer.ts';
+import type { EventRow } from './event-queries.ts';
+import { selectAudienceIds, selectGuestIds } from './guest-queries.ts';
+
+type EventNotice = Pick<Notice, 'kind' | 'title' | 'body' | 'actorId'>;
+
+export const ATTENDING: GuestResponse[] = ['going', 'maybe'];
+export const ATTENDING_OR_WAITING: GuestResponse[] = [...ATTENDING, 'waitlisted'];
+
+export async function notifyOfEvent(
+  context: Context,
+  event: EventRow,
+  to: string[],
+  notice: EventNotice,
+): Promise<void> {
+  if (to.length === 0) return;
+  const subject = { type: 'event', id: event.id } as const;
+  await notify(context, { ...notice, to, subject, photoKey: event.coverKey });
+}
+
+/** An organization's notices name no actor, so they outlive accounts and pass personal blocks. */
+export function actorIdOf(viewer: Viewer, event: EventRow): string | undefined {
+  return event.partnerId ? undefined : viewer.id;
+}
+
+/** Tells those going or maybe of something that the viewer did. */
+export async function tellAttendees(
+  context: Context,
+  viewer: Viewer,
+  event: EventRow,
+  notice: EventNotice,
+): Promise<void> {
+  const to = await selectGuestIds(context.db, event.id, ATTENDING, viewer.id);
+  await notifyOfEvent(context, event, to, { ...notice, actorId: actorIdOf(viewer, event) });
+}
+
+/** Has the phones of its guests and organizers, and of any others named, read the event again. */
+export async function emitEventUpdated(
+  { db }: Context,
+  event: EventRow,
+  otherIds: string[] = [],
+): Promise<void> {
+  const userIds = new Set([...(await selectAudienceIds(db, event)), ...otherIds]);
+  await emit(db, [...userIds], { type: 'event.updated', data: { eventId: event.id } });
+}
