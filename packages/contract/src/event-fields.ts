@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { idSchema, instantSchema, linkSchema } from './fields.ts';
 import { pointSchema } from './geo.ts';
@@ -14,8 +15,6 @@ export const EVENT_LIMITS = {
   lengthDays: 31,
 } as const;
 export const EVENT_CAPACITY = { min: 2, max: 200 } as const;
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const eventVisibilitySchema = z.enum(['private', 'public'], 'Choose private or public.');
 export type EventVisibility = z.infer<typeof eventVisibilitySchema>;
@@ -71,7 +70,7 @@ export function findEventProblems(
   const keepsItsStart = saved !== undefined && Date.parse(saved.start) === start;
   if (start < now.getTime() && !keepsItsStart) problems.start = 'The start can’t be in the past.';
   if (end <= start) problems.end = 'The end must be after the start.';
-  if (end - start > EVENT_LIMITS.lengthDays * DAY_MS) {
+  if (end - start > EVENT_LIMITS.lengthDays * millisecondsInDay) {
     problems.end = `An event can last up to ${EVENT_LIMITS.lengthDays} days.`;
   }
   if (!event.placeId && !(event.point && (event.address || event.venueName))) {
