@@ -20,7 +20,7 @@ export function canManage(viewer: Viewer, event: EventRow): boolean {
   return event.partnerId ? canActFor(viewer, event.partnerId) : isHost(viewer.id, event);
 }
 
-export function requireManager(viewer: Viewer, event: EventRow): void {
+function requireManager(viewer: Viewer, event: EventRow): void {
   if (canManage(viewer, event)) return;
   throw forbidden(`Only the ${event.partnerId ? 'organizers' : 'host'} can do this.`);
 }
@@ -28,6 +28,16 @@ export function requireManager(viewer: Viewer, event: EventRow): void {
 export async function findEvent({ db }: Context, viewer: Viewer, id: string): Promise<EventView> {
   const event = await selectEventView(db, viewer.id, id);
   if (!event) throw eventNotFound();
+  return event;
+}
+
+export async function findManagedEvent(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<EventView> {
+  const event = await findEvent(context, viewer, id);
+  requireManager(viewer, event);
   return event;
 }
 

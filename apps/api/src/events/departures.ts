@@ -1,3 +1,4 @@
+import { lockUser } from '../accounts/account-queries.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { isHost } from './access.ts';
 import { callOff } from './cancelling.ts';
@@ -17,6 +18,7 @@ async function dropGuest(context: Context, event: EventRow, userId: string): Pro
 export function withdrawFromEvents(context: Context, userId: string): Promise<void> {
   return inTransaction(context, async (context) => {
     const { db, clock } = context;
+    await lockUser(db, userId);
     for (const event of await lockEventsOfGuest(db, userId, clock.now())) {
       if (isHost(userId, event)) await callOff(context, event, userId);
       else await dropGuest(context, event, userId);

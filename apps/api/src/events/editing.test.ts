@@ -3,11 +3,12 @@ import { setServerTime } from '../testing/controls.ts';
 import { recordsOf } from '../testing/event-records.ts';
 import { eventSeenBy, newEvent, newGuest, newPrivateEvent, rsvp } from '../testing/events.ts';
 import { newOwner } from '../testing/owners.ts';
+import { newPlace } from '../testing/places.ts';
 import { kmNorth } from '../testing/points.ts';
 import { serverForTests } from '../testing/server.ts';
 import { openSocket } from '../testing/sockets.ts';
 
-const { newPlace, noticesOf } = recordsOf(serverForTests());
+const { noticesOf } = recordsOf(serverForTests());
 
 let host, event;
 
@@ -40,7 +41,7 @@ test('does not tell a guest who said no of a new time', async () => {
 
 test('tells guests the new place', async () => {
   const guest = await newGuest(event);
-  const place = await newPlace({ name: 'Zilker Park', address: '2207 Lou Neff Rd' });
+  const place = await newPlace(host, { name: 'Zilker Park', address: '2207 Lou Neff Rd' });
 
   await edit({ placeId: place.id });
 
@@ -64,7 +65,7 @@ test('a corrected typo notifies nobody, even when the whole form is sent', async
 });
 
 test('moving from a place to an address leaves the place’s name behind', async () => {
-  await edit({ placeId: (await newPlace()).id });
+  await edit({ placeId: (await newPlace(host)).id });
 
   const reply = await edit({ point: kmNorth(5), address: '9 Elm St' });
 

@@ -6,6 +6,7 @@ import { withManagedEvent } from './access.ts';
 import { requireNoProblems, toColumns, withChanges } from './event-fields.ts';
 import { updateEvent, type EventRow } from './event-queries.ts';
 import { getEvent, toEvent } from './event-view.ts';
+import { closeGuestList } from './guest-queries.ts';
 import { sendInvitations } from './invitations.ts';
 import { emitEventUpdated, tellAttendees } from './notices.ts';
 import { reminderTimeFor } from './reminders.ts';
@@ -44,6 +45,7 @@ export function editEvent(
     const remindAt = keepsItsStart ? before.remindAt : reminderTimeFor(columns.startsAt);
     const after = await updateEvent(context.db, id, { ...columns, remindAt });
 
+    if (after.visibility === 'private') await closeGuestList(context.db, after);
     await fillFreeSeats(context, after);
     const body = describeChanges(before, after);
     if (body) {

@@ -69,6 +69,13 @@ export async function deleteGuest(db: Database, eventId: string, userId: string)
   return numDeletedRows > 0;
 }
 
+/** For an event that turns private: passers-by who said no go, and the rest become invitees. */
+export async function closeGuestList(db: Database, event: EventRow): Promise<void> {
+  const isUninvited = sql<boolean>`event_id = ${event.id} and invited_by is null`;
+  await db.deleteFrom('eventGuests').where(isUninvited).where('response', '=', 'no').execute();
+  await db.updateTable('eventGuests').set({ invitedBy: event.hostId }).where(isUninvited).execute();
+}
+
 /** Gives every free seat to the next in line, and returns their ids. */
 export async function promoteWaitlist(db: Database, event: EventRow, now: Date): Promise<string[]> {
   const nextInLine = sql<string>`(

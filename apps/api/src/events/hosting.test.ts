@@ -10,10 +10,11 @@ import {
   newGuest,
 } from '../testing/events.ts';
 import { newOwner } from '../testing/owners.ts';
+import { newPlace } from '../testing/places.ts';
 import { kmNorth } from '../testing/points.ts';
 import { serverForTests } from '../testing/server.ts';
 
-const { newPlace, noticesOf, removePlace } = recordsOf(serverForTests());
+const { noticesOf, removePlace } = recordsOf(serverForTests());
 
 const CHICAGO = { lat: 41.8781, lng: -87.6298 };
 const NEW_YORK = { lat: 40.7128, lng: -74.006 };
@@ -75,7 +76,8 @@ test('tells the editor the time zone at a point', async () => {
 });
 
 test('keeps the venue’s name and point when the place is removed', async () => {
-  const [host, place] = [await newOwner(), await newPlace({ name: 'Zilker Park' })];
+  const host = await newOwner();
+  const place = await newPlace(host, { name: 'Zilker Park', point: kmNorth(2) });
   const event = await newEvent(host, { placeId: place.id });
 
   await removePlace(place);
@@ -88,7 +90,8 @@ test('keeps the venue’s name and point when the place is removed', async () =>
 });
 
 test('an event whose place was removed can still be edited', async () => {
-  const [host, place] = [await newOwner(), await newPlace({ name: 'Zilker Park' })];
+  const host = await newOwner();
+  const place = await newPlace(host, { name: 'Zilker Park', point: kmNorth(2) });
   const event = await newEvent(host, { placeId: place.id });
   await removePlace(place);
 

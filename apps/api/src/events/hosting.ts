@@ -2,10 +2,11 @@ import { SKIPPED_TIME_MESSAGE, aWeekOn, toInstant } from '@wagabout/contract';
 import type { Event, EventChanges, EventFields } from '@wagabout/contract';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { lockUser } from '../accounts/account-queries.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { forbidden, invalid } from '../platform/errors.ts';
 import { isStaff, type Viewer } from '../platform/viewer.ts';
-import { withManagedEvent } from './access.ts';
+import { findManagedEvent } from './access.ts';
 import { requireNoProblems, toColumns, withChanges } from './event-fields.ts';
 import { insertEvent } from './event-queries.ts';
 import { getEvent, toEvent } from './event-view.ts';
@@ -27,6 +28,8 @@ async function schedule(
   const columns = await toColumns(context, viewer, fields, original);
   const remindAt = reminderTimeFor(columns.startsAt);
 
+  // Takes turns with the deletion of this account, which would otherwise miss the new event.
+  await lockUser(db, viewer.id);
   const event = await insertEvent(db, {
     ...columns,
     hostId: viewer.id,
@@ -67,8 +70,8 @@ export function hostAgain(
   id: string,
   changes: EventChanges,
 ): Promise<Event> {
-  return withManagedEvent(context, viewer, id, async (context, view) => {
-    const original = toEvent(context, viewer, view);
+  return inTransaction(context, async (context) => {
+    const original = toEvent(context, viewer, await findManagedEvent(context, viewer, id));
     const start = changes.start ?? startAWeekOn(original, context.clock.now());
     const length = differenceInMilliseconds(original.end, original.start);
 

@@ -6,7 +6,7 @@ import type { Context } from '../platform/context.ts';
 import { readCursor, toPage } from '../platform/database/paging.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import { ownerUnavailable } from '../safety/block-rule.ts';
-import { findEvent, requireManager, withManagedEvent } from './access.ts';
+import { findEvent, findManagedEvent, withManagedEvent } from './access.ts';
 import { getEvent } from './event-view.ts';
 import { countInvitable, insertInvitations, selectCandidates } from './invitation-queries.ts';
 import { actorIdOf, emitEventUpdated, notifyOfEvent } from './notices.ts';
@@ -20,7 +20,7 @@ export async function listCandidates(
   viewer: Viewer,
   { q, eventId, cursor }: InviteesQuery,
 ): Promise<Page<OwnerCard>> {
-  if (eventId) requireManager(viewer, await findEvent(context, viewer, eventId));
+  if (eventId) await findManagedEvent(context, viewer, eventId);
 
   const rows = await selectCandidates(context.db, viewer.id, {
     search: q,

@@ -11,10 +11,11 @@ import {
   rsvp,
 } from '../testing/events.ts';
 import { newOwner, newStaff } from '../testing/owners.ts';
+import { newPlace } from '../testing/places.ts';
 import { serverForTests } from '../testing/server.ts';
 import { eventsArea } from './area.ts';
 
-const { block, newPlace } = recordsOf(serverForTests());
+const { block } = recordsOf(serverForTests());
 
 const VALID_BODY = { response: 'going', text: 'Hello', inviteeIds: [], checkedIn: true };
 
@@ -52,7 +53,7 @@ test('a private event is absent for an outsider, and under Mine for its invitee'
 
 test('a place lists a private event to its invitees only', async () => {
   const [host, invitee, outsider] = await Promise.all([newOwner(), newOwner(), newOwner()]);
-  const place = await newPlace();
+  const place = await newPlace(host);
   await newPrivateEvent(host, [invitee], { title: 'Play date', placeId: place.id });
 
   expect(await eventTitles(outsider, `/places/${place.id}/events`)).toEqual([]);
@@ -83,6 +84,17 @@ test('a guest can read and answer an event, and nothing more', async () => {
     'GET /events/:id/announcements',
     'GET /e/:id',
   ]);
+});
+
+test('a public event that turns private keeps its guests, but not a passer-by who said no', async () => {
+  const host = await newOwner();
+  const event = await newEvent(host);
+  const [guest, passerBy] = [await newGuest(event), await newGuest(event, 'no')];
+
+  await host.patch(`/events/${event.id}`, { visibility: 'private' });
+
+  expect((await guest.get(`/events/${event.id}`)).status).toBe(200);
+  expect((await passerBy.get(`/events/${event.id}`)).status).toBe(404);
 });
 
 test('opening the invite link makes an owner an invitee', async () => {

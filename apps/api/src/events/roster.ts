@@ -7,7 +7,7 @@ import { ROWS_TO_FETCH, readCursor, toPage } from '../platform/database/paging.t
 import { conflict, notFound, type Refusal } from '../platform/errors.ts';
 import type { FileReply } from '../platform/http/route.ts';
 import type { Viewer } from '../platform/viewer.ts';
-import { canManage, findEvent, isHost, requireManager, withManagedEvent } from './access.ts';
+import { canManage, findEvent, findManagedEvent, isHost, withManagedEvent } from './access.ts';
 import type { EventRow } from './event-queries.ts';
 import { updateGuest } from './guest-queries.ts';
 import { ATTENDING, emitEventUpdated } from './notices.ts';
@@ -84,7 +84,7 @@ export async function getRosterFile(
   viewer: Viewer,
   id: string,
 ): Promise<FileReply> {
-  requireManager(viewer, await findEvent(context, viewer, id));
+  await findManagedEvent(context, viewer, id);
 
   const rows = await selectRoster(context.db, viewer.id, id, { responses: EVERY_RESPONSE });
   const records = rows.map((row) => [

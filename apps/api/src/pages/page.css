@@ -161,7 +161,7 @@ a {
 
 .button {
   display: grid;
-  flex: 1 1 10rem;
+  flex: auto;
   place-items: center;
   min-height: 3.125rem;
   padding: 0.5rem;

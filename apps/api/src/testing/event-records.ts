@@ -1,6 +1,5 @@
 import { separateInEvents, withdrawFromEvents } from '../events/departures.ts';
 import { inTransaction } from '../platform/context.ts';
-import { kmNorth } from './points.ts';
 
 /** Reads and writes the rows of other areas that events depend on. */
 export function recordsOf(server) {
@@ -16,14 +15,6 @@ export function recordsOf(server) {
         .select(['title', 'body', 'actorId'])
         .where((eb) => eb.and({ userId: owner.id, kind }))
         .execute(),
-    newPlace: (fields) =>
-      insert('places', {
-        name: 'Zilker Park',
-        category: 'park',
-        ...kmNorth(2),
-        createdAt,
-        ...fields,
-      }),
     removePlace: ({ id }) =>
       server.context.db
         .updateTable('places')
@@ -32,8 +23,8 @@ export function recordsOf(server) {
         .execute(),
     wag: (from, to) =>
       insert('wags', { fromDogId: from.dog.id, toDogId: to.dog.id, day: '2027-01-01', createdAt }),
-    async chat(one, other, messageCount = 1) {
-      const { id } = await insert('conversations', { lastSeq: messageCount, createdAt });
+    async chat(one, other) {
+      const { id } = await insert('conversations', { lastSeq: 1, createdAt });
       await insert('conversationMembers', [
         { conversationId: id, userId: one.id, otherUserId: other.id },
         { conversationId: id, userId: other.id, otherUserId: one.id },
