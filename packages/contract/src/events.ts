@@ -3,7 +3,7 @@ import { ownerCardSchema } from './accounts.ts';
 import type { Endpoints } from './endpoint.ts';
 import { eventChangesSchema, eventFieldsSchema, eventVisibilitySchema } from './event-fields.ts';
 import { idParamsSchema, idSchema, instantSchema, pageOf, pageQuerySchema } from './fields.ts';
-import { pointSchema } from './geo.ts';
+import { pointQuerySchema, pointSchema } from './geo.ts';
 import { partnerCardSchema } from './partners.ts';
 import { photoKeySchema } from './photos.ts';
 
@@ -81,8 +81,6 @@ const organizedQuerySchema = pageQuerySchema.extend({
   when: z.enum(['upcoming', 'past']).default('upcoming'),
 });
 export type OrganizedQuery = z.infer<typeof organizedQuerySchema>;
-
-const degreesSchema = z.coerce.number<number>('Give a number of degrees.');
 
 export const eventEndpoints = {
   list: {
@@ -183,10 +181,7 @@ export const eventEndpoints = {
     method: 'GET',
     path: '/time-zone',
     access: 'owner',
-    query: z.object({
-      lat: degreesSchema.pipe(pointSchema.shape.lat),
-      lng: degreesSchema.pipe(pointSchema.shape.lng),
-    }),
+    query: pointQuerySchema,
     response: z.object({ timeZone: z.string() }),
   },
 } satisfies Endpoints;

@@ -19,6 +19,12 @@ export const pointSchema = z.object(
 );
 export type Point = z.infer<typeof pointSchema>;
 
+/** A point in a query string, where numbers arrive as text. */
+export const pointQuerySchema = z.object({
+  lat: z.coerce.number<number>('Give a latitude.').pipe(pointSchema.shape.lat),
+  lng: z.coerce.number<number>('Give a longitude.').pipe(pointSchema.shape.lng),
+});
+
 export interface Bounds {
   west: number;
   south: number;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint.ts';
 import { pageOf, pageQuerySchema, queryListOf } from './fields.ts';
-import { pointSchema, type Bounds } from './geo.ts';
+import { pointQuerySchema, pointSchema, type Bounds } from './geo.ts';
 import { amenitySchema, placeCategorySchema, placeSchema } from './places.ts';
 import { line } from './text.ts';
 
@@ -60,8 +60,7 @@ export type PlaceMap = z.infer<typeof placeMapSchema>;
 
 const nearestPlacesQuerySchema = placeFiltersSchema.extend({
   ...pageQuerySchema.shape,
-  lat: z.coerce.number<number>('Give a latitude.').pipe(pointSchema.shape.lat),
-  lng: z.coerce.number<number>('Give a longitude.').pipe(pointSchema.shape.lng),
+  ...pointQuerySchema.shape,
   limit: z.coerce
     .number<number>(`Ask for 1 to ${MAX_PLACES_PER_REPLY} places.`)
     .int()

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { takeDownPlace } from '../places/take-down.ts';
 import { setServerTime } from '../testing/controls.ts';
 import { recordsOf } from '../testing/event-records.ts';
 import {
@@ -14,7 +15,8 @@ import { newPlace } from '../testing/places.ts';
 import { kmNorth } from '../testing/points.ts';
 import { serverForTests } from '../testing/server.ts';
 
-const { noticesOf, removePlace } = recordsOf(serverForTests());
+const server = serverForTests();
+const { noticesOf } = recordsOf(server);
 
 const CHICAGO = { lat: 41.8781, lng: -87.6298 };
 const NEW_YORK = { lat: 40.7128, lng: -74.006 };
@@ -80,7 +82,7 @@ test('keeps the venue’s name and point when the place is removed', async () =>
   const place = await newPlace(host, { name: 'Zilker Park', point: kmNorth(2) });
   const event = await newEvent(host, { placeId: place.id });
 
-  await removePlace(place);
+  await takeDownPlace(server.context, place.id);
 
   expect(await eventSeenBy(host, event)).toMatchObject({
     placeId: null,
@@ -93,7 +95,7 @@ test('an event whose place was removed can still be edited', async () => {
   const host = await newOwner();
   const place = await newPlace(host, { name: 'Zilker Park', point: kmNorth(2) });
   const event = await newEvent(host, { placeId: place.id });
-  await removePlace(place);
+  await takeDownPlace(server.context, place.id);
 
   const reply = await host.patch(`/events/${event.id}`, { title: 'Fetch' });
 

@@ -15,12 +15,6 @@ export function recordsOf(server) {
         .select(['title', 'body', 'actorId'])
         .where((eb) => eb.and({ userId: owner.id, kind }))
         .execute(),
-    removePlace: ({ id }) =>
-      server.context.db
-        .updateTable('places')
-        .set({ status: 'removed' })
-        .where('id', '=', id)
-        .execute(),
     wag: (from, to) =>
       insert('wags', { fromDogId: from.dog.id, toDogId: to.dog.id, day: '2027-01-01', createdAt }),
     async chat(one, other) {
