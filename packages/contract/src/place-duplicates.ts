@@ -12,16 +12,19 @@ const SPELLING_TOLERANCE = 0.2;
 const GENERIC_WORDS = new Set(
   wordsOf(`
     a an and at of on the co company inc llc
-    dog dogs pet pets animal park run area off leash offleash play playground
+    pet pets animal park run area off leash offleash play playground
     cafe coffee espresso roasters restaurant kitchen grill bar pub tavern brewing brewery
     hotel inn motel suites store shop supply supplies vet veterinary clinic hospital
   `),
 );
 
+/** "Dog" is generic in Oak Dog Park, but not in Blue Dog Coffee. */
+const GENERIC_DOG = /\bdogs?\s*(?=park|run|area|play|off)/gi;
+
 type Spot = Pick<Place, 'name' | 'category' | 'point'>;
 
 function distinctiveWords(name: string): string[] {
-  return wordsOf(name).filter((word) => !GENERIC_WORDS.has(word));
+  return wordsOf(name.replace(GENERIC_DOG, '')).filter((word) => !GENERIC_WORDS.has(word));
 }
 
 function isSpelledAlike(one: string, other: string): boolean {
@@ -36,9 +39,12 @@ function isAmong(words: string[], others: string[]): boolean {
   return words.every((word) => others.some((other) => isSpelledAlike(word, other)));
 }
 
-/** A name with nothing distinctive, such as "Dog park", is similar to any other. */
 function areSimilar(oneName: string, otherName: string): boolean {
-  const [one, other] = [distinctiveWords(oneName), distinctiveWords(otherName)];
+  // A name such as "Dog park" has only generic words to go by.
+  const isGeneric = [oneName, otherName].some((name) => distinctiveWords(name).length === 0);
+  const wordsIn = isGeneric ? wordsOf : distinctiveWords;
+  const [one, other] = [wordsIn(oneName), wordsIn(otherName)];
+  if (one.length === 0 || other.length === 0) return oneName === otherName;
   return isAmong(one, other) || isAmong(other, one) || isSpelledAlike(one.join(''), other.join(''));
 }
 
@@ -47,7 +53,6 @@ export function findDuplicate<Known extends Spot>(
   candidate: Spot,
   places: readonly Known[],
 ): Known | undefined {
-  if (candidate.name.trim() === '') return undefined;
   return places.find(
     (place) =>
       place.category === candidate.category &&

@@ -4,5 +4,9 @@ import { route } from '../platform/http/route.ts';
 import { geocode } from './geocode.ts';
 
 export const geocodingArea: Area = {
-  routes: [route(geocodingEndpoints.search, ({ viewer, query }) => geocode(viewer, query))],
+  routes: [
+    route(geocodingEndpoints.search, ({ context, viewer, query }) =>
+      geocode(context, viewer, query),
+    ),
+  ],
 };

@@ -1,7 +1,9 @@
-import { once as nextEvent } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { deserialize } from 'node:v8';
 import type { Point } from '@wagabout/contract';
-import { once } from 'es-toolkit';
+import type { StreetAddress } from './street-address.ts';
 
 /** The middle of a town or a ZIP code, under the town's name. */
 export interface Locality extends Point {
@@ -16,27 +18,32 @@ export interface Town extends Locality {
   population: number;
 }
 
-export interface BundledAddress extends Point {
-  line: string;
-  town: string;
-  state: string;
-  postcode: string;
-}
-
 export interface Gazetteer {
   towns: Town[];
   postcodes: Map<string, Locality>;
   /** By state code. */
   stateNames: Map<string, string>;
-  addresses: BundledAddress[];
+  addresses: StreetAddress[];
 }
 
 /**
- * Read at first use. The packages hold the whole world, and a module once imported is never
- * freed, so a worker picks out the United States and exits.
+ * The data packages hold the whole world, and a process never gives back the 300 MB that importing
+ * them takes. So another process picks out the United States, and exits.
  */
-export const loadGazetteer = once(async (): Promise<Gazetteer> => {
-  const worker = new Worker(new URL('./gazetteer-worker.ts', import.meta.url));
-  const [gazetteer] = await nextEvent(worker, 'message');
-  return gazetteer as Gazetteer;
-});
+async function readGazetteer(): Promise<Gazetteer> {
+  const script = path.join(import.meta.dirname, 'write-gazetteer.ts');
+  const options = { encoding: 'buffer', maxBuffer: Infinity } as const;
+  const { stdout } = await promisify(execFile)(process.execPath, [script], options);
+  return deserialize(stdout) as Gazetteer;
+}
+
+let gazetteer: Promise<Gazetteer> | undefined;
+
+/** Read at first use, and again only if that failed. */
+export function loadGazetteer(): Promise<Gazetteer> {
+  gazetteer ??= readGazetteer().catch((error: unknown) => {
+    gazetteer = undefined;
+    throw error;
+  });
+  return gazetteer;
+}

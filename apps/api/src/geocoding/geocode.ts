@@ -1,35 +1,32 @@
 import type { GeocodeQuery, GeocodeResult, Page } from '@wagabout/contract';
+import type { Context } from '../platform/context.ts';
 import { wholeList } from '../platform/database/paging.ts';
 import type { Viewer } from '../platform/viewer.ts';
-import { loadGazetteer, type Gazetteer } from './gazetteer.ts';
+import { findAddresses } from './addresses.ts';
+import { loadGazetteer } from './gazetteer.ts';
 import { findPostcodes } from './postcodes.ts';
-import { matchTowns, rankTowns, toTownResult, type TownMatch } from './towns.ts';
-import { readTypedAddress, type TypedAddress } from './typed-address.ts';
+import { addressWordsOf } from './spellings.ts';
+import { readTypedAddress } from './street-address.ts';
+import { rankTowns, toTownResult, townsIn } from './towns.ts';
 
 const MAX_RESULTS = 8;
 
-/** Bounds the work on a long text. */
-const MAX_WORDS_IN_TOWN_AND_STATE = 7;
-
-/** The towns that the words name, or else the ones that they end with, after a street or venue. */
-function townsIn(gazetteer: Gazetteer, { number, words }: TypedAddress): TownMatch[] {
-  let matches = number ? [] : matchTowns(gazetteer, words);
-  let start = Math.max(1, words.length - MAX_WORDS_IN_TOWN_AND_STATE);
-  for (; matches.length === 0 && start < words.length; start++) {
-    matches = matchTowns(gazetteer, words.slice(start)).filter((match) => match.isWholeName);
-  }
-  return matches;
-}
-
+/** An address that is not known still gives its ZIP code and town, for the owner to set a pin. */
 export async function geocode(
+  { db }: Context,
   { origin }: Viewer,
-  { q }: GeocodeQuery,
+  { q, scope }: GeocodeQuery,
 ): Promise<Page<GeocodeResult>> {
   const gazetteer = await loadGazetteer();
   const typed = readTypedAddress(q);
-  const areas = [
+  const { matches, wordCount } = townsIn(gazetteer, typed);
+  const towns = rankTowns(matches, origin).slice(0, MAX_RESULTS);
+
+  const wanted = { ...typed, words: addressWordsOf(typed.rest), towns, townWordCount: wordCount };
+  const results = [
+    ...(scope === 'all' ? await findAddresses(db, gazetteer, wanted, origin) : []),
     ...findPostcodes(gazetteer, typed.postcode, origin),
-    ...rankTowns(townsIn(gazetteer, typed), origin).map(toTownResult),
+    ...towns.map(toTownResult),
   ];
-  return wholeList(areas.slice(0, MAX_RESULTS));
+  return wholeList(results.slice(0, MAX_RESULTS));
 }

@@ -22,6 +22,8 @@ const ORDINALS = `
 
 const TENS = wordsOf('twenty thirty forty fifty sixty seventy eighty ninety');
 
+const DOTTED_INITIALS = /\b([a-z])\.([a-z])\b/gi;
+
 /** The ending may be unfinished, as in "26t". */
 const ORDINAL_ENDING = /(?<=^\d+)(st?|nd?|rd?|th?)$/;
 
@@ -45,20 +47,29 @@ export function completionsOf(start: string): string[] {
   return [...new Set([start, ...spellings].map(standardWord))];
 }
 
-export function isDirection(word: string): boolean {
-  return DIRECTION_WORDS.has(word);
+export function isStreetWord(word: string): boolean {
+  return GROUP_OF.has(word);
 }
 
-/** Like `wordsOf`, but "Twenty-Sixth" is the one word "26". */
+/** The word that a street is filed under, since people leave out the "East" of East Main Street. */
+export function keywordOf(streetWords: string[]): string {
+  return streetWords.find((word) => !DIRECTION_WORDS.has(word)) ?? streetWords.at(-1) ?? '';
+}
+
+/** Like `wordsOf`, but "N.W." is the one word "nw", and "Twenty-Sixth" is "26". */
 export function addressWordsOf(text: string): string[] {
   const words: string[] = [];
-  for (const word of wordsOf(text)) {
+  for (const word of wordsOf(text.replace(DOTTED_INITIALS, '$1$2'))) {
     const tens = TENS.indexOf(words.at(-1) ?? '');
     const unit = standardWord(word);
     if (tens >= 0 && /^\d$/.test(unit)) words.splice(-1, 1, `${tens + 2}${unit}`);
     else words.push(word);
   }
   return words;
+}
+
+export function standardWordsOf(text: string): string[] {
+  return addressWordsOf(text).map(standardWord);
 }
 
 /** Has no spaces, so that "De Kalb" and "DeKalb" are one name. */

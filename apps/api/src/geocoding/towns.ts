@@ -1,8 +1,10 @@
 import { distanceKm, wordsOf, type GeocodeResult, type Point } from '@wagabout/contract';
 import { minBy, orderBy, range, uniq } from 'es-toolkit';
 import type { Gazetteer, Locality, Town } from './gazetteer.ts';
-import { nameKey } from './spellings.ts';
+import { addressWordsOf, isStreetWord, nameKey } from './spellings.ts';
+import type { TypedAddress } from './street-address.ts';
 
+const MAX_WORDS_IN_TOWN = 4;
 const MAX_WORDS_IN_STATE = 3;
 
 const NICKNAMES = new Map([
@@ -25,7 +27,7 @@ const CLOSE_BY_KM = 20;
 /** About 50 km. Farther than this, a point belongs to no town. */
 const TOWN_REACH_DEGREES = 0.5;
 
-export interface TownMatch {
+interface TownMatch {
   town: Town;
   isWholeName: boolean;
 }
@@ -56,10 +58,38 @@ function townsNamed({ towns }: Gazetteer, words: string[], states: Set<string>):
 }
 
 /** Reads the words as a town and then perhaps a state, trying each point at which to split them. */
-export function matchTowns(gazetteer: Gazetteer, words: string[]): TownMatch[] {
+function matchTowns(gazetteer: Gazetteer, words: string[]): TownMatch[] {
   return range(Math.max(1, words.length - MAX_WORDS_IN_STATE), words.length + 1).flatMap((split) =>
     townsNamed(gazetteer, words.slice(0, split), statesNamed(gazetteer, words.slice(split))),
   );
+}
+
+/** The towns that the text names or ends with, and how many of its words name them. */
+export function townsIn(
+  gazetteer: Gazetteer,
+  { number, rest }: TypedAddress,
+): { matches: TownMatch[]; wordCount: number } {
+  const words = addressWordsOf(rest);
+  const named = number ? [] : matchTowns(gazetteer, words);
+  if (named.length > 0) return { matches: named, wordCount: words.length };
+
+  // A street may run straight into its town, but only a comma tells where a venue's name ends.
+  const countAfterComma = addressWordsOf(rest.replace(/^[^,]*/, '')).length;
+  const most = Math.min(
+    number ? words.length - 1 : countAfterComma,
+    MAX_WORDS_IN_TOWN + MAX_WORDS_IN_STATE,
+  );
+  for (let wordCount = most; wordCount > 0; wordCount--) {
+    const ending = words.slice(-wordCount);
+    // There are towns called Street, Lane and Park.
+    if (ending.every(isStreetWord)) break;
+    const mayBeUnfinished = number !== '' && wordCount === countAfterComma;
+    const matches = matchTowns(gazetteer, ending).filter(
+      (one) => one.isWholeName || mayBeUnfinished,
+    );
+    if (matches.length > 0) return { matches, wordCount };
+  }
+  return { matches: [], wordCount: 0 };
 }
 
 /** Larger and nearer towns first. */
@@ -88,9 +118,6 @@ export function toTownResult({ name, state, lat, lng }: Locality): GeocodeResult
 }
 
 /** Every word by which someone might name the town and its state. */
-export function spellOut(
-  { stateNames }: Gazetteer,
-  { name, state }: Pick<Locality, 'name' | 'state'>,
-): string {
+export function spellOut({ stateNames }: Gazetteer, name: string, state: string): string {
   return `${name} ${state} ${stateNames.get(state) ?? ''}`;
 }

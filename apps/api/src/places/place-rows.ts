@@ -35,6 +35,8 @@ export async function toPlaceColumns({
     policy,
     amenities,
     nameWords: toSearchWords(name),
-    addressWords: toSearchWords(town ? `${address} ${spellOut(gazetteer, town)}` : address),
+    addressWords: toSearchWords(
+      town ? `${address} ${spellOut(gazetteer, town.name, town.state)}` : address,
+    ),
   };
 }

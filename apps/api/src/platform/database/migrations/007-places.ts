@@ -18,7 +18,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       amenities text[] not null default '{}' check (amenities <@ array[
         'water_bowls', 'treats', 'indoor_allowed', 'patio', 'off_leash_area', 'fenced', 'waste_bags'
       ]),
-      -- Every spelling by which the name is found, and likewise the address with its town.
+      -- The name's words in standard spelling, and likewise the address with its town.
       name_words tsvector not null default '',
       address_words tsvector not null default '',
       status place_status not null default 'pending',
@@ -43,7 +43,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       name text not null,
       category place_category not null,
       lat float8 not null,
-      lng float8 not null
+      lng float8 not null,
+      -- How far its outline reached from that point, or zero if it had none.
+      reach_km float8 not null
     );
     create index place_imports_point on place_imports (lat, lng);
     create index place_imports_place on place_imports (place_id);

@@ -1,0 +1,18 @@
+import { Command } from 'commander';
+import { findUserCommand } from './find-user.ts';
+import { grantRoleCommand } from './grant-role.ts';
+import { importAddressesCommand } from './import-addresses.ts';
+import { importPlacesCommand } from './import-places.ts';
+
+// A command imports its large modules only as it runs, so that they add to no other's memory.
+const program = new Command('npm run admin --')
+  .description('Commands for whoever runs a Wagabout server.')
+  .addCommand(findUserCommand)
+  .addCommand(grantRoleCommand)
+  .addCommand(importPlacesCommand)
+  .addCommand(importAddressesCommand);
+
+await program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  // A refused connection to `localhost` has a code and no message.
+  program.error(`error: ${error.message || error.code}`);
+});

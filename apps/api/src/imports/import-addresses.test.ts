@@ -1,0 +1,72 @@
+import { gzipSync } from 'node:zlib';
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { pointFeature, scratchFile } from '../testing/files.ts';
+import { lookUp } from '../testing/geocoding.ts';
+import { signIn } from '../testing/owners.ts';
+import { AUSTIN } from '../testing/points.ts';
+import { serverForTests } from '../testing/server.ts';
+import { importAddresses } from './import-addresses.ts';
+
+const server = serverForTests();
+
+const run = async (name, content) =>
+  importAddresses(server.context, await scratchFile(name, content));
+const csvOf = (...rows) => ['LON,LAT,NUMBER,STREET,UNIT,POSTCODE', ...rows].join('\n');
+const oakStreet = (count) => csvOf(...range(count).map((n) => `-97.74,30.27,${n + 1},Oak St`));
+const featureLine = (number) => JSON.stringify(pointFeature({ number, street: 'Oak St' }, AUSTIN));
+
+test('adds nothing the second time', async () => {
+  const first = await run('a.csv', oakStreet(1200));
+  const second = await run('a.csv', oakStreet(1200));
+
+  expect([first, second]).toMatchObject([{ added: 1200 }, { added: 0, alreadyThere: 1200 }]);
+});
+
+test('makes a building’s apartments one address', async () => {
+  const report = await run(
+    'a.csv',
+    csvOf('-97.74,30.27,1,Oak St,A', '-97.7401,30.27,1,OAK STREET,B'),
+  );
+
+  expect(report).toMatchObject({ added: 1, alreadyThere: 1 });
+});
+
+test('reads gzipped line GeoJSON past a broken line', async () => {
+  const lines = [featureLine(1), '{"type": "Fea', featureLine('2')].join('\n');
+
+  const report = await run('a.geojson.gz', gzipSync(lines));
+
+  expect(report.added).toBe(2);
+  expect([...report.skipped]).toEqual([['not a GeoJSON feature', { count: 1, firstAt: 'line 2' }]]);
+});
+
+test.each([
+  ['-97.74,30.27,,Oak St', 'no number or no street'],
+  [',,1,Oak St', 'no latitude and longitude in decimal degrees'],
+  ['0,0,1,Oak St', 'outside the United States; check the latitude and longitude'],
+  ['40.7,-74,1,Oak St', 'outside the United States; check the latitude and longitude'],
+  ['-97,74,30,27,1,Oak St,A', 'more cells than the header has'],
+])('skips the row %j as %j', async (row, reason) => {
+  const { skipped } = await run('a.csv', csvOf(row));
+
+  expect([...skipped]).toEqual([[reason, { count: 1, firstAt: 'line 2' }]]);
+});
+
+test('restores a number and ZIP code that a spreadsheet reformatted', async () => {
+  await run('a.csv', csvOf('-71.07,42.35,"1,200.0",Oak St,,2116'));
+
+  const [best] = await lookUp(await signIn(), '1200 Oak St 02116');
+
+  expect(best.label).toBe('1200 Oak St, Boston, MA 02116');
+});
+
+test('names the missing column', async () => {
+  await expect(run('a.csv', 'LON;LAT;NUMBER\n1;2;3')).rejects.toThrow('no column for: street.');
+});
+
+test('fails on a download that was cut short', async () => {
+  const cutShort = gzipSync(oakStreet(1200)).subarray(0, 2000);
+
+  await expect(run('a.csv.gz', cutShort)).rejects.toThrow('unexpected end of file');
+});

@@ -1,0 +1,176 @@
+import { describe, expect, test } from 'vitest';
+import { takeDownPlace } from '../places/take-down.ts';
+import { allItems } from '../testing/client.ts';
+import { pointFeature, scratchFile } from '../testing/files.ts';
+import { newStaff, signIn } from '../testing/owners.ts';
+import { nearestPlaces, newPlace } from '../testing/places.ts';
+import { kmNorth } from '../testing/points.ts';
+import { serverForTests } from '../testing/server.ts';
+import { importPlaces } from './import-places.ts';
+
+const server = serverForTests();
+
+async function run(name, content, options) {
+  const report = await importPlaces(server.context, await scratchFile(name, content), options);
+  return {
+    ...report,
+    reasons: [...report.skipped.keys()],
+    places: await nearestPlaces(await signIn()),
+  };
+}
+
+const OAK_PARK = 'name,lat,lng\nOak Park,30.25,-97.75';
+
+describe('an OpenStreetMap extract', () => {
+  function importTagged(...tagSets) {
+    const features = tagSets.map((tags, km) => pointFeature(tags, kmNorth(km)));
+    return run('osm.geojson', JSON.stringify({ type: 'FeatureCollection', features }));
+  }
+
+  test('gives a dog park its credit and amenities, and guesses no policy', async () => {
+    const { places } = await importTagged({ leisure: 'dog_park', barrier: 'fence' });
+
+    expect(places).toMatchObject([
+      {
+        name: 'Dog park',
+        category: 'park',
+        policy: '',
+        amenities: ['off_leash_area', 'fenced'],
+        status: 'pending',
+        sourceCredit: '© OpenStreetMap contributors',
+      },
+    ]);
+  });
+
+  test('states the dog tag as the policy', async () => {
+    const { places } = await importTagged({ name: 'Merit', amenity: 'cafe', dog: 'outside' });
+
+    expect(places).toMatchObject([{ category: 'cafe', policy: 'Dogs are welcome outside only.' }]);
+  });
+
+  test('leaves out what does not welcome everyone’s dog', async () => {
+    const result = await importTagged(
+      { name: 'Rose Garden', leisure: 'park', dog: 'no' },
+      { name: 'City Hall' },
+      { name: 'Kennel Yard', leisure: 'dog_park', access: 'private' },
+    );
+
+    expect(result).toMatchObject({
+      places: [],
+      reasons: ['dogs are not allowed', 'not tagged as welcoming dogs', 'private'],
+    });
+  });
+});
+
+describe('a list', () => {
+  test('gives every field that it has a column for', async () => {
+    const { places } = await run(
+      'list.csv',
+      'name,category,latitude,longitude,address,city,policy,amenities\n' +
+        'Merit,Coffee shop,30.25,-97.75,1 Oak St,Austin,Patio only.,Water bowls; patio; no treats',
+      { verified: true, credit: 'City of Austin' },
+    );
+
+    expect(places).toMatchObject([
+      {
+        category: 'cafe',
+        address: '1 Oak St, Austin',
+        policy: 'Patio only.',
+        amenities: ['water_bowls', 'patio'],
+        status: 'verified',
+        sourceCredit: 'City of Austin',
+      },
+    ]);
+  });
+
+  test.each([
+    ['a BOM and capitals', '\uFEFF"NAME",LAT,LNG\r\nCafé Río,30.25,-97.75\r\n'],
+    ['semicolons and decimal commas', 'Name;Latitude;Longitude\nCafé Río;30,25;-97,75'],
+    ['a title and blank rows', 'Dog spots,,\n\nname,lat,lon\n,,\n Café Río ,30.25,−97.75\n\n'],
+    ['tabs in UTF-16', Buffer.from('\uFEFFname\ty\tx\r\nCafé Río\t30.25\t-97.75', 'utf16le')],
+    ['WKT', 'SITE_NAME,the_geom\nCafé Río,POINT (-97.75 30.25)'],
+  ])('reads the same with %s', async (_, content) => {
+    expect(await run('list.csv', content)).toMatchObject({
+      reasons: [],
+      places: [{ name: 'Café Río', point: { lat: 30.25, lng: -97.75 } }],
+    });
+  });
+
+  test('names the cause when its letters are not UTF-8', async () => {
+    const result = await run('list.csv', Buffer.from('name,lat,lng\nCafé,30,-97', 'latin1'));
+
+    expect(result.reasons).toEqual(['unreadable letters; save the file as UTF-8']);
+  });
+
+  test('names the missing column', async () => {
+    await expect(run('list.csv', 'name,lat\nOak,30')).rejects.toThrow('no column for: longitude.');
+  });
+
+  test('of off-leash areas gives parks, and does not call a partial fence fenced', async () => {
+    const { places } = await run('list.csv', 'ola_name,lat,lng,fenced\nRedbud,30,-97,partial');
+
+    expect(places).toMatchObject([
+      { name: 'Redbud', category: 'park', amenities: ['off_leash_area'] },
+    ]);
+  });
+
+  test('takes the operator’s category only where it gives none', async () => {
+    const list = 'name,lat,lng,category\nA,30.3,-97.7,Hotels\nB,30.4,-97.7,';
+
+    const { places } = await run('list.csv', list, { category: 'bar' });
+
+    expect(places.map((place) => place.category)).toEqual(['hotel', 'bar']);
+  });
+
+  test('waits for staff behind the places that owners added', async () => {
+    await run('list.csv', OAK_PARK);
+    await newPlace(await signIn(), { name: 'Elm Park' });
+
+    const pending = await allItems(await newStaff(), '/staff/places');
+
+    expect(pending.map((place) => place.name)).toEqual(['Elm Park', 'Oak Park']);
+  });
+});
+
+describe('a second import', () => {
+  const OAK_PARK_OUTLINE =
+    'name,wkt\nOak Park,"POLYGON ((-97.75 30.25, -97.748 30.25, -97.748 30.252, -97.75 30.25))"';
+
+  test.each([
+    ['its corner, then its outline', OAK_PARK, OAK_PARK_OUTLINE],
+    ['its outline, then its corner', OAK_PARK_OUTLINE, OAK_PARK],
+  ])('does not double a park given as %s', async (_, first, second) => {
+    await run('list.csv', first);
+
+    expect(await run('list.csv', second)).toMatchObject({ added: 0, alreadyThere: 1 });
+  });
+
+  test('knows a dog run that another source calls something else', async () => {
+    await run('city.csv', 'name,lat,lng,off_leash\nOak Run,30.25,-97.75,yes');
+
+    const { added } = await run('county.csv', 'name,lat,lng,off_leash\nElm Run,30.2501,-97.75,yes');
+
+    expect(added).toBe(0);
+  });
+
+  test('leaves a place as staff renamed and moved it', async () => {
+    const first = await run('list.csv', OAK_PARK);
+    await (
+      await newStaff()
+    ).patch(`/places/${first.places[0].id}`, { name: 'Elm Green', point: kmNorth(5) });
+
+    const { places } = await run('list.csv', OAK_PARK);
+
+    expect(places).toMatchObject([{ name: 'Elm Green' }]);
+  });
+
+  test('does not bring back a place that staff removed', async () => {
+    const first = await run('list.csv', OAK_PARK);
+    await takeDownPlace(server.context, first.places[0].id);
+
+    expect(await run('list.csv', OAK_PARK, { verified: true })).toMatchObject({
+      alreadyThere: 1,
+      places: [],
+    });
+  });
+});

@@ -1,0 +1,67 @@
+import { amenitySchema, wordsOf, type Amenity } from '@wagabout/contract';
+import { fieldReader, type Columns } from './columns.ts';
+import { categoryNamedIn, joinAddress, type PlaceDescription } from './place-description.ts';
+import { Skip, type SourceRecord } from './source-record.ts';
+
+export const NAME_COLUMN = {
+  name: [/^name$/, /(place|park|site|facility|business)name$/, /name$/, /^title$/],
+};
+
+const readFields = fieldReader({
+  ...NAME_COLUMN,
+  category: [/^category$/, /^(type|kind)$/],
+  street: [/^(street|full)?address$/],
+  town: [/^(city|town)$/],
+  state: [/^state$/],
+  postcode: [/^(post(al)?code|zip(code)?)$/],
+  policy: [/^(pet|dog)?policy$/],
+  amenities: [/^amenit(y|ies)$/],
+  dogsAllowed: [/^(dog|pet)s?(allowed|friendly)?$/],
+  /** Parks departments list their off-leash areas (OLAs) under columns like these. */
+  dogArea: [/^(ola(name|type)|dog(area|run)[nt])/],
+});
+
+/** Each is the name of a yes-or-no column, and of an entry in an amenities column. */
+const AMENITY_NAMES: Columns<Amenity> = {
+  water_bowls: [/^waterbowls?$/],
+  treats: [/^treats?$/],
+  indoor_allowed: [/^indoors?(allowed)?$/],
+  patio: [/^patio$/],
+  off_leash_area: [/^offleash(area)?$/],
+  fenced: [/^(fully)?fenced$/],
+  waste_bags: [/^(waste|poop)bags?$/],
+};
+const readAmenityColumns = fieldReader(AMENITY_NAMES);
+
+const YES = /^(y|yes|true|1|x)$/i;
+const NO = /^(n|no|false|0)$/i;
+const NAME_OF_A_PARK = /\b(park$|dog (park|run)|off.leash)/i;
+
+function amenitiesOf(record: SourceRecord, list: string): Amenity[] {
+  const columns = readAmenityColumns(record);
+  const entries = list.split(/[,;|/]/).map((entry) => wordsOf(entry).join(''));
+  return amenitySchema.options.filter(
+    (amenity) =>
+      YES.test(columns[amenity]) ||
+      AMENITY_NAMES[amenity].some((name) => entries.some((entry) => name.test(entry))),
+  );
+}
+
+export function soundsLikeAPark({ name, amenities }: PlaceDescription): boolean {
+  return NAME_OF_A_PARK.test(name) || amenities.includes('off_leash_area');
+}
+
+/** Reads a row of a list in which every place welcomes dogs, such as a city's open data. */
+export function describeListedPlace(record: SourceRecord): PlaceDescription {
+  const fields = readFields(record);
+  if (NO.test(fields.dogsAllowed)) throw new Skip('dogs are not allowed');
+
+  const amenities = amenitiesOf(record, fields.amenities);
+  return {
+    name: fields.name,
+    category: categoryNamedIn(fields.category),
+    address: joinAddress(fields.street, fields.town, fields.state, fields.postcode),
+    policy: fields.policy,
+    amenities: fields.dogArea ? [...amenities, 'off_leash_area'] : amenities,
+  };
+}

@@ -1,0 +1,56 @@
+import { createInterface } from 'node:readline';
+import { json } from 'node:stream/consumers';
+import { attempt, mapValues } from 'es-toolkit';
+import { z } from 'zod';
+import { openFile } from './open-file.ts';
+import type { SourceRecord } from './source-record.ts';
+
+const featureSchema = z.object({
+  type: z.literal('Feature'),
+  properties: z.record(z.string(), z.unknown()).nullish(),
+  geometry: z.unknown().default(null),
+});
+
+const collectionSchema = z.object({ features: z.array(z.unknown()) });
+
+function toRecord(value: unknown, where: string): SourceRecord {
+  const { data: feature } = featureSchema.safeParse(value);
+  if (!feature) return { where, values: {}, fault: 'not a GeoJSON feature' };
+
+  const values = mapValues(feature.properties ?? {}, (property) => String(property ?? ''));
+  return { where, values, geometry: feature.geometry };
+}
+
+async function* readLines(file: string): AsyncGenerator<SourceRecord> {
+  const input = openFile(file);
+  let lineNumber = 0;
+  try {
+    for await (const line of createInterface({ input, crlfDelay: Infinity })) {
+      lineNumber += 1;
+      if (line.trim() === '') continue;
+      const [, value] = attempt((): unknown => JSON.parse(line.trim()));
+      yield toRecord(value, `line ${lineNumber}`);
+    }
+  } finally {
+    input.destroy();
+  }
+}
+
+async function hasOneFeatureALine(file: string): Promise<boolean> {
+  for await (const first of readLines(file)) return first.fault === undefined;
+  return false;
+}
+
+async function readCollection(file: string): Promise<SourceRecord[]> {
+  const document = await json(openFile(file)).catch((error: Error) => {
+    throw new Error(`The file can’t be read as JSON: ${error.message}`);
+  });
+  const { data: collection } = collectionSchema.safeParse(document);
+  if (!collection) throw new Error('The file is not GeoJSON: it has no "features" list.');
+  return collection.features.map((feature, index) => toRecord(feature, `feature ${index + 1}`));
+}
+
+/** OpenAddresses names its line files .geojson too, so the first line tells the two kinds apart. */
+export async function* readGeoJson(file: string): AsyncGenerator<SourceRecord> {
+  yield* (await hasOneFeatureALine(file)) ? readLines(file) : await readCollection(file);
+}

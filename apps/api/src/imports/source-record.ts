@@ -1,0 +1,14 @@
+/** One row of a CSV, or one GeoJSON feature. */
+export interface SourceRecord {
+  /** Such as "line 12", for the operator to find it by. */
+  where: string;
+  /** Under the file's own column or property names. */
+  values: Record<string, string>;
+  /** Only a feature has one. */
+  geometry?: unknown;
+  /** Why it could not be read, if so. */
+  fault?: string;
+}
+
+/** Leaves one record out. The message is the reason, under which the report counts it. */
+export class Skip extends Error {}
