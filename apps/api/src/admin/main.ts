@@ -12,7 +12,10 @@ const program = new Command('npm run admin --')
   .addCommand(importPlacesCommand)
   .addCommand(importAddressesCommand);
 
-await program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+function explain({ code, message }: NodeJS.ErrnoException): string {
+  if (code?.startsWith('Z_')) return `The gzip file is damaged or cut short (${message}).`;
   // A refused connection to `localhost` has a code and no message.
-  program.error(`error: ${error.message || error.code}`);
-});
+  return message || String(code);
+}
+
+await program.parseAsync().catch((error: Error) => program.error(`error: ${explain(error)}`));

@@ -41,6 +41,15 @@ test('reads gzipped line GeoJSON past a broken line', async () => {
   expect([...report.skipped]).toEqual([['not a GeoJSON feature', { count: 1, firstAt: 'line 2' }]]);
 });
 
+test('reads coordinates that were saved as text', async () => {
+  const feature = pointFeature({ number: 1, street: 'Oak St' }, { lat: '30.27', lng: '-97.74' });
+  await run('a.geojsonl', `// Travis County\n${JSON.stringify(feature)}`);
+
+  const [best] = await lookUp(await signIn(), '1 Oak St');
+
+  expect(best.point).toEqual({ lat: 30.27, lng: -97.74 });
+});
+
 test.each([
   ['-97.74,30.27,,Oak St', 'no number or no street'],
   [',,1,Oak St', 'no latitude and longitude in decimal degrees'],
@@ -54,7 +63,7 @@ test.each([
 });
 
 test('restores a number and ZIP code that a spreadsheet reformatted', async () => {
-  await run('a.csv', csvOf('-71.07,42.35,"1,200.0",Oak St,,2116'));
+  await run('a.csv', csvOf('-71.07,42.35,"1,200.0",Oak St,,"2,116"'));
 
   const [best] = await lookUp(await signIn(), '1200 Oak St 02116');
 

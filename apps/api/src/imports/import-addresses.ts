@@ -2,6 +2,7 @@ import { insertAddresses } from '../geocoding/address-queries.ts';
 import type { StreetAddress } from '../geocoding/street-address.ts';
 import type { Context } from '../platform/context.ts';
 import { fieldReader } from './columns.ts';
+import { LOCALITY_COLUMNS, toPostcode } from './locality-columns.ts';
 import { positionOf } from './position.ts';
 import { readRecords } from './read-records.ts';
 import { runImport, type ImportReport, type OnProgress } from './run-import.ts';
@@ -11,12 +12,7 @@ const BATCH_SIZE = 500;
 const MAX_ADDRESS_LENGTH = 200;
 
 const REQUIRED_COLUMNS = { number: [/^(house)?number$/], street: [/^street(name)?$/] };
-const readFields = fieldReader({
-  ...REQUIRED_COLUMNS,
-  town: [/^(city|town)$/],
-  state: [/^(region|state)$/],
-  postcode: [/^(post(al)?code|zip(code)?)$/],
-});
+const readFields = fieldReader({ ...REQUIRED_COLUMNS, ...LOCALITY_COLUMNS });
 
 /** Many counties write in capitals only. A name that has both cases is left as it is. */
 function inTitleCase(name: string): string {
@@ -24,11 +20,6 @@ function inTitleCase(name: string): string {
   return name
     .toLowerCase()
     .replace(/\b([ns][ew]|us)\b|(?<=^|[\s-])\p{L}/gu, (start) => start.toUpperCase());
-}
-
-/** A spreadsheet drops the zeros that a ZIP code begins with. */
-function toPostcode(cell: string): string {
-  return /^\d{3,5}/.exec(cell)?.[0].padStart(5, '0') ?? '';
 }
 
 /** "12 b" is 12B, and a spreadsheet's "1,200.0" is 1200. */

@@ -1,5 +1,6 @@
 import { amenitySchema, wordsOf, type Amenity } from '@wagabout/contract';
 import { fieldReader, type Columns } from './columns.ts';
+import { LOCALITY_COLUMNS, toPostcode } from './locality-columns.ts';
 import { categoryNamedIn, joinAddress, type PlaceDescription } from './place-description.ts';
 import { Skip, type SourceRecord } from './source-record.ts';
 
@@ -11,9 +12,7 @@ const readFields = fieldReader({
   ...NAME_COLUMN,
   category: [/^category$/, /^(type|kind)$/],
   street: [/^(street|full)?address$/],
-  town: [/^(city|town)$/],
-  state: [/^state$/],
-  postcode: [/^(post(al)?code|zip(code)?)$/],
+  ...LOCALITY_COLUMNS,
   policy: [/^(pet|dog)?policy$/],
   amenities: [/^amenit(y|ies)$/],
   dogsAllowed: [/^(dog|pet)s?(allowed|friendly)?$/],
@@ -60,7 +59,7 @@ export function describeListedPlace(record: SourceRecord): PlaceDescription {
   return {
     name: fields.name,
     category: categoryNamedIn(fields.category),
-    address: joinAddress(fields.street, fields.town, fields.state, fields.postcode),
+    address: joinAddress(fields.street, fields.town, fields.state, toPostcode(fields.postcode)),
     policy: fields.policy,
     amenities: fields.dogArea ? [...amenities, 'off_leash_area'] : amenities,
   };

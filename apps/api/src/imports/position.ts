@@ -36,23 +36,27 @@ function isInUnitedStates({ lat, lng }: Point): boolean {
 }
 
 /** A spreadsheet may write a decimal comma, a true minus sign or a degree sign. */
-function toDegrees(cell: string): number {
-  return Number(cell.replace(',', '.').replace(/^[−–]/, '-').replace(/°$/, ''));
+function toDegrees(cell: unknown): number {
+  return Number(
+    String(cell).normalize('NFKC').replace(',', '.').replace(/^[−–]/, '-').replace(/°$/, ''),
+  );
 }
 
 function geometryOf(record: SourceRecord): unknown {
   if (record.geometry) return record.geometry;
   const { latitude, longitude, wkt } = readFields(record);
   if (!latitude || !longitude) return wktToGeoJSON(wkt);
-  return { type: 'Point', coordinates: [toDegrees(longitude), toDegrees(latitude)] };
+  return { type: 'Point', coordinates: [longitude, latitude] };
 }
 
-function toPoint([lng, lat]: number[]): Point {
-  return pointSchema.parse({ lat, lng });
+function toPoint([lng, lat]: unknown[]): Point {
+  return pointSchema.parse({ lat: toDegrees(lat), lng: toDegrees(lng) });
 }
 
 function measure(geometry: Geometry): Position {
   const corners = coordAll(geometry).map(toPoint);
+  if (corners[0] && corners.length === 1) return { point: corners[0], reachKm: 0 };
+
   const point = toPoint(centerOfMass(geometry).geometry.coordinates);
   const reachKm = corners.reduce((most, corner) => Math.max(most, distanceKm(point, corner)), 0);
   return { point, reachKm };

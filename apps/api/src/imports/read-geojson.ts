@@ -36,7 +36,9 @@ async function* readLines(file: string): AsyncGenerator<SourceRecord> {
   }
 }
 
+/** OpenAddresses names its line files .geojson too, so there the first line has to tell. */
 async function hasOneFeatureALine(file: string): Promise<boolean> {
+  if (/(jsonl|ndjson)(\.gz)?$/i.test(file)) return true;
   for await (const first of readLines(file)) return first.fault === undefined;
   return false;
 }
@@ -50,7 +52,6 @@ async function readCollection(file: string): Promise<SourceRecord[]> {
   return collection.features.map((feature, index) => toRecord(feature, `feature ${index + 1}`));
 }
 
-/** OpenAddresses names its line files .geojson too, so the first line tells the two kinds apart. */
 export async function* readGeoJson(file: string): AsyncGenerator<SourceRecord> {
   yield* (await hasOneFeatureALine(file)) ? readLines(file) : await readCollection(file);
 }
