@@ -1,0 +1,119 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Spinner } from '@/components/ui/Spinner';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useOverlays } from '@/hooks/app/use-overlays';
+import type { PhotoSlot, PhotoSlots } from '@/hooks/photos/use-photo-slots';
+import { usePalette } from '@/theme/palette';
+import { radius, size, space } from '@/theme/tokens';
+import { Photo } from './Photo';
+
+interface Props {
+  slot: PhotoSlot;
+  index: number;
+  photos: PhotoSlots;
+}
+
+export function PhotoTile({ slot, index, photos }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { choose } = useOverlays();
+  const scrim = [StyleSheet.absoluteFill, styles.centered, { backgroundColor: usePalette().scrim }];
+  const name = t('photos.numbered', { number: index + 1 });
+
+  async function openMenu(): Promise<void> {
+    const makeFirst = {
+      label: t('photos.makeFirst'),
+      icon: 'star-outline',
+      run: photos.makeFirst,
+    } as const;
+    const remove = {
+      label: t('photos.remove'),
+      icon: 'trash-outline',
+      destructive: true,
+      run: photos.remove,
+    } as const;
+    const choice = await choose(name, index === 0 ? [remove] : [makeFirst, remove]);
+    choice?.run(slot);
+  }
+
+  return (
+    <View style={styles.tile}>
+      <Tappable aria-label={name} onPress={openMenu} style={styles.fill}>
+        {slot.isLocal ? (
+          <Image source={{ uri: slot.id }} style={styles.fill} />
+        ) : (
+          <Photo photoKey={slot.id} style={styles.fill} />
+        )}
+        {slot.key === null && slot.problem === null && (
+          <View style={scrim}>
+            <Spinner color="onScrim" />
+            <Text variant="captionStrong" color="onScrim" centered>
+              {t('photos.uploading', { percent: Math.round(slot.progress * 100) })}
+            </Text>
+          </View>
+        )}
+      </Tappable>
+      {slot.problem !== null && (
+        <>
+          <Tappable onPress={() => photos.retry(slot)} style={scrim}>
+            <Icon name="refresh" color="onScrim" />
+            <Text variant="captionStrong" color="onScrim" centered>
+              {t('photos.retry')}
+            </Text>
+          </Tappable>
+          <Tappable
+            aria-label={t('photos.remove')}
+            onPress={() => photos.remove(slot)}
+            style={styles.corner}
+          >
+            <Icon name="close-circle" color="onScrim" />
+          </Tappable>
+        </>
+      )}
+    </View>
+  );
+}
+
+export function AddPhotoTile({ onPress }: { onPress(): Promise<void> }): ReactNode {
+  const { t } = useTranslation();
+  const { brand: borderColor, card: backgroundColor } = usePalette();
+  return (
+    <Tappable
+      onPress={onPress}
+      style={[styles.tile, styles.centered, styles.dashed, { borderColor, backgroundColor }]}
+    >
+      {(isBusy) => (
+        <>
+          {isBusy ? (
+            <Spinner color="brand" />
+          ) : (
+            <Icon name="camera-outline" color="brand" size={28} />
+          )}
+          <Text variant="captionStrong" color="brand" centered>
+            {t('photos.add')}
+          </Text>
+        </>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, borderRadius: radius.card, overflow: 'hidden' },
+  fill: { flex: 1 },
+  centered: { alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  dashed: { borderWidth: 2, borderStyle: 'dashed' },
+  corner: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: size.touch,
+    height: size.touch,
+    padding: space.xs,
+    alignItems: 'flex-end',
+  },
+});

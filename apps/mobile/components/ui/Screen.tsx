@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '@/theme/palette';
+import { space } from '@/theme/tokens';
+
+interface Props {
+  children: ReactNode;
+}
+
+/** The floor. It holds a top bar, then a list or `ScrollBody`, then perhaps a `BottomBar`. */
+export function Screen({ children }: Props): ReactNode {
+  return <View style={[styles.screen, { backgroundColor: usePalette().floor }]}>{children}</View>;
+}
+
+/** A column of cards inside the side margins, which ends clear of the home bar. */
+export function Column({ children }: Props): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return <View style={[styles.column, { paddingBottom: bottom + space.xl }]}>{children}</View>;
+}
+
+/** `hero` is a photo or map that runs edge to edge above the cards. */
+export function ScrollBody({ hero, children }: Props & { hero?: ReactNode }): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+      {hero}
+      <Column>{children}</Column>
+    </ScrollView>
+  );
+}
+
+/** The screen's main actions, always in reach of a thumb. */
+export function BottomBar({ children }: Props): ReactNode {
+  const { card: backgroundColor, hairline: borderColor } = usePalette();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.md);
+  return (
+    <View style={[styles.bottomBar, { backgroundColor, borderColor, paddingBottom }]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  scrolled: { gap: space.lg },
+  column: { gap: space.md, paddingHorizontal: space.lg },
+  bottomBar: {
+    gap: space.sm,
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '@/theme/palette';
+import { radius, size, space } from '@/theme/tokens';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+const SEGMENT_HEIGHT = 34;
+const TRACK_PADDING = 3;
+
+export interface Choices<Value extends string> {
+  options: readonly Value[];
+  labelOf(option: Value): string;
+}
+
+interface Props<Value extends string> extends Choices<Value> {
+  value: Value | undefined;
+  onChange(value: Value): void;
+}
+
+export function Segments<Value extends string>({
+  options,
+  labelOf,
+  value,
+  onChange,
+}: Props<Value>): ReactNode {
+  const palette = usePalette();
+  return (
+    <View role="radiogroup" style={[styles.track, { backgroundColor: palette.fill }]}>
+      {options.map((option) => (
+        <Tappable
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          hitSlop={{
+            top: (size.touch - SEGMENT_HEIGHT) / 2,
+            bottom: (size.touch - SEGMENT_HEIGHT) / 2,
+          }}
+          onPress={() => onChange(option)}
+          style={[styles.segment, option === value && { backgroundColor: palette.card }]}
+        >
+          <Text variant="secondaryStrong" color={option === value ? 'text' : 'muted'} centered>
+            {labelOf(option)}
+          </Text>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: radius.sm + TRACK_PADDING },
+  segment: {
+    flex: 1,
+    minHeight: SEGMENT_HEIGHT,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.sm,
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { EditorStatus } from '@/hooks/forms/use-editor';
+import { size, space } from '@/theme/tokens';
+import { Banner } from '../Banner';
+import { RoundButton } from '../RoundButton';
+import { Column, Screen } from '../Screen';
+import { TopBar } from '../TopBar';
+
+/** Room under the field being typed in, for its error or its suggestions. */
+const ROOM_ABOVE_KEYBOARD = 2 * size.row;
+
+interface Props {
+  editor: EditorStatus;
+  children: ReactNode;
+}
+
+/** Fields that scroll clear of the keyboard, under the reason why the last save failed. */
+export function FormBody({ editor, children }: Props): ReactNode {
+  return (
+    <>
+      {editor.problem !== null && (
+        <View style={styles.problem}>
+          <Banner icon="alert-circle-outline" tone="danger" message={editor.problem} />
+        </View>
+      )}
+      <KeyboardAwareScrollView
+        bottomOffset={ROOM_ABOVE_KEYBOARD}
+        keyboardShouldPersistTaps="handled"
+      >
+        <Column>{children}</Column>
+      </KeyboardAwareScrollView>
+    </>
+  );
+}
+
+/** A create or edit screen, with its round ✕ and ✓. */
+export function EditorScreen({ title, editor, children }: Props & { title: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TopBar title={title} exit="close">
+        <RoundButton icon="checkmark" label={t('common.save')} primary onPress={editor.submit} />
+      </TopBar>
+      <FormBody editor={editor}>{children}</FormBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  problem: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

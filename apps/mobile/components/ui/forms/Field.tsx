@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import type { Control, FieldValues, Path } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '@/theme/tokens';
+import { Text } from '../Text';
+
+/** Ties a field to one value of a form. */
+export interface FieldProps<Values extends FieldValues, Parsed> {
+  control: Control<Values, unknown, Parsed>;
+  name: Path<Values>;
+}
+
+export function FieldError({ message }: { message: string | null | undefined }): ReactNode {
+  if (!message) return null;
+  return (
+    <Text role="alert" variant="caption" color="danger" style={styles.error}>
+      {message}
+    </Text>
+  );
+}
+
+interface Props {
+  label?: string;
+  error: string | undefined;
+  children: ReactNode;
+}
+
+/** A row of a form: its label, then its control, with its error underneath. */
+export function Field({ label, error, children }: Props): ReactNode {
+  return (
+    <View>
+      <View style={styles.row}>
+        {label ? <Text style={styles.label}>{label}</Text> : null}
+        {children}
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+  },
+  label: { maxWidth: '50%' },
+  error: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

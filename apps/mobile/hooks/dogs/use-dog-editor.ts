@@ -1,0 +1,41 @@
+import { accountEndpoints, dogEndpoints, dogFieldsSchema } from '@wagabout/contract';
+import type { Dog, DogFields } from '@wagabout/contract';
+import { useTranslation } from 'react-i18next';
+import { useOverlays } from '@/hooks/app/use-overlays';
+import { useEditor, type Editor } from '@/hooks/forms/use-editor';
+import { useWrite } from '@/hooks/server/use-write';
+
+const NEW_DOG = { name: '', breed: '', birthDate: null, bio: '', photoKeys: [], visible: true };
+
+interface DogEditor extends Editor<DogFields> {
+  remove(dog: Dog): Promise<void>;
+}
+
+export function useDogEditor(dog: Dog | undefined, onSaved?: () => void): DogEditor {
+  const { t } = useTranslation();
+  const { confirm } = useOverlays();
+  const createDog = useWrite(dogEndpoints.create, [dogEndpoints.mine, accountEndpoints.get]);
+  const updateDog = useWrite(dogEndpoints.update, [dogEndpoints.mine]);
+  const removeDog = useWrite(dogEndpoints.remove, [dogEndpoints.mine]);
+
+  const editor = useEditor({
+    schema: dogFieldsSchema,
+    defaults: dog ?? NEW_DOG,
+    save: (body) => (dog ? updateDog({ params: { id: dog.id }, body }) : createDog({ body })),
+    onSaved,
+  });
+
+  async function remove({ id, name }: Dog): Promise<void> {
+    const confirmed = await confirm({
+      title: t('myDogs.remove.title', { name }),
+      message: t('myDogs.remove.message'),
+      confirmLabel: t('myDogs.remove.confirm'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    await removeDog({ params: { id } });
+    editor.leave();
+  }
+
+  return { ...editor, remove };
+}

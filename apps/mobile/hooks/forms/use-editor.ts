@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import type { DefaultValues, FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { z } from 'zod';
+import { useStack } from '@/hooks/app/use-stack';
+import { ApiError, messageOf } from '@/lib/api/api-error';
+import { useDiscardGuard } from './use-discard-guard';
+
+interface EditorOptions<Values extends FieldValues, Parsed, Saved> {
+  schema: z.ZodType<Parsed, Values>;
+  defaults: DefaultValues<NoInfer<Values>>;
+  save(fields: Parsed): Promise<Saved>;
+  /** Goes back unless told otherwise. */
+  onSaved?(saved: Saved): void;
+}
+
+export interface EditorStatus {
+  /** Why the last save did not go through. */
+  problem: string | null;
+  submit(): Promise<void>;
+}
+
+export interface Editor<Values extends FieldValues, Parsed = Values> extends EditorStatus {
+  form: UseFormReturn<Values, unknown, Parsed>;
+  /** Goes back without asking about changes, as after deleting the record. */
+  leave(): void;
+}
+
+/** A form that checks with the contract's schema, and keeps what was typed when a save fails. */
+export function useEditor<Values extends FieldValues, Parsed, Saved>({
+  schema,
+  defaults,
+  save,
+  onSaved,
+}: EditorOptions<Values, Parsed, Saved>): Editor<Values, Parsed> {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const form = useForm<Values, unknown, Parsed>({
+    resolver: zodResolver(schema),
+    defaultValues: defaults,
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  const liftGuard = useDiscardGuard(isDirty);
+  const [problem, setProblem] = useState<string | null>(null);
+
+  function finish(saved: Saved): void {
+    liftGuard();
+    if (onSaved) onSaved(saved);
+    else stack.goBack();
+  }
+
+  function showFailure(error: unknown): void {
+    setProblem(messageOf(error));
+    const fields = error instanceof ApiError ? error.fields : {};
+    for (const [name, message] of Object.entries(fields)) {
+      form.setError(name as Path<Values>, { message });
+    }
+  }
+
+  async function submit(): Promise<void> {
+    Keyboard.dismiss();
+    setProblem(null);
+    await form.handleSubmit(
+      (fields) => save(fields).then(finish, showFailure),
+      () => setProblem(t('common.errors.fields')),
+    )();
+  }
+
+  function leave(): void {
+    liftGuard();
+    stack.goBack();
+  }
+
+  return { form, problem, submit, leave };
+}

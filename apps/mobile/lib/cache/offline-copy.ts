@@ -1,0 +1,67 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData } from '@tanstack/react-query';
+import type {
+  PersistQueryClientOptions,
+  PersistedClient,
+} from '@tanstack/react-query-persist-client';
+import { accountEndpoints } from '@wagabout/contract';
+import { isRefusal } from '@/lib/api/api-error';
+import type { KeyValueStorage } from '@/services/storage';
+
+/** Android cannot read back a stored value of more than about 2 MB. */
+const MAX_BYTES = 1_500_000;
+const MAX_PAGES = 3;
+
+/** Raise it when a cached reply changes shape, and phones will drop their old copy. */
+const FORMAT = '1';
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+function isPaged(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function toStoredForm(query: StoredQuery): StoredQuery {
+  const { data } = query.state;
+  const kept = isPaged(data)
+    ? { pages: data.pages.slice(0, MAX_PAGES), pageParams: data.pageParams.slice(0, MAX_PAGES) }
+    : data;
+  return { ...query, state: { ...query.state, data: kept, status: 'success', error: null } };
+}
+
+/** The app cannot open without the account. After it, the newest reads matter most. */
+function priorityOf({ queryKey, state }: StoredQuery): number {
+  return queryKey[0] === accountEndpoints.get.path ? Number.MAX_VALUE : state.dataUpdatedAt;
+}
+
+function serializeWithinLimit(client: PersistedClient): string {
+  const candidates = client.clientState.queries.map(toStoredForm);
+  const queries: StoredQuery[] = [];
+  let bytesLeft = MAX_BYTES;
+  for (const query of candidates.sort((a, b) => priorityOf(b) - priorityOf(a))) {
+    const bytes = new TextEncoder().encode(JSON.stringify(query)).length;
+    if (bytes > bytesLeft) continue;
+    queries.push(query);
+    bytesLeft -= bytes;
+  }
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+/** Keeps the reads marked `keepOffline` on the phone, so they show before or without a network. */
+export function offlineCopyIn(
+  storage: KeyValueStorage,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    persister: createAsyncStoragePersister({
+      storage,
+      key: 'offline-copy',
+      serialize: serializeWithinLimit,
+    }),
+    buster: FORMAT,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) =>
+        meta?.keepOffline === true && state.data !== undefined && !isRefusal(state.error),
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export const chat = {
+  inbox: 'Inbox',
+} as const;

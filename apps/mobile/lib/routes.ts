@@ -1,0 +1,56 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Dog, FlagTargetType, OwnerCard, Point } from '@wagabout/contract';
+
+export type TabRoutes = Record<'Nearby' | 'Map' | 'Events' | 'Alerts' | 'More', undefined>;
+
+/** Every screen of a signed-in owner, with what it is opened with. */
+export type Routes = {
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+
+  // Dogs
+  MyDogs: undefined;
+  DogEditor: { dog: Dog } | undefined;
+  DogProfile: { dogId: string };
+
+  // Chat
+  Inbox: undefined;
+  Chat: { conversationId: string };
+
+  // Safety
+  BlockedOwners: undefined;
+  FlagEditor: { targetType: FlagTargetType; targetId: string; conversationId?: string };
+
+  // Places
+  PlaceDetail: { placeId: string };
+  PlaceEditor: { placeId?: string; near?: Point } | undefined;
+
+  // Events
+  EventDetail: { eventId: string };
+  EventEditor: { invitee?: OwnerCard; placeId?: string; official?: boolean } | undefined;
+
+  // Partners
+  Partner: { partnerId: string };
+  PartnerEditor: { partnerId: string };
+  OrganizerEvents: undefined;
+
+  // Lost and found
+  ReportDetail: { reportId: string };
+  ReportEditor: undefined;
+
+  // News, offers and support
+  News: undefined;
+  Offers: undefined;
+  StaffOffers: undefined;
+  Support: undefined;
+  StaffTickets: undefined;
+
+  // Account
+  ProfileEditor: undefined;
+  Settings: undefined;
+
+  // Staff
+  Staff: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,0 +1,7 @@
+import { useSocketConnection } from '@/hooks/server/use-socket-connection';
+
+/** What runs behind every screen once an owner is Home. A component, so it re-renders no tab. */
+export function StandingWork(): null {
+  useSocketConnection();
+  return null;
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InboxButton } from '@/components/chat/InboxButton';
+import { Avatar } from '@/components/photos/Avatar';
+import { RowCard } from '@/components/ui/Card';
+import { DangerRow, Row } from '@/components/ui/Row';
+import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { LargeTitleBar } from '@/components/ui/TopBar';
+import { useAccount } from '@/hooks/account/use-account';
+import { useSignOut } from '@/hooks/account/use-sign-out';
+import { useStack } from '@/hooks/app/use-stack';
+import { useMyDogs } from '@/hooks/dogs/use-my-dogs';
+
+export function MoreScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useStack();
+  const account = useAccount();
+  const dogs = useMyDogs().data ?? [];
+  const signOut = useSignOut();
+
+  return (
+    <Screen>
+      <LargeTitleBar title={t('common.tabs.More')}>
+        <InboxButton />
+      </LargeTitleBar>
+      <ScrollBody>
+        <RowCard>
+          <Row
+            leading={<Avatar photoKey={dogs[0]?.photoKeys[0]} size={56} />}
+            title={account.displayName}
+            strong
+            detail={account.homeCity}
+            onPress={() => navigate('ProfileEditor')}
+          />
+          <Row
+            icon="paw-outline"
+            title={t('more.myDogs')}
+            value={dogs.map((dog) => dog.name).join(', ')}
+            onPress={() => navigate('MyDogs')}
+          />
+        </RowCard>
+        <RowCard>
+          <Row icon="newspaper-outline" title={t('more.news')} onPress={() => navigate('News')} />
+          <Row
+            icon="pricetag-outline"
+            title={t('more.offers')}
+            onPress={() => navigate('Offers')}
+          />
+        </RowCard>
+        <RowCard>
+          <Row
+            icon="settings-outline"
+            title={t('more.settings')}
+            onPress={() => navigate('Settings')}
+          />
+          <Row
+            icon="ban-outline"
+            title={t('more.blockedOwners')}
+            onPress={() => navigate('BlockedOwners')}
+          />
+          <Row
+            icon="help-buoy-outline"
+            title={t('more.support')}
+            onPress={() => navigate('Support')}
+          />
+        </RowCard>
+        <RowCard>
+          <DangerRow label={t('more.signOut.action')} onPress={signOut} />
+        </RowCard>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Services } from '../services';
+import { readBuildSettings } from './build-settings';
+import { haptics } from './haptics';
+import { links } from './links';
+import { location } from './location';
+import { connectivity, openSocket } from './network';
+import { photos } from './photos';
+import { sharing } from './sharing';
+import { createSignInProvider } from './sign-in';
+import { storage, tokenStorage } from './storage';
+
+export function createDeviceServices(): Services {
+  const settings = readBuildSettings();
+  return {
+    serverUrl: settings.serverUrl,
+    connectivity,
+    haptics,
+    links,
+    location,
+    openSocket,
+    photos,
+    sharing,
+    signInProvider: createSignInProvider(settings),
+    storage,
+    tokenStorage,
+  };
+}

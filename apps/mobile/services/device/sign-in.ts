@@ -1,0 +1,50 @@
+import { withTimeout } from 'es-toolkit/promise';
+import {
+  AuthRequest,
+  Prompt,
+  exchangeCodeAsync,
+  fetchDiscoveryAsync,
+  makeRedirectUri,
+} from 'expo-auth-session';
+import type { SignInProvider } from '../sign-in';
+import type { BuildSettings } from './build-settings';
+
+/** For each call to the provider. The time that the owner spends on its page is not limited. */
+const PROVIDER_TIMEOUT_MS = 15_000;
+
+type ProviderSettings = Pick<BuildSettings, 'issuer' | 'clientId' | 'providerName'>;
+
+export function createSignInProvider(settings: ProviderSettings): SignInProvider {
+  const { issuer, clientId, providerName } = settings;
+
+  async function requestIdToken(): Promise<string | null> {
+    const discovery = await withTimeout(() => fetchDiscoveryAsync(issuer), PROVIDER_TIMEOUT_MS);
+    const redirectUri = makeRedirectUri({ scheme: 'wagabout', path: 'sign-in' });
+    // Without the prompt, the provider's cookie would sign the last account straight back in.
+    const request = new AuthRequest({
+      clientId,
+      redirectUri,
+      scopes: ['openid'],
+      prompt: Prompt.Login,
+    });
+
+    const result = await request.promptAsync(discovery);
+    if (result.type === 'error' && result.params.error !== 'access_denied') throw result.error;
+    if (result.type !== 'success') return null;
+
+    const exchange = {
+      clientId,
+      redirectUri,
+      code: result.params.code ?? '',
+      extraParams: { code_verifier: request.codeVerifier ?? '' },
+    };
+    const { idToken } = await withTimeout(
+      () => exchangeCodeAsync(exchange, discovery),
+      PROVIDER_TIMEOUT_MS,
+    );
+    if (!idToken) throw new Error('The provider sent no ID token.');
+    return idToken;
+  }
+
+  return { name: providerName, requestIdToken };
+}

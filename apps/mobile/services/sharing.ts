@@ -1,0 +1,11 @@
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
+  copyText(text: string): Promise<void>;
+}

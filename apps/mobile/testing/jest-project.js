@@ -1,0 +1,30 @@
+const path = require('node:path');
+
+/** Packages that ship modules or JSX, which jest has to transform. */
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gluestack-',
+  '@legendapp',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@rnmapbox',
+  'supercluster',
+  'kdbush',
+];
+
+/** The jest settings that run the app's code as an iOS or Android phone would. */
+module.exports = function jestProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-reanimated/jest/resolver',
+    moduleNameMapper: { '^@/(.*)$': path.join(__dirname, '../$1') },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    setupFiles: [path.join(__dirname, 'native-mocks.js')],
+  };
+};
