@@ -1,0 +1,30 @@
+import { createSignInProvider } from '@/services/device/sign-in';
+import type { Services } from '@/services/services';
+import { DEV_CLIENT_ID, DEV_PROVIDER_NAME } from '../provider-client';
+import { links } from './links';
+import { createLocation } from './location';
+import { connectivity, openSocket } from './network';
+import { photos } from './photos';
+import { sharing } from './sharing';
+import { storage, tokenStorage } from './storage';
+
+const serverUrl = String(process.env.EXPO_PUBLIC_SERVER_URL);
+
+export const browserServices: Services = {
+  serverUrl,
+  connectivity,
+  haptics: { success: () => navigator.vibrate?.(20) },
+  links,
+  location: createLocation(serverUrl),
+  openSocket,
+  photos,
+  sharing,
+  // The phone's own service, which works in a browser too.
+  signInProvider: createSignInProvider({
+    issuer: String(process.env.EXPO_PUBLIC_OIDC_ISSUER),
+    clientId: DEV_CLIENT_ID,
+    providerName: DEV_PROVIDER_NAME,
+  }),
+  storage,
+  tokenStorage,
+};

@@ -1,0 +1,12 @@
+import { inTransaction, type Context } from '@wagabout/api/platform/context';
+import { addOwners } from './owners.ts';
+
+/** Fills an empty database through the server's own rules, so it holds only what owners could. */
+export function addSampleDataOnce(context: Context): Promise<void> {
+  return inTransaction(context, async (context) => {
+    const someone = await context.db.selectFrom('users').select('id').limit(1).executeTakeFirst();
+    if (someone) return;
+
+    await addOwners(context);
+  });
+}
