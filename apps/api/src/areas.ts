@@ -1,7 +1,7 @@
 import { accountsArea } from './accounts/area.ts';
 import { dogsArea } from './dogs/area.ts';
-import { geocodingArea } from './geocoding/area.ts';
 import { eventsArea } from './events/area.ts';
+import { geocodingArea } from './geocoding/area.ts';
 import { healthArea } from './health/area.ts';
 import { notificationsArea } from './notifications/area.ts';
 import { pagesArea } from './pages/area.ts';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { DOG_LIMITS } from './dogs.ts';
 import type { Endpoints } from './endpoint.ts';
 import { EVENT_LIMITS } from './event-fields.ts';
 import { eventSchema, guestResponseSchema } from './events.ts';
-import { DOG_LIMITS } from './dogs.ts';
 import { idParamsSchema, idSchema, instantSchema, pageOf, pageQuerySchema } from './fields.ts';
 import { photoKeySchema } from './photos.ts';
 import { line, paragraph, required } from './text.ts';

@@ -1,0 +1,17 @@
+import { configure } from '@testing-library/react-native';
+import { resetServer } from '@wagabout/api/testing/controls';
+import { View } from 'react-native';
+
+// The preset replaces these with stubs that reach nothing.
+Object.assign(globalThis, globalThis.nodeNetwork);
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// The dropdown opens only once it has measured itself.
+View.prototype.measureInWindow = (report) => report(0, 0, 300, 48);
+
+beforeEach(async () => {
+  // Replies from a real server arrive when they like, so no act() can be around them.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await resetServer();
+});

@@ -1,0 +1,57 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { chromium } from 'playwright-core';
+
+function findChromium() {
+  const candidates = process.env.PATH.split(path.delimiter).flatMap((folder) =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)),
+  );
+  const found = process.env.CHROMIUM || candidates.find((file) => existsSync(file));
+  if (!found) throw new Error('Put chromium on PATH, or set CHROMIUM to where it is.');
+  return found;
+}
+
+export const launchBrowser = () => chromium.launch({ executablePath: findChromium() });
+
+/** The words or the labelled control on top, since screens underneath stay in the page. */
+const named = (page, name) =>
+  page
+    .getByText(name, { exact: true })
+    .or(page.getByLabel(name, { exact: true }))
+    .and(page.locator(':not([aria-hidden=true] *)'))
+    .filter({ visible: true })
+    .last();
+
+/** The preview in a window of a phone's size, with a phone's safe areas. It allows what it is asked. */
+export async function openPreview(browser, url, { width = 390, colorScheme = 'light' } = {}) {
+  const viewport = { width, height: width < 360 ? 640 : 844 };
+  const context = await browser.newContext({
+    viewport,
+    colorScheme,
+    timezoneId: 'America/Chicago',
+  });
+  const page = await context.newPage();
+  page.on('dialog', (dialog) => dialog.accept());
+  const devTools = await context.newCDPSession(page);
+  const insets = width < 360 ? { top: 20 } : { top: 47, bottom: 34 };
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // The first visit waits for the whole app to be bundled.
+  await page.goto(url, { timeout: 600_000 });
+
+  return {
+    page,
+    shown: (name) => named(page, name).waitFor(),
+    type: (label, text) =>
+      page.getByRole('textbox', { name: label, exact: true }).last().fill(text),
+    async tap(...names) {
+      for (const name of names) await named(page, name).click();
+    },
+    async signInAs(login) {
+      const [provider] = await Promise.all([
+        page.waitForEvent('popup'),
+        named(page, /^Continue with/).click(),
+      ]);
+      await provider.getByText(login, { exact: true }).click({ noWaitAfter: true });
+    },
+  };
+}
