@@ -31,6 +31,13 @@ test.each([
   expect(reply).toMatchObject({ status: 422, body: { fields: { [field]: expect.any(String) } } });
 });
 
+test.each(['Dick’s Sporting Goods', 'Dickinson Park', 'Cummings Park'])(
+  'takes the real name %j',
+  async (name) => {
+    expect(await newPlace(await newOwner(), { name })).toMatchObject({ name });
+  },
+);
+
 test('refuses an amenity that is not on the list', async () => {
   const reply = await (await newOwner()).post('/places', placeFields({ amenities: ['pool'] }));
 

@@ -3,11 +3,14 @@ import { invalid } from '../platform/errors.ts';
 
 const DOG_WORDS = ['shih tzu', 'shihtzu', 'shitzu', 'cocker', 'cockapoo', 'cockalier'];
 
+/** Surnames, and the stores and parks that are named after people. */
+const REAL_NAMES = ["dick's", 'dick’s', 'dickerson', 'dickey', 'dickinson', 'dickson', 'cummings'];
+
 const { blacklistedTerms, whitelistedTerms = [] } = englishDataset.build();
 const matcher = new RegExpMatcher({
   ...englishRecommendedTransformers,
   blacklistedTerms,
-  whitelistedTerms: [...whitelistedTerms, ...DOG_WORDS],
+  whitelistedTerms: [...whitelistedTerms, ...DOG_WORDS, ...REAL_NAMES],
 });
 
 /** For the names and titles that strangers see. Takes each text under its field's name. */
