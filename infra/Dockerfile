@@ -1,0 +1,17 @@
+FROM node:24-slim
+WORKDIR /app
+
+COPY package.json package-lock.json .npmrc ./
+COPY packages/contract/package.json packages/contract/
+COPY apps/api/package.json apps/api/
+RUN npm ci --omit=dev --workspace @wagabout/api --workspace @wagabout/contract
+
+COPY packages/contract/src packages/contract/src
+COPY apps/api/src apps/api/src
+
+RUN install --directory --owner=node /photos
+USER node
+ENV HOST=0.0.0.0 PORT=3000 MEDIA_DIR=/photos
+EXPOSE 3000
+HEALTHCHECK CMD ["node", "-e", "fetch('http://127.0.0.1:3000/health').then((reply) => process.exit(reply.ok ? 0 : 1))"]
+CMD ["node", "apps/api/src/main.ts"]
