@@ -17,6 +17,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       last_seen_at timestamptz(3) not null,
       contact_text text check (char_length(contact_text) <= 1600),
       status report_status not null default 'open',
+      alerted boolean not null default false,
       expires_at timestamptz(3) not null,
       created_at timestamptz(3) not null
     );
@@ -24,5 +25,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index reports_reporter on reports (reporter_id);
     create index reports_dog on reports (dog_id) where dog_id is not null;
     create index reports_photo on reports (photo_key);
+    create index reports_to_alert on reports (created_at) where status = 'open' and not alerted;
+
+    -- An alert finds its recipients by either point.
+    create index users_home_point on users (home_lat, home_lng);
+    create index users_last_point on users (last_lat, last_lng) where last_lat is not null;
   `.execute(db);
 }
