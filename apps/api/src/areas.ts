@@ -9,6 +9,7 @@ import { partnersArea } from './partners/area.ts';
 import { photosArea } from './photos/area.ts';
 import { placesArea } from './places/area.ts';
 import type { Area } from './platform/area.ts';
+import { safetyArea } from './safety/area.ts';
 
 export const areas: Area[] = [
   // In alphabetical order.
@@ -22,4 +23,5 @@ export const areas: Area[] = [
   partnersArea,
   photosArea,
   placesArea,
+  safetyArea,
 ];

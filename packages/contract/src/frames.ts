@@ -14,6 +14,8 @@ export const serverFrameSchemas = {
   /** The answer to a frame that could not be read. */
   error: errorBodySchema,
   'notification.new': notificationSchema,
+  /** The owner read their Activity, perhaps on another phone. */
+  'activity.read': z.object({}),
   /** `dogId` and `ownerId` are the other side's. */
   'wag.mutual': z.object({ dogId: idSchema, ownerId: idSchema }),
   'event.updated': z.object({ eventId: idSchema }),

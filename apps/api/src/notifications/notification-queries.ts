@@ -8,6 +8,9 @@ import { noBlockBetween } from '../safety/block-rule.ts';
 
 export type NotificationRow = Selectable<Notifications>;
 
+/** A lost dog matters more than a quarrel. */
+export const KIND_THAT_CROSSES_BLOCKS = 'alert';
+
 export async function insertNotification(
   db: Database,
   notification: Insertable<Notifications>,
@@ -22,10 +25,9 @@ export async function insertNotification(
     .select([sql.val(id).as('notificationId'), 'users.id', sql.val(createdAt).as('createdAt')])
     .where(isRecipient);
   if (toggle) recipients = recipients.where(sql.ref<boolean>(`notify_${toggle}`));
-  if (actorId) {
-    recipients = recipients
-      .where('users.id', '<>', actorId)
-      .where((eb) => noBlockBetween(actorId, eb.ref('users.id')));
+  if (actorId) recipients = recipients.where('users.id', '<>', actorId);
+  if (actorId && kind !== KIND_THAT_CROSSES_BLOCKS) {
+    recipients = recipients.where((eb) => noBlockBetween(actorId, eb.ref('users.id')));
   }
 
   await db

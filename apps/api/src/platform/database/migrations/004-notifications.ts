@@ -25,6 +25,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check (num_nulls(subject_type, subject_id) in (0, 2))
     );
     create index notifications_actor on notifications (actor_id);
+    create index notifications_age on notifications (created_at);
     create index notifications_subject on notifications (subject_id);
     create index notifications_photo on notifications (photo_key) where photo_key is not null;
 
@@ -38,5 +39,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index notification_recipients_by_user
       on notification_recipients (user_id, created_at, notification_id);
+    create index notification_recipients_unread
+      on notification_recipients (user_id, created_at, notification_id) where read_at is null;
   `.execute(db);
 }

@@ -1,0 +1,93 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../platform/database/connection.ts';
+import { isAnyOf } from '../platform/database/expressions.ts';
+import type { DB } from '../platform/database/tables.ts';
+import { noBlockBetween } from '../safety/block-rule.ts';
+import { KIND_THAT_CROSSES_BLOCKS, type NotificationRow } from './notification-queries.ts';
+
+/** The two lists that an owner's notifications are read through. */
+const LISTS = {
+  activity: sql<boolean>`kind <> 'message'`,
+  unshown: sql<boolean>`read_at is null and shown_at is null`,
+};
+export type ListName = keyof typeof LISTS;
+
+function receivedBy(
+  db: Database,
+  userId: string,
+  list: ListName,
+): SelectQueryBuilder<DB, 'notificationRecipients' | 'notifications', object> {
+  return db
+    .selectFrom('notificationRecipients')
+    .innerJoin('notifications', 'id', 'notificationId')
+    .where('userId', '=', userId)
+    .where(LISTS[list])
+    .where((eb) =>
+      eb('kind', '=', KIND_THAT_CROSSES_BLOCKS).or(noBlockBetween(userId, eb.ref('actorId'))),
+    );
+}
+
+export function selectReceived(
+  db: Database,
+  userId: string,
+  list: ListName,
+  { before, limit }: { before: [createdAt: string, id: string] | undefined; limit: number },
+): Promise<(NotificationRow & { readAt: Date | null })[]> {
+  let received = receivedBy(db, userId, list);
+  if (before) {
+    received = received.where(
+      sql<boolean>`(notification_recipients.created_at, notification_id) < (${sql.join(before)})`,
+    );
+  }
+  return received
+    .selectAll('notifications')
+    .select('readAt')
+    .orderBy('notificationRecipients.createdAt', 'desc')
+    .orderBy('notificationId', 'desc')
+    .limit(limit)
+    .execute();
+}
+
+export function selectUnreadCount(db: Database, userId: string): Promise<{ count: number }> {
+  return receivedBy(db, userId, 'activity')
+    .select(sql<number>`count(*)::int`.as('count'))
+    .where('readAt', 'is', null)
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateReadThrough(
+  db: Database,
+  userId: string,
+  through: Date,
+  readAt: Date,
+): Promise<void> {
+  await db
+    .updateTable('notificationRecipients')
+    .from('notifications')
+    .set({ readAt })
+    .whereRef('id', '=', 'notificationId')
+    .where('userId', '=', userId)
+    .where('readAt', 'is', null)
+    .where('notificationRecipients.createdAt', '<=', through)
+    .where(LISTS.activity)
+    .execute();
+}
+
+export async function updateShown(
+  db: Database,
+  userId: string,
+  ids: string[],
+  shownAt: Date,
+): Promise<void> {
+  await db
+    .updateTable('notificationRecipients')
+    .set({ shownAt })
+    .where('userId', '=', userId)
+    .where(isAnyOf('notificationId', ids))
+    .where('shownAt', 'is', null)
+    .execute();
+}
+
+export async function deleteNotificationsBefore(db: Database, cutoff: Date): Promise<void> {
+  await db.deleteFrom('notifications').where('createdAt', '<', cutoff).execute();
+}

@@ -1,0 +1,39 @@
+import { idSchema, instantSchema } from '@wagabout/contract';
+import type { OwnerCard, Page, PageQuery } from '@wagabout/contract';
+import { z } from 'zod';
+import { selectAccount } from '../accounts/account-queries.ts';
+import { separateInEvents } from '../events/departures.ts';
+import { inTransaction, type Context } from '../platform/context.ts';
+import { readCursor, toPage } from '../platform/database/paging.ts';
+import { invalid, notFound } from '../platform/errors.ts';
+import type { Viewer } from '../platform/viewer.ts';
+import { deleteBlock, insertBlock, selectBlocks } from './block-queries.ts';
+
+const sortKeySchema = z.tuple([instantSchema, idSchema]);
+
+export async function listBlockedOwners(
+  { db }: Context,
+  viewer: Viewer,
+  { cursor }: PageQuery,
+): Promise<Page<OwnerCard>> {
+  return toPage(
+    await selectBlocks(db, viewer.id, readCursor(sortKeySchema, cursor)),
+    ({ owner }) => owner,
+    ({ owner, createdAt }) => [createdAt, owner.id],
+  );
+}
+
+export function blockOwner(context: Context, viewer: Viewer, userId: string): Promise<void> {
+  if (userId === viewer.id) throw invalid({ userId: 'You can’t block yourself.' });
+
+  return inTransaction(context, async (context) => {
+    const { db, clock } = context;
+    if (!(await selectAccount(db, userId))) throw notFound('This owner isn’t available.');
+    await insertBlock(db, { blockerId: viewer.id, blockedId: userId, createdAt: clock.now() });
+    await separateInEvents(context, viewer.id, userId);
+  });
+}
+
+export function unblockOwner({ db }: Context, viewer: Viewer, userId: string): Promise<void> {
+  return deleteBlock(db, viewer.id, userId);
+}
