@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { messageRejectionSchema, messageSchema, outgoingMessageSchema } from './chat.ts';
 import { errorBodySchema } from './errors.ts';
 import { idSchema } from './fields.ts';
 import { notificationSchema } from './notifications.ts';
@@ -13,6 +14,10 @@ export const serverFrameSchemas = {
   pong: z.object({}),
   /** The answer to a frame that could not be read. */
   error: errorBodySchema,
+  'message.new': messageSchema,
+  'message.rejected': messageRejectionSchema,
+  /** The owner has read it, perhaps on another of their phones. */
+  'conversation.read': z.object({ conversationId: idSchema }),
   'notification.new': notificationSchema,
   /** The owner read their Activity, perhaps on another phone. */
   'activity.read': z.object({}),
@@ -32,6 +37,7 @@ export type ServerFrame = {
 /** The `data` of each frame that the phone sends, by `type`. */
 export const phoneFrameSchemas = {
   ping: z.object({}),
+  'message.send': outgoingMessageSchema,
 };
 
 export type PhoneFrameType = keyof typeof phoneFrameSchemas;
