@@ -1,7 +1,9 @@
+import { useLocationSync } from '@/hooks/account/use-location-sync';
 import { useSocketConnection } from '@/hooks/server/use-socket-connection';
 
 /** What runs behind every screen once an owner is Home. A component, so it re-renders no tab. */
 export function StandingWork(): null {
+  useLocationSync();
   useSocketConnection();
   return null;
 }

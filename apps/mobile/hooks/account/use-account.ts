@@ -11,8 +11,13 @@ export function useAccount(): Account {
   return useProvided(AccountContext);
 }
 
-/** Returns a function that takes the account from a write's reply, with no second request. */
-export function useSetAccount(): (account: Account) => void {
+/** Returns a function that takes the account, or some of its fields, from a write's reply. */
+export function useSetAccount(): (fields: Partial<Account>) => void {
   const queryClient = useQueryClient();
-  return (account) => void queryClient.setQueryData(keyOf(accountEndpoints.get, {}), account);
+  const queryKey = keyOf(accountEndpoints.get, {});
+  return (fields) => {
+    queryClient.setQueryData<Account>(queryKey, (account) => account && { ...account, ...fields });
+    // A read that is under way may predate the write, so it starts over.
+    void queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' });
+  };
 }

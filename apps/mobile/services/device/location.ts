@@ -9,14 +9,18 @@ import type { Location } from '../location';
 
 const FIX_TIMEOUT_MS = 10_000;
 
+// Closing Android's settings dialog is a return to the foreground, which would open it again.
+const FIX_OPTIONS = { accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false };
+
 export const location: Location = {
-  getPermission: async () => (await getForegroundPermissionsAsync()).status,
+  async getPermission() {
+    const { status, canAskAgain } = await getForegroundPermissionsAsync();
+    // Android asks again after a first refusal, and after "Only this time".
+    return status === 'denied' && canAskAgain ? 'undetermined' : status;
+  },
   requestPermission: async () => (await requestForegroundPermissionsAsync()).status,
   getPosition: () =>
-    withTimeout(
-      () => getCurrentPositionAsync({ accuracy: Accuracy.Balanced }),
-      FIX_TIMEOUT_MS,
-    ).then(
+    withTimeout(() => getCurrentPositionAsync(FIX_OPTIONS), FIX_TIMEOUT_MS).then(
       ({ coords }) => ({ lat: coords.latitude, lng: coords.longitude }),
       () => null,
     ),

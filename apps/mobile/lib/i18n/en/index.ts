@@ -1,3 +1,4 @@
+export { account } from './account';
 export { chat } from './chat';
 export { common } from './common';
 export { more } from './more';

@@ -1,0 +1,54 @@
+import { useQueryClient, type Query } from '@tanstack/react-query';
+import { accountEndpoints, distanceKm, type Point } from '@wagabout/contract';
+import { noop } from 'es-toolkit/function';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useIsOnline } from '@/hooks/app/use-is-online';
+import { useSession } from '@/hooks/app/use-session';
+import { useAccount, useSetAccount } from './use-account';
+import { useLocating, useLocation } from './use-location';
+
+/** Two fixes taken in one spot differ by less than this. */
+const SMALLEST_MOVE_KM = 0.1;
+
+function useSendPosition(): void {
+  const { api } = useSession();
+  const account = useAccount();
+  const setAccount = useSetAccount();
+  const { position } = useLocation();
+  const isOnline = useIsOnline();
+
+  const send = useEffectEvent(async (point: Point | null): Promise<void> => {
+    if (!point && !account.lastPoint) return;
+    const { origin, lastPoint, lastPointAt } = await (point
+      ? api.call(accountEndpoints.setLocation, { body: point })
+      : api.call(accountEndpoints.clearLocation, {}));
+    setAccount({ origin, lastPoint, lastPointAt });
+  });
+
+  useEffect(() => {
+    // After a failure the old origin serves until the next fix.
+    if (isOnline && position !== undefined) send(position).catch(noop);
+  }, [position, isOnline]);
+}
+
+function useRefreshOnMove(): void {
+  const queryClient = useQueryClient();
+  const { origin } = useAccount();
+  const originOfReads = useRef(origin);
+
+  useEffect(() => {
+    const before = originOfReads.current;
+    if (!origin || (before && distanceKm(before, origin) < SMALLEST_MOVE_KM)) return;
+    originOfReads.current = origin;
+
+    const reads = { predicate: ({ queryKey }: Query) => queryKey[0] !== accountEndpoints.get.path };
+    void queryClient.cancelQueries(reads).then(() => queryClient.invalidateQueries(reads));
+  }, [origin, queryClient]);
+}
+
+/** Keeps the owner's origin where the phone is, and the screens measured from it. */
+export function useLocationSync(): void {
+  useLocating();
+  useSendPosition();
+  useRefreshOnMove();
+}
