@@ -3,12 +3,16 @@ import { dogsArea } from './dogs/area.ts';
 import { eventsArea } from './events/area.ts';
 import { geocodingArea } from './geocoding/area.ts';
 import { healthArea } from './health/area.ts';
+import { newsArea } from './news/area.ts';
 import { notificationsArea } from './notifications/area.ts';
+import { offersArea } from './offers/area.ts';
 import { pagesArea } from './pages/area.ts';
 import { partnersArea } from './partners/area.ts';
 import { photosArea } from './photos/area.ts';
 import { placesArea } from './places/area.ts';
 import type { Area } from './platform/area.ts';
+import { reportsArea } from './reports/area.ts';
+import { supportArea } from './support/area.ts';
 import { safetyArea } from './safety/area.ts';
 
 export const areas: Area[] = [
@@ -18,10 +22,14 @@ export const areas: Area[] = [
   geocodingArea,
   eventsArea,
   healthArea,
+  newsArea,
   notificationsArea,
+  offersArea,
   pagesArea,
   partnersArea,
   photosArea,
   placesArea,
+  reportsArea,
   safetyArea,
+  supportArea,
 ];

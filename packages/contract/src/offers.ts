@@ -8,15 +8,15 @@ import {
   pageOf,
   pageQuerySchema,
 } from './fields.ts';
-import { line, paragraph, required } from './text.ts';
+import { line, orBlank, paragraph, required } from './text.ts';
 
 export const OFFER_LIMITS = { title: 80, body: 500, code: 40 } as const;
 
 export const offerFieldsSchema = z.object({
   title: required(line(OFFER_LIMITS.title), 'Give the offer a title.'),
   body: required(paragraph(OFFER_LIMITS.body), 'Say what owners get.'),
-  code: line(OFFER_LIMITS.code).nullish(),
-  link: linkSchema.nullish(),
+  code: orBlank(line(OFFER_LIMITS.code)).optional(),
+  link: orBlank(linkSchema).optional(),
   startsAt: instantSchema,
   endsAt: instantSchema,
 });

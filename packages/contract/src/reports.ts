@@ -4,7 +4,7 @@ import type { Endpoints } from './endpoint.ts';
 import { idParamsSchema, idSchema, instantSchema, pageOf, pageQuerySchema } from './fields.ts';
 import { pointSchema } from './geo.ts';
 import { photoKeySchema } from './photos.ts';
-import { line, paragraph, required } from './text.ts';
+import { line, orBlank, paragraph, required } from './text.ts';
 
 export const REPORT_LIMITS = { description: 500, contactText: 100, open: 3, lifeDays: 30 } as const;
 export const ALERT_RADIUS_KM = 25;
@@ -17,7 +17,7 @@ export const reportFieldsSchema = z.object({
   description: required(paragraph(REPORT_LIMITS.description), 'Describe the dog.'),
   lastSeenPoint: pointSchema,
   lastSeenAt: instantSchema,
-  contactText: line(REPORT_LIMITS.contactText).nullish(),
+  contactText: orBlank(line(REPORT_LIMITS.contactText)).optional(),
   dogId: idSchema.nullish(),
 });
 export type ReportFields = z.infer<typeof reportFieldsSchema>;

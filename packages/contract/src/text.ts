@@ -35,3 +35,12 @@ export function line(max: number): z.ZodString {
 export function required(text: z.ZodString, message: string): z.ZodString {
   return text.refine((value) => VISIBLE_CHARACTER.test(value), message);
 }
+
+/** A field that may be left blank, and is then null. */
+export function orBlank(text: z.ZodType<string, string>): z.ZodType<string | null, string | null> {
+  return z
+    .string('Enter some text.')
+    .nullable()
+    .overwrite((given) => given?.trim() || null)
+    .pipe(text.nullable());
+}

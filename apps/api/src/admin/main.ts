@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { collectNewsCommand } from './collect-news.ts';
 import { findUserCommand } from './find-user.ts';
 import { grantRoleCommand } from './grant-role.ts';
 import { importAddressesCommand } from './import-addresses.ts';
@@ -10,7 +11,8 @@ const program = new Command('npm run admin --')
   .addCommand(findUserCommand)
   .addCommand(grantRoleCommand)
   .addCommand(importPlacesCommand)
-  .addCommand(importAddressesCommand);
+  .addCommand(importAddressesCommand)
+  .addCommand(collectNewsCommand);
 
 function explain({ code, message }: NodeJS.ErrnoException): string {
   if (code?.startsWith('Z_')) return `The gzip file is damaged or cut short (${message}).`;

@@ -57,3 +57,15 @@ export function selectForRecipients(
     .where('id', '=', id)
     .executeTakeFirst();
 }
+
+export async function deleteNotificationsAbout(
+  db: Database,
+  kind: NotificationRow['kind'],
+  subjectId: string,
+): Promise<void> {
+  await db
+    .deleteFrom('notifications')
+    .where('kind', '=', kind)
+    .where('subjectId', '=', subjectId)
+    .execute();
+}

@@ -1,0 +1,67 @@
+import { ALERT_RADIUS_KM, type Point, type Report } from '@wagabout/contract';
+import type { SelectQueryBuilder } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Database } from '../platform/database/connection.ts';
+import { isWithinKm } from '../platform/database/geo.ts';
+import { newestFirst } from '../platform/database/newest-first.ts';
+import type { DB } from '../platform/database/tables.ts';
+import { noBlockBetween } from '../safety/block-rule.ts';
+import { isOpen, type ReportRow } from './report-queries.ts';
+
+export interface ReportViewRow extends ReportRow {
+  reporterName: string;
+  isUnblocked: boolean;
+  dog: (NonNullable<Report['dog']> & { listed: boolean }) | null;
+}
+
+function visibleReports(
+  db: Database,
+  viewerId: string,
+): SelectQueryBuilder<DB, 'reports' | 'users', ReportViewRow> {
+  return db
+    .selectFrom('reports')
+    .innerJoin('users', 'users.id', 'reports.reporterId')
+    .selectAll('reports')
+    .select((eb) => [
+      'users.displayName as reporterName',
+      noBlockBetween(viewerId, eb.ref('reports.reporterId')).as('isUnblocked'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('dogs')
+          .select(['name', 'breed', 'sex', 'size', 'listed'])
+          .whereRef('dogs.id', '=', 'reports.dogId'),
+      ).as('dog'),
+    ])
+    .where('reports.status', '<>', 'removed')
+    .where('users.suspensionReason', 'is', null);
+}
+
+export function selectReportView(
+  db: Database,
+  viewerId: string,
+  id: string,
+): Promise<ReportViewRow | undefined> {
+  return visibleReports(db, viewerId).where('reports.id', '=', id).executeTakeFirst();
+}
+
+export function selectReportsNear(
+  db: Database,
+  viewerId: string,
+  { origin, now, cursor }: { origin: Point; now: Date; cursor: string | undefined },
+): Promise<ReportViewRow[]> {
+  const inRange = visibleReports(db, viewerId)
+    .where(isOpen(now))
+    .where(isWithinKm({ lat: 'reports.lat', lng: 'reports.lng' }, origin, ALERT_RADIUS_KM));
+  return newestFirst(inRange, ['reports.createdAt', 'reports.id'], cursor).execute();
+}
+
+export function selectUnresolvedReportsOf(
+  db: Database,
+  reporterId: string,
+): Promise<ReportViewRow[]> {
+  return visibleReports(db, reporterId)
+    .where('reports.reporterId', '=', reporterId)
+    .where('reports.status', '=', 'open')
+    .orderBy('reports.expiresAt', 'desc')
+    .execute();
+}
