@@ -1,5 +1,7 @@
 import { accountsArea } from './accounts/area.ts';
 import { dogsArea } from './dogs/area.ts';
+import { nearbyArea } from './nearby/area.ts';
+import { wagsArea } from './wags/area.ts';
 import { eventsArea } from './events/area.ts';
 import { geocodingArea } from './geocoding/area.ts';
 import { healthArea } from './health/area.ts';
@@ -19,6 +21,8 @@ export const areas: Area[] = [
   // In alphabetical order.
   accountsArea,
   dogsArea,
+  nearbyArea,
+  wagsArea,
   geocodingArea,
   eventsArea,
   healthArea,

@@ -31,7 +31,7 @@ export const wagEndpoints = {
     access: 'owner',
     rateLimit: 'wags',
     params: idParamsSchema,
-    body: z.object({ fromDogId: idSchema.optional() }).default({}),
+    body: z.object({ fromDogId: idSchema.optional() }),
     response: wagSchema,
     status: 201,
   },

@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { useWrite } from '@/hooks/server/use-write';
+import { DOG_PROFILE_READS } from './dog-reads';
+
+const OUTDATED = [dogEndpoints.mine, ...DOG_PROFILE_READS];
 
 const NEW_DOG = { name: '', breed: '', birthDate: null, bio: '', photoKeys: [], visible: true };
 
@@ -14,9 +17,9 @@ interface DogEditor extends Editor<DogFields> {
 export function useDogEditor(dog: Dog | undefined, onSaved?: () => void): DogEditor {
   const { t } = useTranslation();
   const { confirm } = useOverlays();
-  const createDog = useWrite(dogEndpoints.create, [dogEndpoints.mine, accountEndpoints.get]);
-  const updateDog = useWrite(dogEndpoints.update, [dogEndpoints.mine]);
-  const removeDog = useWrite(dogEndpoints.remove, [dogEndpoints.mine]);
+  const createDog = useWrite(dogEndpoints.create, [...OUTDATED, accountEndpoints.get]);
+  const updateDog = useWrite(dogEndpoints.update, OUTDATED);
+  const removeDog = useWrite(dogEndpoints.remove, OUTDATED);
 
   const editor = useEditor({
     schema: dogFieldsSchema,

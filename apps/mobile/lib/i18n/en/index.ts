@@ -1,6 +1,7 @@
 export { account } from './account';
 export { chat } from './chat';
 export { common } from './common';
+export { dogs } from './dogs';
 export { more } from './more';
 export { myDogs } from './my-dogs';
 export { photos } from './photos';

@@ -25,7 +25,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) not null
     );
     create index dogs_owner on dogs (owner_id, created_at);
-    create index dogs_nearby on dogs (lat, lng, size, energy) include (id, owner_id) where listed;
+    create index dogs_nearby on dogs (lat, lng, id) include (size, energy, owner_id) where listed;
 
     -- Nearby reads one index, so each dog carries its owner's public point and suspension.
     create function copy_owner_to_new_dog() returns trigger language plpgsql as $$
@@ -61,6 +61,17 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check (from_dog_id <> to_dog_id)
     );
     create index wags_received on wags (to_dog_id, from_dog_id);
+
+    -- However a dog leaves the lists, no notification may go on showing its name and photo.
+    create function withdraw_wag_notifications() returns trigger language plpgsql as $$
+    begin
+      delete from notifications where subject_id = old.id and kind in ('wag', 'mutual_wag');
+      return null;
+    end $$;
+    create trigger withdraw_when_unlisted after update on dogs for each row
+      when (old.listed and not new.listed) execute function withdraw_wag_notifications();
+    create trigger withdraw_when_deleted after delete on dogs for each row
+      execute function withdraw_wag_notifications();
 
     create table matches (
       user_id uuid not null references users on delete cascade,

@@ -1,0 +1,1 @@
+export const wag = (from, to, body) => from.post(`/dogs/${to.dog.id}/wag`, body);
