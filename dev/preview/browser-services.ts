@@ -5,6 +5,7 @@ import { links } from './links';
 import { createLocation } from './location';
 import { connectivity, openSocket } from './network';
 import { photos } from './photos';
+import { push } from './push';
 import { sharing } from './sharing';
 import { storage, tokenStorage } from './storage';
 
@@ -18,6 +19,7 @@ export const browserServices: Services = {
   location: createLocation(serverUrl),
   openSocket,
   photos,
+  push,
   sharing,
   // The phone's own service, which works in a browser too.
   signInProvider: createSignInProvider({

@@ -4,6 +4,7 @@ import type { Links } from './links';
 import type { Location } from './location';
 import type { Connectivity, OpenSocket } from './network';
 import type { Photos } from './photos';
+import type { PushGateway } from './push';
 import type { Sharing } from './sharing';
 import type { SignInProvider } from './sign-in';
 import type { KeyValueStorage, TokenStorage } from './storage';
@@ -17,6 +18,7 @@ export interface Services {
   location: Location;
   openSocket: OpenSocket;
   photos: Photos;
+  push: PushGateway;
   sharing: Sharing;
   signInProvider: SignInProvider;
   storage: KeyValueStorage;

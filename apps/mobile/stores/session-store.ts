@@ -16,10 +16,15 @@ export interface SessionState {
 export const SessionStoreContext = createContext<StoreApi<SessionState> | null>(null);
 
 export function createSessionStore(services: Services): StoreApi<SessionState> {
-  const { tokenStorage, storage, photos } = services;
+  const { tokenStorage, storage, photos, push } = services;
 
   async function emptyPhone(): Promise<void> {
-    await Promise.all([tokenStorage.clear(), storage.clear(), photos.clearCache()]);
+    await Promise.all([
+      tokenStorage.clear(),
+      storage.clear(),
+      photos.clearCache(),
+      push.unregister(),
+    ]);
   }
 
   return createStore((set, get) => {

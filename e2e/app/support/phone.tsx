@@ -3,6 +3,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { TINY_PNG } from '@wagabout/api/testing/photos';
 import { AppState } from 'react-native';
 import { App } from '@/App';
+import { createFakePush } from '../../../dev/stand-ins/push';
 
 function createSignal() {
   const handlers = new Set();
@@ -39,6 +40,8 @@ export function newPhone(fields = {}) {
     /** What the owner answers when asked for their location. */
     locationAnswer: 'granted',
     position: null,
+    notificationPermission: 'granted',
+    notificationAnswer: 'granted',
     launchLink: null,
     sockets: [],
     shared: [],
@@ -63,6 +66,15 @@ export function newPhone(fields = {}) {
       await appState.fire('active');
     },
   };
+
+  phone.push = createFakePush({
+    getPermission: () => phone.notificationPermission,
+    askPermission() {
+      if (phone.notificationPermission === 'undetermined')
+        phone.notificationPermission = phone.notificationAnswer;
+      return phone.notificationPermission;
+    },
+  });
 
   phone.services = {
     serverUrl: process.env.TEST_SERVER_URL,
@@ -101,6 +113,7 @@ export function newPhone(fields = {}) {
       upload: jest.fn(uploadTinyPhoto),
       clearCache: jest.fn(async () => {}),
     },
+    push: phone.push,
     sharing: {
       shareText: async (text) => phone.shared.push(text),
       shareFile: async (file) => phone.shared.push(file),

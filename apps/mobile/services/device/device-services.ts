@@ -5,6 +5,7 @@ import { links } from './links';
 import { location } from './location';
 import { connectivity, openSocket } from './network';
 import { photos } from './photos';
+import { push } from './push';
 import { sharing } from './sharing';
 import { createSignInProvider } from './sign-in';
 import { storage, tokenStorage } from './storage';
@@ -19,6 +20,7 @@ export function createDeviceServices(): Services {
     location,
     openSocket,
     photos,
+    push,
     sharing,
     signInProvider: createSignInProvider(settings),
     storage,

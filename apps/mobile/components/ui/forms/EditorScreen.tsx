@@ -36,13 +36,29 @@ export function FormBody({ editor, children }: Props): ReactNode {
   );
 }
 
+interface EditorScreenProps extends Props {
+  title: string;
+  /** What a screen reader calls the ✓, when that is not Save. */
+  submitLabel?: string;
+}
+
 /** A create or edit screen, with its round ✕ and ✓. */
-export function EditorScreen({ title, editor, children }: Props & { title: string }): ReactNode {
+export function EditorScreen({
+  title,
+  submitLabel,
+  editor,
+  children,
+}: EditorScreenProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen>
       <TopBar title={title} exit="close">
-        <RoundButton icon="checkmark" label={t('common.save')} primary onPress={editor.submit} />
+        <RoundButton
+          icon="checkmark"
+          label={submitLabel ?? t('common.save')}
+          primary
+          onPress={editor.submit}
+        />
       </TopBar>
       <FormBody editor={editor}>{children}</FormBody>
     </Screen>

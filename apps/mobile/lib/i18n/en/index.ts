@@ -4,6 +4,7 @@ export { common } from './common';
 export { dogs } from './dogs';
 export { more } from './more';
 export { myDogs } from './my-dogs';
+export { notifications } from './notifications';
 export { photos } from './photos';
 export { safety } from './safety';
 export { signIn } from './sign-in';

@@ -1,0 +1,32 @@
+import { safetyEndpoints, type OwnerCard } from '@wagabout/contract';
+import { useTranslation } from 'react-i18next';
+import { useOverlays } from '@/hooks/app/use-overlays';
+import { useSession } from '@/hooks/app/use-session';
+import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
+import { useWrite } from '@/hooks/server/use-write';
+
+interface BlockedOwners {
+  owners: PagedRead<OwnerCard>;
+  unblock(owner: OwnerCard): Promise<void>;
+}
+
+export function useBlockedOwners(): BlockedOwners {
+  const { t } = useTranslation();
+  const { queryClient } = useSession();
+  const { confirm } = useOverlays();
+  const owners = usePagedRead(safetyEndpoints.blocked, { query: {} });
+  const unblockOwner = useWrite(safetyEndpoints.unblock);
+
+  async function unblock({ id: userId, displayName: name }: OwnerCard): Promise<void> {
+    const confirmed = await confirm({
+      title: t('safety.unblock.title', { name }),
+      message: t('safety.unblock.message'),
+      confirmLabel: t('safety.unblock.action'),
+    });
+    if (!confirmed) return;
+    await unblockOwner({ params: { userId } });
+    void queryClient.invalidateQueries();
+  }
+
+  return { owners, unblock };
+}
