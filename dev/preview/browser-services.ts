@@ -1,6 +1,7 @@
 import { createSignInProvider } from '@/services/device/sign-in';
 import type { Services } from '@/services/services';
 import { DEV_CLIENT_ID, DEV_PROVIDER_NAME } from '../provider-client';
+import { StandInMap } from '../stand-ins/StandInMap';
 import { links } from './links';
 import { createLocation } from './location';
 import { connectivity, openSocket } from './network';
@@ -17,6 +18,7 @@ export const browserServices: Services = {
   haptics: { success: () => navigator.vibrate?.(20) },
   links,
   location: createLocation(serverUrl),
+  MapView: StandInMap,
   openSocket,
   photos,
   push,

@@ -1,5 +1,6 @@
 import { inTransaction, type Context } from '@wagabout/api/platform/context';
 import { addOwners } from './owners.ts';
+import { addPlaces } from './places.ts';
 
 /** Fills an empty database through the server's own rules, so it holds only what owners could. */
 export function addSampleDataOnce(context: Context): Promise<void> {
@@ -8,5 +9,6 @@ export function addSampleDataOnce(context: Context): Promise<void> {
     if (someone) return;
 
     await addOwners(context);
+    await addPlaces(context);
   });
 }

@@ -2,6 +2,7 @@ import { createContext } from 'react';
 import type { Haptics } from './haptics';
 import type { Links } from './links';
 import type { Location } from './location';
+import type { MapView } from './map';
 import type { Connectivity, OpenSocket } from './network';
 import type { Photos } from './photos';
 import type { PushGateway } from './push';
@@ -16,6 +17,7 @@ export interface Services {
   haptics: Haptics;
   links: Links;
   location: Location;
+  MapView: MapView;
   openSocket: OpenSocket;
   photos: Photos;
   push: PushGateway;

@@ -4,6 +4,7 @@ import { TINY_PNG } from '@wagabout/api/testing/photos';
 import { AppState } from 'react-native';
 import { App } from '@/App';
 import { createFakePush } from '../../../dev/stand-ins/push';
+import { StandInMap } from '../../../dev/stand-ins/StandInMap';
 
 function createSignal() {
   const handlers = new Set();
@@ -103,6 +104,7 @@ export function newPhone(fields = {}) {
       },
       getPosition: async () => phone.position,
     },
+    MapView: StandInMap,
     openSocket(url, token) {
       const socket = new WebSocket(url, { headers: { authorization: `Bearer ${token}` } });
       phone.sockets.push(socket.on('error', () => {}));

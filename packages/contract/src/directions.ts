@@ -1,8 +1,11 @@
 import { z } from 'zod';
+import type { Endpoints } from './endpoint.ts';
+import { pointQuerySchema } from './geo.ts';
+import { line } from './text.ts';
 
 export const compassPointSchema = z.enum(['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW']);
 
-export const directionsSchema = z.object({
+const directionsSchema = z.object({
   /** In a straight line. */
   distanceKm: z.number(),
   heading: compassPointSchema,
@@ -10,3 +13,17 @@ export const directionsSchema = z.object({
   links: z.object({ ios: z.string(), android: z.string() }),
 });
 export type Directions = z.infer<typeof directionsSchema>;
+
+const destinationSchema = pointQuerySchema.extend({ name: line(200) });
+export type Destination = z.infer<typeof destinationSchema>;
+
+export const directionsEndpoints = {
+  get: {
+    summary: 'Gives the way from the caller’s origin to a place, a venue or any other point.',
+    method: 'GET',
+    path: '/directions',
+    access: 'owner',
+    query: destinationSchema,
+    response: directionsSchema,
+  },
+} satisfies Endpoints;

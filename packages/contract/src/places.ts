@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { directionsSchema } from './directions.ts';
 import type { Endpoints } from './endpoint.ts';
 import { idParamsSchema, idSchema, instantSchema } from './fields.ts';
 import { pointSchema } from './geo.ts';
@@ -92,14 +91,6 @@ export const placeEndpoints = {
     params: idParamsSchema,
     body: placeFieldsSchema.partial(),
     response: placeDetailSchema,
-  },
-  directions: {
-    summary: 'Gives the way to a place from the caller’s origin.',
-    method: 'GET',
-    path: '/places/:id/directions',
-    access: 'owner',
-    params: idParamsSchema,
-    response: directionsSchema,
   },
   confirm: {
     summary: 'Says that a place is still accurate. An owner may do so once in 30 days.',

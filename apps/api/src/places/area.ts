@@ -1,4 +1,9 @@
-import { placeEndpoints, placeReviewEndpoints, placeSearchEndpoints } from '@wagabout/contract';
+import {
+  directionsEndpoints,
+  placeEndpoints,
+  placeReviewEndpoints,
+  placeSearchEndpoints,
+} from '@wagabout/contract';
 import type { Area } from '../platform/area.ts';
 import { route } from '../platform/http/route.ts';
 import { getDirections } from './directions.ts';
@@ -21,9 +26,7 @@ export const placesArea: Area = {
     route(placeEndpoints.update, ({ context, viewer, params, body }) =>
       editPlace(context, viewer, params.id, body),
     ),
-    route(placeEndpoints.directions, ({ context, viewer, params }) =>
-      getDirections(context, viewer, params.id),
-    ),
+    route(directionsEndpoints.get, async ({ viewer, query }) => getDirections(viewer, query)),
     route(placeEndpoints.confirm, ({ context, viewer, params }) =>
       confirmPlace(context, viewer, params.id),
     ),

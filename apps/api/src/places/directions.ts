@@ -1,10 +1,7 @@
 import { compassPointSchema, distanceKm, toRadians } from '@wagabout/contract';
-import type { Directions, Point } from '@wagabout/contract';
+import type { Destination, Directions, Point } from '@wagabout/contract';
 import { requireOrigin } from '../accounts/origin.ts';
-import type { Context } from '../platform/context.ts';
 import type { Viewer } from '../platform/viewer.ts';
-import { selectPlace } from './place-queries.ts';
-import { requireVisible } from './places.ts';
 
 /** The compass point nearest to the great circle's initial bearing. */
 function headingTo(from: Point, to: Point): Directions['heading'] {
@@ -27,16 +24,11 @@ function mapsLinksTo({ lat, lng }: Point, name: string): Directions['links'] {
   };
 }
 
-export async function getDirections(
-  { db }: Context,
-  viewer: Viewer,
-  id: string,
-): Promise<Directions> {
-  const place = requireVisible(viewer, await selectPlace(db, id));
+export function getDirections(viewer: Viewer, { name, ...point }: Destination): Directions {
   const origin = requireOrigin(viewer);
   return {
-    distanceKm: distanceKm(origin, place),
-    heading: headingTo(origin, place),
-    links: mapsLinksTo(place, place.name),
+    distanceKm: distanceKm(origin, point),
+    heading: headingTo(origin, point),
+    links: mapsLinksTo(point, name),
   };
 }

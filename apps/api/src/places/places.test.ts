@@ -126,11 +126,13 @@ test('forgets confirmations when the policy changes', async () => {
   expect(body).toMatchObject({ confirmedAt: null, canConfirm: true });
 });
 
+const directionsTo = ({ point, name }) => `/directions?${new URLSearchParams({ ...point, name })}`;
+
 test('gives the distance to a place', async () => {
   const owner = await newOwner();
   const place = await newPlace(owner, { point: kmNorth(3) });
 
-  const { body } = await owner.get(`/places/${place.id}/directions`);
+  const { body } = await owner.get(directionsTo(place));
 
   expect(body).toMatchObject({ distanceKm: expect.closeTo(3), heading: 'N' });
 });
@@ -142,7 +144,7 @@ test('gives a heading and a link for each platform’s maps app', async () => {
     point: { lat: 30.2, lng: -97.8 },
   });
 
-  const { body } = await owner.get(`/places/${place.id}/directions`);
+  const { body } = await owner.get(directionsTo(place));
 
   expect(body).toMatchObject({
     heading: 'SW',

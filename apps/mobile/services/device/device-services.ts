@@ -3,6 +3,7 @@ import { readBuildSettings } from './build-settings';
 import { haptics } from './haptics';
 import { links } from './links';
 import { location } from './location';
+import { createMapView } from './map';
 import { connectivity, openSocket } from './network';
 import { photos } from './photos';
 import { push } from './push';
@@ -18,6 +19,7 @@ export function createDeviceServices(): Services {
     haptics,
     links,
     location,
+    MapView: createMapView(settings.mapboxToken),
     openSocket,
     photos,
     push,

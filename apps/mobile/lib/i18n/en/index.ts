@@ -2,6 +2,7 @@ export { account } from './account';
 export { chat } from './chat';
 export { common } from './common';
 export { dogs } from './dogs';
+export { map } from './map';
 export { more } from './more';
 export { myDogs } from './my-dogs';
 export { notifications } from './notifications';
