@@ -70,7 +70,7 @@ export const notificationEndpoints = {
     body: z.object({ through: instantSchema }),
   },
   unshown: {
-    summary: 'Lists the unread notifications that no phone has shown yet, newest first.',
+    summary: 'Lists the recent, unread notifications that no phone has shown yet, newest first.',
     method: 'GET',
     path: '/notifications/unshown',
     access: 'owner',

@@ -5,7 +5,8 @@ import { notificationBroadcast } from './notify.ts';
 import {
   countUnreadActivity,
   deleteOldNotificationsJob,
-  listReceived,
+  listActivity,
+  listUnshown,
   markActivityRead,
   markShown,
 } from './received.ts';
@@ -13,7 +14,7 @@ import {
 export const notificationsArea: Area = {
   routes: [
     route(notificationEndpoints.activity, ({ context, viewer, query }) =>
-      listReceived(context, viewer, 'activity', query),
+      listActivity(context, viewer, query),
     ),
     route(notificationEndpoints.unreadCount, ({ context, viewer }) =>
       countUnreadActivity(context, viewer),
@@ -22,7 +23,7 @@ export const notificationsArea: Area = {
       markActivityRead(context, viewer, body.through),
     ),
     route(notificationEndpoints.unshown, ({ context, viewer, query }) =>
-      listReceived(context, viewer, 'unshown', query),
+      listUnshown(context, viewer, query),
     ),
     route(notificationEndpoints.acknowledge, ({ context, viewer, body }) =>
       markShown(context, viewer, body.ids),

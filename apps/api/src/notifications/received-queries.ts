@@ -12,6 +12,12 @@ const LISTS = {
 };
 export type ListName = keyof typeof LISTS;
 
+interface Stretch {
+  since: Date | undefined;
+  before: [createdAt: string, id: string] | undefined;
+  limit: number;
+}
+
 function receivedBy(
   db: Database,
   userId: string,
@@ -31,9 +37,10 @@ export function selectReceived(
   db: Database,
   userId: string,
   list: ListName,
-  { before, limit }: { before: [createdAt: string, id: string] | undefined; limit: number },
+  { since, before, limit }: Stretch,
 ): Promise<(NotificationRow & { readAt: Date | null })[]> {
   let received = receivedBy(db, userId, list);
+  if (since) received = received.where('notificationRecipients.createdAt', '>=', since);
   if (before) {
     received = received.where(
       sql<boolean>`(notification_recipients.created_at, notification_id) < (${sql.join(before)})`,

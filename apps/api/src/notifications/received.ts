@@ -19,23 +19,44 @@ import {
 
 const DAYS_KEPT = 90;
 
-const PAGE_SIZES = { activity: PAGE_SIZE, unshown: NOTIFICATION_BATCH_SIZE };
+/** Older news stays in Activity, but is no reason to make a phone ring. */
+const DAYS_WORTH_SHOWING = 3;
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
-export async function listReceived(
+async function listReceived(
   { db }: Context,
   viewer: Viewer,
   list: ListName,
-  { cursor }: PageQuery,
+  { cursor, since, pageSize }: PageQuery & { since?: Date; pageSize: number },
 ): Promise<Page<Notification>> {
   const before = readCursor(sortKeySchema, cursor);
   return toPage(
-    await selectReceived(db, viewer.id, list, { before, limit: PAGE_SIZES[list] + 1 }),
+    await selectReceived(db, viewer.id, list, { since, before, limit: pageSize + 1 }),
     (row) => toNotification(row, row.readAt),
     (row) => [row.createdAt, row.id],
-    PAGE_SIZES[list],
+    pageSize,
   );
+}
+
+export function listActivity(
+  context: Context,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<Notification>> {
+  return listReceived(context, viewer, 'activity', { ...query, pageSize: PAGE_SIZE });
+}
+
+export function listUnshown(
+  context: Context,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<Notification>> {
+  return listReceived(context, viewer, 'unshown', {
+    ...query,
+    since: subDays(context.clock.now(), DAYS_WORTH_SHOWING),
+    pageSize: NOTIFICATION_BATCH_SIZE,
+  });
 }
 
 export function countUnreadActivity({ db }: Context, viewer: Viewer): Promise<{ count: number }> {
