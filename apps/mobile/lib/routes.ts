@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Dog, FlagTargetType, OwnerCard, Point } from '@wagabout/contract';
+import type { Dog, FlagTargetType, Offer, OwnerCard, Point, Ticket } from '@wagabout/contract';
 
 export type TabRoutes = Record<'Nearby' | 'Map' | 'Events' | 'Alerts' | 'More', undefined>;
 
@@ -42,8 +42,10 @@ export type Routes = {
   News: undefined;
   Offers: undefined;
   StaffOffers: undefined;
+  OfferEditor: { offer: Offer } | undefined;
   Support: undefined;
   StaffTickets: undefined;
+  TicketReply: { ticket: Ticket };
 
   // Account
   ProfileEditor: undefined;

@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import { DogEditorScreen } from '@/screens/dogs/DogEditorScreen';
 import { MyDogsScreen } from '@/screens/dogs/MyDogsScreen';
+import { NewsScreen } from '@/screens/news/NewsScreen';
+import { OffersScreen } from '@/screens/offers/OffersScreen';
 import { BlockedOwnersScreen } from '@/screens/safety/BlockedOwnersScreen';
 import { FlagEditorScreen } from '@/screens/safety/FlagEditorScreen';
+import { StaffTicketsScreen } from '@/screens/support/StaffTicketsScreen';
+import { SupportScreen } from '@/screens/support/SupportScreen';
+import { TicketReplyScreen } from '@/screens/support/TicketReplyScreen';
 import { HomeTabs } from './HomeTabs';
 import { EDITOR, PUSHED, Stack } from './stack';
 
@@ -13,9 +18,14 @@ export function OwnerStack(): ReactNode {
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="MyDogs" component={MyDogsScreen} />
       <Stack.Screen name="BlockedOwners" component={BlockedOwnersScreen} />
+      <Stack.Screen name="News" component={NewsScreen} />
+      <Stack.Screen name="Offers" component={OffersScreen} />
+      <Stack.Screen name="Support" component={SupportScreen} />
+      <Stack.Screen name="StaffTickets" component={StaffTicketsScreen} />
       <Stack.Group screenOptions={EDITOR}>
         <Stack.Screen name="DogEditor" component={DogEditorScreen} />
         <Stack.Screen name="FlagEditor" component={FlagEditorScreen} />
+        <Stack.Screen name="TicketReply" component={TicketReplyScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

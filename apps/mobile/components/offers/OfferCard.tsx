@@ -1,0 +1,81 @@
+import type { Offer } from '@wagabout/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useOverlays } from '@/hooks/app/use-overlays';
+import { useServices } from '@/hooks/app/use-services';
+import { formatDate, joinDetails } from '@/lib/format';
+import { usePalette } from '@/theme/palette';
+import { radius, size, space } from '@/theme/tokens';
+
+function CopyableCode({ code }: { code: string }): ReactNode {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const { toast } = useOverlays();
+  const { brandSoft: backgroundColor, brand: borderColor } = usePalette();
+
+  async function copy(): Promise<void> {
+    await sharing.copyText(code);
+    toast(t('offers.copied'));
+  }
+
+  return (
+    <Tappable
+      aria-label={t('offers.copyCode', { code })}
+      onPress={copy}
+      style={[styles.coupon, { backgroundColor, borderColor }]}
+    >
+      <Text variant="strong" style={styles.code}>
+        {code}
+      </Text>
+      <Icon name="copy-outline" color="brand" size={18} />
+      <Text variant="secondaryStrong" color="brand">
+        {t('offers.copy')}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function OfferCard({ offer }: { offer: Offer }): ReactNode {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const { code, link } = offer;
+  return (
+    <Card>
+      <Text variant="heading">{offer.title}</Text>
+      <Text variant="secondary">{offer.body}</Text>
+      <Text variant="caption" color="muted">
+        {joinDetails(offer.partnerName, t('offers.expires', { date: formatDate(offer.endsAt) }))}
+      </Text>
+      {code !== null && <CopyableCode code={code} />}
+      {link !== null && (
+        <Button
+          label={t('offers.open')}
+          icon="open-outline"
+          variant="secondary"
+          onPress={() => links.openInBrowser(link)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  coupon: {
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+  },
+  code: { flex: 1, letterSpacing: 1 },
+});

@@ -1,0 +1,53 @@
+import type { Ticket } from '@wagabout/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Wrap } from '@/components/ui/Wrap';
+import { formatStamp, joinDetails } from '@/lib/format';
+import { usePalette } from '@/theme/palette';
+import { radius, space } from '@/theme/tokens';
+
+const STATUS_TONES = { open: 'notice', answered: 'brand', closed: undefined } as const;
+
+interface Props {
+  ticket: Ticket;
+  showsOwner?: boolean;
+  /** Buttons that act on it. */
+  children?: ReactNode;
+}
+
+export function TicketCard({ ticket, showsOwner, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <Card>
+      <Wrap>
+        <Text variant="strong" style={styles.category}>
+          {t(`support.category.${ticket.category}`)}
+        </Text>
+        <Pill label={t(`support.status.${ticket.status}`)} tone={STATUS_TONES[ticket.status]} />
+      </Wrap>
+      <Text selectable>{ticket.message}</Text>
+      <Text variant="caption" color="muted">
+        {joinDetails(showsOwner && ticket.ownerName, formatStamp(ticket.createdAt))}
+      </Text>
+      {ticket.reply !== null && (
+        <View style={[styles.reply, { backgroundColor: palette.brandSoft }]}>
+          <Text variant="captionStrong" color="brand">
+            {t('support.replyFrom')}
+          </Text>
+          <Text selectable>{ticket.reply}</Text>
+        </View>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  category: { flexGrow: 1 },
+  reply: { gap: space.xs, padding: space.md, borderRadius: radius.sm },
+});

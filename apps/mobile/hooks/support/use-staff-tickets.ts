@@ -1,0 +1,53 @@
+import { ticketEndpoints, ticketReplySchema } from '@wagabout/contract';
+import type { Ticket, TicketReply, TicketStatus } from '@wagabout/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOverlays } from '@/hooks/app/use-overlays';
+import { useEditor, type Editor } from '@/hooks/forms/use-editor';
+import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
+import { useWrite } from '@/hooks/server/use-write';
+
+const TICKET_READS = [ticketEndpoints.all, ticketEndpoints.mine];
+
+interface StaffTickets {
+  tickets: PagedRead<Ticket>;
+  status: TicketStatus;
+  setStatus(status: TicketStatus): void;
+  close(ticket: Ticket): Promise<void>;
+}
+
+export function useStaffTickets(): StaffTickets {
+  const { t } = useTranslation();
+  const { confirm } = useOverlays();
+  const [status, setStatus] = useState<TicketStatus>('open');
+  const tickets = usePagedRead(ticketEndpoints.all, { query: { status } });
+  const closeTicket = useWrite(ticketEndpoints.close, TICKET_READS);
+
+  async function close({ id, reply }: Ticket): Promise<void> {
+    const mayClose =
+      reply !== null ||
+      (await confirm({
+        title: t('support.staff.close.title'),
+        message: t('support.staff.close.message'),
+        confirmLabel: t('support.staff.close.confirm'),
+        destructive: true,
+      }));
+    if (mayClose) await closeTicket({ params: { id } });
+  }
+
+  return { tickets, status, setStatus, close };
+}
+
+export function useTicketReply({ id }: Ticket): Editor<TicketReply> {
+  const { t } = useTranslation();
+  const { toast } = useOverlays();
+  const reply = useWrite(ticketEndpoints.reply, TICKET_READS);
+  return useEditor({
+    schema: ticketReplySchema,
+    defaults: { reply: '' },
+    async save(body) {
+      await reply({ params: { id }, body });
+      toast(t('support.staff.replied'));
+    },
+  });
+}

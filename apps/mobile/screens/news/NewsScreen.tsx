@@ -1,0 +1,32 @@
+import { newsEndpoints } from '@wagabout/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ArticleCard } from '@/components/news/ArticleCard';
+import { BlankSlate } from '@/components/ui/BlankSlate';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { TopBar } from '@/components/ui/TopBar';
+import { usePagedRead } from '@/hooks/server/use-read';
+
+export function NewsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const articles = usePagedRead(newsEndpoints.list, { query: {} }, { keepOffline: true });
+
+  return (
+    <Screen>
+      <TopBar title={t('news.title')} />
+      <PagedList
+        read={articles}
+        hasOwnCard={() => true}
+        renderItem={(article) => <ArticleCard article={article} />}
+        empty={
+          <BlankSlate
+            art="newspaper-outline"
+            title={t('news.empty')}
+            detail={t('news.emptyDetail')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
