@@ -8,6 +8,7 @@ import type { Viewer } from '../platform/viewer.ts';
 import { BEFORE_ALL, nearestDogIds, type DogSearch } from './nearby-queries.ts';
 import type { ProfileRow } from './profile-queries.ts';
 import { findProfiles, toDogProfile } from './profiles.ts';
+import { passesFilters } from './trait-queries.ts';
 
 /** How far past the cursor each try reaches, before the last one takes the whole radius. */
 const WIDENING_STEPS_KM = [1, 4, 16];
@@ -41,7 +42,11 @@ export async function listNearby(
   viewer: Viewer,
   { cursor, radiusKm, ...filters }: NearbyQuery,
 ): Promise<Page<DogProfile>> {
-  const search = { filters, after: readCursor(sortKeySchema, cursor), limit: ROWS_TO_FETCH };
+  const search: DogSearch = {
+    traits: passesFilters(filters),
+    after: readCursor(sortKeySchema, cursor),
+    limit: ROWS_TO_FETCH,
+  };
   const rows = await findNearest(context, viewer, search, radiusKm);
   return toPage(rows, toDogProfile, ({ km, id }) => [km, id]);
 }
