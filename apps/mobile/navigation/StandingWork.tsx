@@ -1,9 +1,11 @@
 import { useLocationSync } from '@/hooks/account/use-location-sync';
+import { useLiveEvents } from '@/hooks/events/use-live-events';
 import { useSocketConnection } from '@/hooks/server/use-socket-connection';
 
 /** What runs behind every screen once an owner is Home. A component, so it re-renders no tab. */
 export function StandingWork(): null {
   useLocationSync();
   useSocketConnection();
+  useLiveEvents();
   return null;
 }

@@ -23,6 +23,7 @@ export interface Read<Data> {
 }
 
 export interface PagedRead<Item> extends Read<Item[]> {
+  hasMore: boolean;
   isLoadingMore: boolean;
   loadMore(): void;
 }
@@ -108,6 +109,7 @@ export function usePagedRead<E extends Endpoint>(
 
   return {
     ...toRead(query, useIsOnline()),
+    hasMore: hasNextPage,
     isLoadingMore: isFetchingNextPage,
     loadMore() {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });

@@ -1,0 +1,40 @@
+import { toWallClock, type Event } from '@wagabout/contract';
+import { format } from 'date-fns/format';
+import { t } from 'i18next';
+import { formatClockDate, formatClockTime } from '@/lib/clock-format';
+
+type Timed = Pick<Event, 'start' | 'end' | 'timeZone'>;
+
+/** "MST", or nothing when the phone's own clock reads the same as the venue's. */
+export function foreignZoneName(instant: Date | string, timeZone: string): string | undefined {
+  const { date, time } = toWallClock(instant, timeZone);
+  if (format(instant, 'yyyy-MM-dd HH:mm') === `${date} ${time}`) return undefined;
+  return new Intl.DateTimeFormat('en-US', { timeZone, hour: 'numeric', timeZoneName: 'short' })
+    .formatToParts(new Date(instant))
+    .find((part) => part.type === 'timeZoneName')?.value;
+}
+
+function withZone(words: string, { start, timeZone }: Timed): string {
+  const zone = foreignZoneName(start, timeZone);
+  return zone ? `${words} ${zone}` : words;
+}
+
+/** The day on which it starts at the venue, in a date-fns pattern. */
+export function formatEventDay({ start, timeZone }: Timed, pattern = 'EEEE, MMMM d'): string {
+  return formatClockDate(toWallClock(start, timeZone).date, pattern);
+}
+
+/** "Sat 9:00 AM" */
+export function formatEventStart(event: Timed): string {
+  const { date, time } = toWallClock(event.start, event.timeZone);
+  return withZone(`${formatClockDate(date, 'EEE')} ${formatClockTime(time)}`, event);
+}
+
+/** "9:00 AM – 11:30 AM", or "10:00 PM – Sun, Mar 14, 1:00 AM" when it ends on another day. */
+export function formatEventHours(event: Timed): string {
+  const start = toWallClock(event.start, event.timeZone);
+  const end = toWallClock(event.end, event.timeZone);
+  const endDay = end.date === start.date ? '' : `${formatClockDate(end.date)}, `;
+  const [from, to] = [formatClockTime(start.time), endDay + formatClockTime(end.time)];
+  return withZone(t('events.span', { from, to }), event);
+}
