@@ -1,14 +1,19 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy, throttle } from 'es-toolkit';
 import type { ImportReport } from '../imports/run-import.ts';
+
+const PROGRESS_EVERY_MS = 1000;
 
 const { format } = new Intl.NumberFormat('en-US');
 
-export function showProgress({ read, added }: ImportReport): void {
+function printProgress({ read, added }: ImportReport): void {
   const ending = process.stderr.isTTY ? '\r' : '\n';
   process.stderr.write(`Read ${format(read)}, ${format(added)} new so far${ending}`);
 }
 
+export const showProgress = throttle(printProgress, PROGRESS_EVERY_MS, { edges: ['leading'] });
+
 export function showReport({ added, alreadyThere, skipped }: ImportReport): void {
+  showProgress.cancel();
   if (process.stderr.isTTY) process.stderr.clearLine(0);
   console.log(`Added: ${format(added)}`);
   console.log(`Already there: ${format(alreadyThere)}`);

@@ -1,6 +1,6 @@
 import { placeCategorySchema } from '@wagabout/contract';
 import { Command, Option } from 'commander';
-import type { PlaceImportOptions } from '../imports/import-places.ts';
+import { importPlaces, type PlaceImportOptions } from '../imports/import-places.ts';
 import { showProgress, showReport } from './import-output.ts';
 import { withDatabase } from './with-database.ts';
 
@@ -16,6 +16,5 @@ export const importPlacesCommand = new Command('import-places')
   .option('--verified', 'vouch for the file, so that its places skip staff review')
   .option('--credit <source>', 'the source that a list’s places show (default: the file’s name)')
   .action(async (file: string, options: PlaceImportOptions) => {
-    const { importPlaces } = await import('../imports/import-places.ts');
     showReport(await withDatabase((context) => importPlaces(context, file, options, showProgress)));
   });

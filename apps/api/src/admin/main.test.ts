@@ -44,6 +44,15 @@ test('ends an import with its counts and reasons', async () => {
   expect(stdout).toBe('Added: 1\nAlready there: 1\nSkipped: 1\n  1 × no name (first at line 4)\n');
 });
 
+test('shows progress while it imports addresses', async () => {
+  const file = await scratchFile('county.csv', 'LON,LAT,NUMBER,STREET\n-97,30,1,Oak St');
+
+  expect(await admin('import-addresses', file)).toEqual({
+    stderr: 'Read 1, 1 new so far\n',
+    stdout: 'Added: 1\nAlready there: 0\nSkipped: 0\n',
+  });
+});
+
 test('fails in one line when the file is not there', async () => {
   await expect(admin('import-addresses', 'missing.csv')).rejects.toMatchObject({
     code: 1,

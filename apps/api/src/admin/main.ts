@@ -5,7 +5,6 @@ import { grantRoleCommand } from './grant-role.ts';
 import { importAddressesCommand } from './import-addresses.ts';
 import { importPlacesCommand } from './import-places.ts';
 
-// A command imports its large modules only as it runs, so that they add to no other's memory.
 const program = new Command('npm run admin --')
   .description('Commands for whoever runs a Wagabout server.')
   .addCommand(findUserCommand)

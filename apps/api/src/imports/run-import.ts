@@ -8,6 +8,7 @@ export interface ImportReport {
   skipped: Map<string, { count: number; firstAt: string }>;
 }
 
+/** Called after each batch, the last time with the final counts. */
 export type OnProgress = (report: ImportReport) => void;
 
 interface Importer<Item> {
