@@ -2,17 +2,19 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
+import { rssFeed, whileServing } from '../testing/feeds.ts';
 import { scratchFile } from '../testing/files.ts';
 import { newOwner } from '../testing/owners.ts';
 import { serverForTests } from '../testing/server.ts';
 
 const server = serverForTests();
 
-/** Runs a command with no setting but the database's address. */
-const admin = (...words) =>
+/** Runs a command with no settings but these and the database's address. */
+const adminWith = (settings, ...words) =>
   promisify(execFile)(process.execPath, [path.join(import.meta.dirname, 'main.ts'), ...words], {
-    env: { DATABASE_URL: server.context.settings.DATABASE_URL },
+    env: { DATABASE_URL: server.context.settings.DATABASE_URL, ...settings },
   });
+const admin = (...words) => adminWith({}, ...words);
 
 test('finds an account by part of its name', async () => {
   const jordan = await newOwner({ displayName: 'Jordan Lee' });
@@ -58,4 +60,13 @@ test('fails in one line when the file is not there', async () => {
     code: 1,
     stderr: expect.stringMatching(/^error: .*no such file.*missing\.csv'\n$/),
   });
+});
+
+test('collects news, and names the feed that it could not read', async () => {
+  const { stdout, stderr } = await whileServing(['Not a feed', rssFeed()], (urls) =>
+    adminWith({ NEWS_FEEDS: urls.join() }, 'collect-news'),
+  );
+
+  expect(stderr).toContain('/0: not read');
+  expect(stdout).toContain('/1: 1 new');
 });

@@ -1,5 +1,4 @@
 import { parseFeed } from '@rowanmanning/feed-parser';
-import { clamp } from 'date-fns/clamp';
 import { truncate } from 'es-toolkit/compat';
 import { compile } from 'html-to-text';
 import type { Article } from './news-queries.ts';
@@ -31,6 +30,11 @@ function toWebLink(link: string | null | undefined, feedUrl: string): string | n
   return url.href.length <= LIMITS.link ? url.href : null;
 }
 
+/** A future date would pin an article to the top, and 1970 is how some feeds say that they have none. */
+function toSensibleDate(date: Date | null, now: Date): Date {
+  return date && date.getUTCFullYear() > 1970 && date <= now ? date : now;
+}
+
 /** The entries of an RSS or Atom feed that have a title and a web link. */
 export function readArticles(xml: string, feedUrl: string, now: Date): Article[] {
   const feed = parseFeed(xml);
@@ -41,8 +45,7 @@ export function readArticles(xml: string, feedUrl: string, now: Date): Article[]
     const url = toWebLink(item.url, feedUrl);
     if (!title || !url) return [];
 
-    // A date in the future would pin the article to the top of the list.
-    const publishedAt = clamp(item.published ?? item.updated ?? now, { start: 0, end: now });
+    const publishedAt = toSensibleDate(item.published ?? item.updated, now);
     return { title, source, url, imageUrl: toWebLink(item.image?.url, feedUrl), publishedAt };
   });
 }

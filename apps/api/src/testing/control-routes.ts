@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { updateUser } from '../accounts/account-queries.ts';
 import { grantRole } from '../accounts/roles.ts';
 import { areas } from '../areas.ts';
+import { collectNewsJob } from '../news/collect.ts';
 import { systemClock } from '../platform/clock.ts';
 import { jobRunnerOptions } from '../platform/jobs/runner.ts';
 import { createRateLimiter } from '../platform/rate-limiter.ts';
@@ -35,6 +36,8 @@ export function addControlRoutes(app, context) {
       await jobs.find((job) => job.name === name).run(context);
     },
     finishJobs,
+    collectNews: ({ feeds }) =>
+      collectNewsJob.run({ ...context, settings: { ...context.settings, NEWS_FEEDS: feeds } }),
     grantRole: ({ userId, role, partnerName }) => grantRole(context, userId, role, partnerName),
     suspend: ({ userId, reason }) => updateUser(context.db, userId, { suspensionReason: reason }),
   };

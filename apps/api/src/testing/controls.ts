@@ -19,3 +19,6 @@ export const giveRole = (owner, role, partnerName) =>
 
 export const markSuspended = (owner, reason = 'Spam') =>
   control('suspend', { userId: owner.id, reason });
+
+/** Runs the daily job as if NEWS_FEEDS named these addresses. */
+export const collectNews = (feeds) => control('collectNews', { feeds });

@@ -20,7 +20,7 @@ export function TicketForm({ onSent }: { onSent(): void }): ReactNode {
         options={ticketCategorySchema.options}
         labelOf={(option) => t(`support.category.${option}`)}
         value={category.value}
-        onChange={category.onChange}
+        onChange={(option) => category.onChange(option)}
       />
       <RowCard>
         <ParagraphField

@@ -1,0 +1,6 @@
+import { bodyOf } from './client.ts';
+
+export const newTicket = async (owner, fields) =>
+  bodyOf(
+    await owner.post('/tickets', { category: 'issue', message: 'The map is blank.', ...fields }),
+  );
