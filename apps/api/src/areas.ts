@@ -1,4 +1,5 @@
 import { accountsArea } from './accounts/area.ts';
+import { chatArea } from './chat/area.ts';
 import { dogsArea } from './dogs/area.ts';
 import { nearbyArea } from './nearby/area.ts';
 import { wagsArea } from './wags/area.ts';
@@ -20,6 +21,7 @@ import { safetyArea } from './safety/area.ts';
 export const areas: Area[] = [
   // In alphabetical order.
   accountsArea,
+  chatArea,
   dogsArea,
   nearbyArea,
   wagsArea,

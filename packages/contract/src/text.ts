@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
 /** The longest emoji takes 15 UTF-16 units, so only stacked accents can go past this. */
@@ -11,6 +11,12 @@ const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 /** Counts as people do: an emoji or an accented letter is one character. */
 export function countCharacters(text: string): number {
   return countGraphemes(text);
+}
+
+/** Cuts longer text down to that many characters, the last of them an ellipsis. */
+export function shorten(text: string, max: number): string {
+  const characters = [...splitGraphemes(text)];
+  return characters.length <= max ? text : `${characters.slice(0, max - 1).join('')}…`;
 }
 
 function fitsIn(text: string, max: number): boolean {

@@ -7,6 +7,7 @@ import { collectNewsJob } from '../news/collect.ts';
 import { systemClock } from '../platform/clock.ts';
 import { jobRunnerOptions } from '../platform/jobs/runner.ts';
 import { createRateLimiter } from '../platform/rate-limiter.ts';
+import { fillConversation } from './long-chat.ts';
 
 async function emptyTables(db) {
   const { rows } = await sql`
@@ -38,6 +39,8 @@ export function addControlRoutes(app, context) {
     finishJobs,
     collectNews: ({ feeds }) =>
       collectNewsJob.run({ ...context, settings: { ...context.settings, NEWS_FEEDS: feeds } }),
+
+    fillConversation: (filling) => fillConversation(context.db, filling),
     grantRole: ({ userId, role, partnerName }) => grantRole(context, userId, role, partnerName),
     suspend: ({ userId, reason }) => updateUser(context.db, userId, { suspensionReason: reason }),
   };

@@ -22,3 +22,7 @@ export const markSuspended = (owner, reason = 'Spam') =>
 
 /** Runs the daily job as if NEWS_FEEDS named these addresses. */
 export const collectNews = (feeds) => control('collectNews', { feeds });
+
+/** Adds more messages than the rate limit would let through, and tells no socket of them. */
+export const addHistory = (sender, conversation, count) =>
+  control('fillConversation', { conversationId: conversation.id, senderId: sender.id, count });
