@@ -20,7 +20,7 @@ export interface WantedAddress {
   townWordCount: number;
 }
 
-export interface AddressMatch {
+interface AddressMatch {
   address: StreetAddress;
   doubts: number;
 }

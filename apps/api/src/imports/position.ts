@@ -8,7 +8,7 @@ import { Skip, type SourceRecord } from './source-record.ts';
 
 type Geometry = Parameters<typeof coordAll>[0];
 
-export interface Position {
+interface Position {
   point: Point;
   /** How far an outline reaches from its middle. Zero for a point. */
   reachKm: number;
