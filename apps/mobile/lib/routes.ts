@@ -48,6 +48,9 @@ export type Routes = {
   TicketReply: { ticket: Ticket };
 
   // Account
+  AboutYou: undefined;
+  FirstDog: undefined;
+  Suspended: undefined;
   ProfileEditor: undefined;
   Settings: undefined;
 

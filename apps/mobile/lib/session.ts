@@ -1,10 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { SOCKET_PATH } from '@wagabout/contract';
+import { SOCKET_PATH, accountEndpoints } from '@wagabout/contract';
 import { createContext } from 'react';
 import type { Services } from '@/services/services';
 import type { KeyValueStorage } from '@/services/storage';
 import { createApiClient, type ApiClient } from './api/client';
 import { createQueryClient } from './cache/query-client';
+import { keyOf } from './cache/query-keys';
 import { createLiveSocket, type LiveSocket } from './live-socket';
 
 /** All that belongs to one sign-in. The next account gets a new one, and sees nothing of this. */
@@ -32,6 +33,9 @@ export function openSession(services: Services, token: string, onRejected: () =>
       onRejected() {
         if (!isClosed) onRejected();
       },
+      // The account carries the reason, and decides which screens show.
+      onSuspended: () =>
+        void session.queryClient.invalidateQueries({ queryKey: keyOf(accountEndpoints.get) }),
     }),
     queryClient: createQueryClient(),
     socket: createLiveSocket(() => services.openSocket(socketUrl, token)),

@@ -1,14 +1,21 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { accountEndpoints } from '@wagabout/contract';
+import { accountEndpoints, type Account } from '@wagabout/contract';
 import type { ReactNode } from 'react';
 import { Overlays } from '@/components/ui/overlays/Overlays';
-import { Unloaded } from '@/components/ui/ReadStates';
-import { Screen } from '@/components/ui/Screen';
-import { Bar } from '@/components/ui/TopBar';
 import { AccountContext } from '@/hooks/account/use-account';
 import { useRead } from '@/hooks/server/use-read';
+import { UnloadedAccountScreen } from '@/screens/account/UnloadedAccountScreen';
 import { usePalette } from '@/theme/palette';
+import { OnboardingStack } from './OnboardingStack';
 import { OwnerStack } from './OwnerStack';
+import { SuspendedStack } from './SuspendedStack';
+
+const STACKS = { suspended: SuspendedStack, onboarding: OnboardingStack, owner: OwnerStack };
+
+function standingOf({ suspensionReason, onboardingStep }: Account): keyof typeof STACKS {
+  if (suspensionReason !== null) return 'suspended';
+  return onboardingStep === 'done' ? 'owner' : 'onboarding';
+}
 
 /** Loads the account, then shows the screens that its state allows. */
 export function AccountGate(): ReactNode {
@@ -26,18 +33,18 @@ export function AccountGate(): ReactNode {
   if (!read.data) {
     return (
       <Overlays>
-        <Screen>
-          <Bar />
-          <Unloaded read={read} />
-        </Screen>
+        <UnloadedAccountScreen read={read} />
       </Overlays>
     );
   }
+
+  const standing = standingOf(read.data);
+  const AllowedStack = STACKS[standing];
   return (
     <AccountContext value={read.data}>
-      <NavigationContainer theme={{ ...DefaultTheme, colors }}>
+      <NavigationContainer key={standing} theme={{ ...DefaultTheme, colors }}>
         <Overlays>
-          <OwnerStack />
+          <AllowedStack />
         </Overlays>
       </NavigationContainer>
     </AccountContext>

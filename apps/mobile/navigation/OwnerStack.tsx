@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { ProfileEditorScreen } from '@/screens/account/ProfileEditorScreen';
+import { SettingsScreen } from '@/screens/account/SettingsScreen';
 import { DogEditorScreen } from '@/screens/dogs/DogEditorScreen';
 import { MyDogsScreen } from '@/screens/dogs/MyDogsScreen';
 import { NewsScreen } from '@/screens/news/NewsScreen';
@@ -20,11 +22,13 @@ export function OwnerStack(): ReactNode {
       <Stack.Screen name="BlockedOwners" component={BlockedOwnersScreen} />
       <Stack.Screen name="News" component={NewsScreen} />
       <Stack.Screen name="Offers" component={OffersScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Support" component={SupportScreen} />
       <Stack.Screen name="StaffTickets" component={StaffTicketsScreen} />
       <Stack.Group screenOptions={EDITOR}>
         <Stack.Screen name="DogEditor" component={DogEditorScreen} />
         <Stack.Screen name="FlagEditor" component={FlagEditorScreen} />
+        <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
         <Stack.Screen name="TicketReply" component={TicketReplyScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -105,6 +105,12 @@ export const accountEndpoints = {
     body: accountChangesSchema,
     response: accountSchema,
   },
+  remove: {
+    summary: 'Deletes the account for good. Places and sent text stay, without their author.',
+    method: 'DELETE',
+    path: '/me',
+    access: 'session',
+  },
   setLocation: {
     summary: 'Records where the phone is.',
     method: 'PUT',

@@ -12,6 +12,9 @@ export const webPage = {
 
 export const pageEndpoints = {
   landing: { ...webPage, summary: 'The page that introduces Wagabout.', path: '/' },
+  terms: { ...webPage, summary: 'The terms of use.', path: '/terms' },
+  privacy: { ...webPage, summary: 'The privacy policy.', path: '/privacy' },
+  credits: { ...webPage, summary: 'The credits that open data is owed.', path: '/credits' },
   icon: {
     ...signedOutGet,
     summary: 'The app’s icon, for web pages and link previews.',

@@ -2,6 +2,7 @@ import { accountEndpoints } from '@wagabout/contract';
 import type { Area } from '../platform/area.ts';
 import { route } from '../platform/http/route.ts';
 import { getAccount, setLastPoint, updateAccount } from './accounts.ts';
+import { deleteAccount } from './deletion.ts';
 import { lapseLastPointsJob } from './origin.ts';
 import { endIdleSessionsJob, signIn, signOut } from './sessions.ts';
 
@@ -13,6 +14,7 @@ export const accountsArea: Area = {
     route(accountEndpoints.update, ({ context, viewer, body }) =>
       updateAccount(context, viewer, body),
     ),
+    route(accountEndpoints.remove, ({ context, viewer }) => deleteAccount(context, viewer)),
     route(accountEndpoints.setLocation, ({ context, viewer, body }) =>
       setLastPoint(context, viewer, body),
     ),

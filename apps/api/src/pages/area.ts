@@ -17,6 +17,30 @@ export const pagesArea: Area = {
         indexable: true,
       }),
     ),
+    route(pageEndpoints.terms, ({ context }) =>
+      renderPage(context.settings, {
+        template: 'terms',
+        title: 'Terms',
+        description: 'What you agree to when you use Wagabout.',
+        indexable: true,
+      }),
+    ),
+    route(pageEndpoints.privacy, ({ context }) =>
+      renderPage(context.settings, {
+        template: 'privacy',
+        title: 'Privacy Policy',
+        description: 'What Wagabout stores about you, who sees it, and how to delete it.',
+        indexable: true,
+      }),
+    ),
+    route(pageEndpoints.credits, ({ context }) =>
+      renderPage(context.settings, {
+        template: 'credits',
+        title: 'Data credits',
+        description: 'Wagabout is built on data that others share. Thank you.',
+        indexable: true,
+      }),
+    ),
     route(pageEndpoints.icon, () => ({
       content: icon,
       headers: { 'cache-control': 'public, max-age=86400' },

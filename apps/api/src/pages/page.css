@@ -75,6 +75,10 @@ footer {
   font-size: 0.8125rem;
   text-align: center;
 }
+footer a {
+  display: inline-block;
+  padding: 0.8125rem 0.5rem;
+}
 h1 {
   font-size: clamp(1.75rem, 6vw, 2.125rem);
   line-height: 1.15;

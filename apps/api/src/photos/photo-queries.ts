@@ -1,4 +1,4 @@
-import { sql, type Insertable, type RawBuilder } from 'kysely';
+import { sql, type Expression, type Insertable, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../platform/database/connection.ts';
 import { isAnyOf } from '../platform/database/expressions.ts';
 import type { Photos } from '../platform/database/tables.ts';
@@ -73,11 +73,27 @@ export async function isPhotoVisibleTo(
   return row !== undefined;
 }
 
-export async function deleteUnusedPhotos(db: Database, uploadedBefore: Date): Promise<string[]> {
+export async function selectUploadedKeys(db: Database, uploaderId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('photos')
+    .select('key')
+    .where('uploaderId', '=', uploaderId)
+    .execute();
+  return rows.map((row) => row.key);
+}
+
+export function uploadedBefore(cutoff: Date): Expression<SqlBool> {
+  return sql`created_at < ${cutoff}`;
+}
+
+export async function deleteUnusedPhotos(
+  db: Database,
+  among: Expression<SqlBool>,
+): Promise<string[]> {
   const unused = db
     .selectFrom('photos')
     .select('key')
-    .where('createdAt', '<', uploadedBefore)
+    .where(among)
     .where((eb) => eb.not(eb.or([isOnDog(), isOnPublicRecord, isInMessage()])))
     .forUpdate()
     .skipLocked();

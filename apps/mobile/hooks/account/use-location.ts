@@ -19,7 +19,9 @@ export function useLocation(): PhoneLocation {
 
   async function locate(): Promise<Point | null> {
     const permission = await location.getPermission();
-    store.setState({ permission });
+    if (permission !== store.getState().permission) {
+      store.setState({ permission, position: undefined });
+    }
     const position = permission === 'granted' ? await location.getPosition() : null;
     store.setState({ position });
     return position;

@@ -27,6 +27,7 @@ export interface ApiClient {
 interface Credentials {
   token: string;
   onRejected(): void;
+  onSuspended?(): void;
 }
 
 /** Runs a transfer with a time limit. Losing the connection becomes an error fit to show. */
@@ -62,6 +63,7 @@ export function createApiClient(
     if (status === 401) credentials?.onRejected();
     // A proxy or a Wi-Fi portal answers with a page of its own.
     const [, body] = attempt(() => errorBodySchema.parse(JSON.parse(text)));
+    if (body?.code === 'suspended') credentials?.onSuspended?.();
     throw body ? new ApiError(status, body) : connectionError('unreachable');
   }
 

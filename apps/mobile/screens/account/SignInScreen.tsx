@@ -1,3 +1,4 @@
+import { pageEndpoints, type Endpoint } from '@wagabout/contract';
 import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ export function SignInScreen(): ReactNode {
   const { signInProvider, links, serverUrl } = useServices();
   const { signIn, hasFailed } = useSignIn();
 
-  const linkTo = (path: string): ReactElement => (
+  const linkTo = ({ path }: Endpoint): ReactElement => (
     <Text
       role="link"
       variant="caption"
@@ -57,7 +58,10 @@ export function SignInScreen(): ReactNode {
           <Text variant="caption" color="muted" centered>
             <Trans
               i18nKey="signIn.legal"
-              components={{ terms: linkTo('/terms'), privacy: linkTo('/privacy') }}
+              components={{
+                terms: linkTo(pageEndpoints.terms),
+                privacy: linkTo(pageEndpoints.privacy),
+              }}
             />
           </Text>
         </View>

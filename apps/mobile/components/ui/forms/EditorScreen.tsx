@@ -18,7 +18,11 @@ interface Props {
 }
 
 /** Fields that scroll clear of the keyboard, under the reason why the last save failed. */
-export function FormBody({ editor, children }: Props): ReactNode {
+export function FormBody({
+  editor,
+  roomAboveKeyboard = ROOM_ABOVE_KEYBOARD,
+  children,
+}: Props & { roomAboveKeyboard?: number }): ReactNode {
   return (
     <>
       {editor.problem !== null && (
@@ -26,10 +30,7 @@ export function FormBody({ editor, children }: Props): ReactNode {
           <Banner icon="alert-circle-outline" tone="danger" message={editor.problem} />
         </View>
       )}
-      <KeyboardAwareScrollView
-        bottomOffset={ROOM_ABOVE_KEYBOARD}
-        keyboardShouldPersistTaps="handled"
-      >
+      <KeyboardAwareScrollView bottomOffset={roomAboveKeyboard} keyboardShouldPersistTaps="handled">
         <Column>{children}</Column>
       </KeyboardAwareScrollView>
     </>

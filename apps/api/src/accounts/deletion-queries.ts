@@ -1,0 +1,43 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../platform/database/connection.ts';
+
+/** The owner's id, and the id of each record that goes with their account. */
+function recordsOf(userId: string): RawBuilder<string> {
+  return sql`any(array(
+    select ${userId}::uuid
+    union all select id from dogs where owner_id = ${userId}
+    union all select id from reports where reporter_id = ${userId}
+    union all select id from tickets where user_id = ${userId}
+  ))`;
+}
+
+export async function deleteFlagsAbout(db: Database, userId: string): Promise<void> {
+  await db.deleteFrom('flags').where('targetId', '=', recordsOf(userId)).execute();
+}
+
+/** Also those that nobody else received, since their words were written for this owner. */
+export async function deleteNotificationsAbout(db: Database, userId: string): Promise<void> {
+  const theirsAlone = sql<string>`(
+    select notification_id from notification_recipients as theirs
+    where user_id = ${userId} and not exists (
+      select from notification_recipients
+      where notification_id = theirs.notification_id and user_id <> ${userId}
+    )
+  )`;
+  await db.deleteFrom('notifications').where('subjectId', '=', recordsOf(userId)).execute();
+  await db.deleteFrom('notifications').where('id', 'in', theirsAlone).execute();
+}
+
+/** Those whose other member is gone already, which nobody could read again. */
+export async function deleteConversationsLeftTo(db: Database, userId: string): Promise<void> {
+  const left = db
+    .selectFrom('conversationMembers')
+    .select('conversationId')
+    .where('userId', '=', userId)
+    .where('otherUserId', 'is', null);
+  await db.deleteFrom('conversations').where('id', 'in', left).execute();
+}
+
+export async function deleteUser(db: Database, userId: string): Promise<void> {
+  await db.deleteFrom('users').where('id', '=', userId).execute();
+}

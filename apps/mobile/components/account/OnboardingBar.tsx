@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Bar } from '@/components/ui/TopBar';
+import { useAccount } from '@/hooks/account/use-account';
+import { useDeleteAccount } from '@/hooks/account/use-delete-account';
+import { useSignOut } from '@/hooks/account/use-sign-out';
+import { useOverlays } from '@/hooks/app/use-overlays';
+import { usePalette } from '@/theme/palette';
+import { radius, space } from '@/theme/tokens';
+
+/** How far along the owner is, and their ways out. */
+export function OnboardingBar({ step }: { step: number }): ReactNode {
+  const { t } = useTranslation();
+  const { brand, hairline } = usePalette();
+  const { choose } = useOverlays();
+  const signOut = useSignOut();
+  const deleteAccount = useDeleteAccount();
+  const steps = useAccount().role === 'owner' ? [1, 2] : [1];
+
+  async function openMenu(): Promise<void> {
+    const item = await choose(t('account.onboarding.menu'), [
+      { label: t('more.signOut.action'), icon: 'log-out-outline', run: signOut },
+      {
+        label: t('account.remove.action'),
+        icon: 'trash-outline',
+        destructive: true,
+        run: deleteAccount,
+      },
+    ]);
+    await item?.run();
+  }
+
+  return (
+    <Bar>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('account.onboarding.progress', { step, steps: steps.length })}
+        style={styles.progress}
+      >
+        {steps.map((each) => (
+          <View
+            key={each}
+            style={[styles.segment, { backgroundColor: each <= step ? brand : hairline }]}
+          />
+        ))}
+      </View>
+      <RoundButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={openMenu} />
+    </Bar>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flex: 1, flexDirection: 'row', gap: space.sm, marginRight: space.sm },
+  segment: { flex: 1, height: space.xs, borderRadius: radius.round },
+});

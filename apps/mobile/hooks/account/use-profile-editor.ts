@@ -1,0 +1,31 @@
+import { accountEndpoints, profileFieldsSchema } from '@wagabout/contract';
+import type { Point, ProfileFields } from '@wagabout/contract';
+import { isEqual } from 'es-toolkit/predicate';
+import { useEditor, type Editor } from '@/hooks/forms/use-editor';
+import { useWrite } from '@/hooks/server/use-write';
+import { homePointIn } from '@/lib/home-point';
+import { useAccount, useSetAccount } from './use-account';
+import { useLocation } from './use-location';
+
+export function useProfileEditor(onSaved?: () => void): Editor<ProfileFields> {
+  const { displayName, homeCity, homePoint } = useAccount();
+  const setAccount = useSetAccount();
+  const { position, locate } = useLocation();
+  const update = useWrite(accountEndpoints.update);
+
+  async function homePointFor(chosen: Point): Promise<Point> {
+    // A change of name alone leaves the home where it is.
+    if (isEqual(chosen, homePoint)) return chosen;
+    return homePointIn(chosen, position ?? (await locate()));
+  }
+
+  return useEditor({
+    schema: profileFieldsSchema,
+    defaults: { displayName, homeCity: homeCity ?? '', homePoint: homePoint ?? undefined },
+    async save(fields) {
+      const body = { ...fields, homePoint: await homePointFor(fields.homePoint) };
+      setAccount(await update({ body }));
+    },
+    onSaved,
+  });
+}
