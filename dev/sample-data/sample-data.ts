@@ -1,5 +1,6 @@
 import { inTransaction, type Context } from '@wagabout/api/platform/context';
 import { addOwners } from './owners.ts';
+import { addWags } from './wags.ts';
 import { addPlaces } from './places.ts';
 
 /** Fills an empty database through the server's own rules, so it holds only what owners could. */
@@ -9,6 +10,7 @@ export function addSampleDataOnce(context: Context): Promise<void> {
     if (someone) return;
 
     await addOwners(context);
+    await addWags(context);
     await addPlaces(context);
   });
 }

@@ -1,6 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Dog, FlagTargetType, Offer, OwnerCard, Point, Ticket } from '@wagabout/contract';
+import type {
+  Dog,
+  DogProfile,
+  FlagTargetType,
+  Offer,
+  OwnerCard,
+  Point,
+  Ticket,
+} from '@wagabout/contract';
 
 export type TabRoutes = Record<'Nearby' | 'Map' | 'Events' | 'Alerts' | 'More', undefined>;
 
@@ -11,7 +19,8 @@ export type Routes = {
   // Dogs
   MyDogs: undefined;
   DogEditor: { dog: Dog } | undefined;
-  DogProfile: { dogId: string };
+  /** `fromList` shows at once, and with no network, until the profile itself has loaded. */
+  DogProfile: { dogId: string; fromList?: { data: DogProfile; updatedAt: number } };
 
   // Chat
   Inbox: undefined;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ProfileEditorScreen } from '@/screens/account/ProfileEditorScreen';
 import { SettingsScreen } from '@/screens/account/SettingsScreen';
 import { DogEditorScreen } from '@/screens/dogs/DogEditorScreen';
+import { DogProfileScreen } from '@/screens/dogs/DogProfileScreen';
 import { MyDogsScreen } from '@/screens/dogs/MyDogsScreen';
 import { NewsScreen } from '@/screens/news/NewsScreen';
 import { OffersScreen } from '@/screens/offers/OffersScreen';
@@ -18,6 +19,7 @@ export function OwnerStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={PUSHED}>
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="DogProfile" component={DogProfileScreen} />
       <Stack.Screen name="MyDogs" component={MyDogsScreen} />
       <Stack.Screen name="BlockedOwners" component={BlockedOwnersScreen} />
       <Stack.Screen name="News" component={NewsScreen} />

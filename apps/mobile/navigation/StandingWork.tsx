@@ -1,5 +1,6 @@
 import { useLocationSync } from '@/hooks/account/use-location-sync';
 import { useLiveEvents } from '@/hooks/events/use-live-events';
+import { useWagUpdates } from '@/hooks/dogs/use-wag-updates';
 import { useSocketConnection } from '@/hooks/server/use-socket-connection';
 
 /** What runs behind every screen once an owner is Home. A component, so it re-renders no tab. */
@@ -7,5 +8,6 @@ export function StandingWork(): null {
   useLocationSync();
   useSocketConnection();
   useLiveEvents();
+  useWagUpdates();
   return null;
 }

@@ -5,6 +5,8 @@ import type { Endpoints } from './endpoint.ts';
 import { idParamsSchema, idSchema, pageOf, pageQuerySchema, queryListOf } from './fields.ts';
 import { wagStandingSchema } from './wags.ts';
 
+export const MATCHES_PER_DAY = 3;
+
 /** A dog as one viewer sees it. */
 const dogProfileSchema = dogSchema.extend({
   owner: z.object({ id: idSchema, displayName: z.string() }),

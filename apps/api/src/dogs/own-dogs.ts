@@ -10,7 +10,7 @@ import { requireDecentWords } from '../safety/word-filter.ts';
 import { deleteOwnDog, insertDog, selectDogsOf, updateOwnDog, type DogRow } from './dog-queries.ts';
 
 export function dogNotFound(): Refusal {
-  return notFound('This dog isn’t on Wagabout any more.');
+  return notFound('This dog isn’t on Wagabout anymore.');
 }
 
 export function toDog(row: DogRow): Dog {

@@ -1,3 +1,4 @@
+import { MATCHES_PER_DAY } from '@wagabout/contract';
 import type { RawBuilder } from 'kysely';
 import { selectDogsOf, type DogRow } from '../dogs/dog-queries.ts';
 import type { Context } from '../platform/context.ts';
@@ -5,8 +6,6 @@ import type { Viewer } from '../platform/viewer.ts';
 import { isMatchCandidate } from './match-queries.ts';
 import { findNearest } from './nearby.ts';
 import { sharesSizeAndEnergy, sharesSizeOrEnergy } from './trait-queries.ts';
-
-const MATCHES_PER_DAY = 3;
 
 /** The ids of the dogs that an owner was matched with before. */
 interface EarlierMatches {

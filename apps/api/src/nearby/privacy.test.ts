@@ -4,8 +4,10 @@ import { describe, expect, test } from 'vitest';
 import { bodyOf } from '../testing/client.ts';
 import { markSuspended } from '../testing/controls.ts';
 import { matchNames, nearbyNames, neighbor, newPack } from '../testing/nearby.ts';
+import { activityOf } from '../testing/notifications.ts';
 import { newOwner } from '../testing/owners.ts';
 import { AUSTIN, kmNorth } from '../testing/points.ts';
+import { block } from '../testing/safety.ts';
 import { serverForTests } from '../testing/server.ts';
 import { wag } from '../testing/wags.ts';
 
@@ -90,8 +92,8 @@ describe.each([
   ['is hidden', 404, (_, priya) => priya.patch(`/dogs/${priya.dog.id}`, { visible: false })],
   ['is deleted', 404, (_, priya) => priya.delete(`/dogs/${priya.dog.id}`)],
   ['has a suspended owner', 404, (_, priya) => markSuspended(priya)],
-  ['has an owner whom the viewer blocked', 403, (sam, priya) => sam.put(`/me/blocks/${priya.id}`)],
-  ['has an owner who blocked the viewer', 403, (sam, priya) => priya.put(`/me/blocks/${sam.id}`)],
+  ['has an owner whom the viewer blocked', 403, (sam, priya) => block(sam, priya)],
+  ['has an owner who blocked the viewer', 403, (sam, priya) => block(priya, sam)],
 ])('a dog that %s', (_, wagStatus, withdraw) => {
   async function samAndWithdrawn(before = () => {}) {
     const [sam, priya] = [await newOwner(), await neighbor(3, 'Pepper')];
@@ -137,7 +139,7 @@ describe.each([
       bodyOf(await wag(sam, priya));
     });
 
-    expect(bodyOf(await sam.get('/notifications')).items).toEqual([]);
+    expect(await activityOf(sam)).toEqual([]);
   });
 });
 

@@ -45,6 +45,7 @@ export function addControlRoutes(app, context) {
     suspend: ({ userId, reason }) => updateUser(context.db, userId, { suspensionReason: reason }),
   };
 
+  app.get('/test/wags', () => context.db.selectFrom('wags').select('id').execute());
   app.post('/test/:control', async ({ params, body }) => {
     await controls[params.control](body);
     return {};

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { allItems } from '../testing/client.ts';
 import { setServerTime } from '../testing/controls.ts';
 import { neighbor } from '../testing/nearby.ts';
+import { activityOf } from '../testing/notifications.ts';
 import { newDog, newOwner } from '../testing/owners.ts';
 import { serverForTests } from '../testing/server.ts';
 import { openSocket } from '../testing/sockets.ts';
@@ -12,7 +12,7 @@ const server = serverForTests();
 const samAndPriya = async () => [await newOwner(), await neighbor(3, 'Pepper')];
 
 const mutualNoticesOf = async (owner) =>
-  (await allItems(owner, '/notifications')).filter(({ kind }) => kind === 'mutual_wag');
+  (await activityOf(owner)).filter(({ kind }) => kind === 'mutual_wag');
 
 const standingOf = async (viewer, { dog }) => (await viewer.get(`/dogs/${dog.id}`)).body.wags;
 
@@ -21,7 +21,7 @@ test('a wag tells the other owner which dog sent it', async () => {
 
   await wag(sam, priya);
 
-  expect(await allItems(priya, '/notifications')).toMatchObject([
+  expect(await activityOf(priya)).toMatchObject([
     { kind: 'wag', title: 'Biscuit wagged at Pepper', subject: { type: 'dog', id: sam.dog.id } },
   ]);
 });

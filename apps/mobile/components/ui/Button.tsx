@@ -12,6 +12,7 @@ import { Text } from './Text';
 const VARIANTS = {
   primary: { ground: 'brand', ink: 'onBrand' },
   secondary: { ground: 'fill', ink: 'text' },
+  wagged: { ground: 'wagSoft', ink: 'wag' },
   danger: { ground: 'fill', ink: 'danger' },
 } satisfies Record<string, { ground: ColorName; ink: ColorName }>;
 

@@ -32,7 +32,7 @@ export function useChooseWagger(): ChooseWagger {
 
   function labelOf({ id, name }: Dog, { wags }: DogProfile): string {
     if (wags.sentTodayBy.includes(id)) return joinDetails(name, t('dogs.wag.waggedToday'));
-    return joinDetails(name, wags.receivedBy.includes(id) && t('dogs.wag.wagBackAs'));
+    return joinDetails(name, wags.receivedBy.includes(id) && t('dogs.wag.back'));
   }
 
   return async (ownDogs, to) => {

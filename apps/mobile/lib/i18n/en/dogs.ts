@@ -7,6 +7,7 @@ export const dogs = {
     invitation: 'Let’s get our dogs together. Join me on Wagabout: {{link}}',
     widen: 'Widen radius',
     noneFit: 'No dogs near you fit these filters.',
+    andMore: '{{label}} +{{more}}',
     clearFilters: 'Clear filters',
   },
   radius: {
@@ -42,7 +43,7 @@ export const dogs = {
     received: 'Wagged at you',
     mutual: 'Mutual wag',
     choose: 'Who wags at {{name}}?',
-    wagBackAs: 'Wag back',
+    back: 'Wag back',
     waggedToday: 'Wagged today',
     noDog: {
       title: 'Add your dog to wag',

@@ -1,0 +1,51 @@
+import { nearbyEndpoints, type DogProfile } from '@wagabout/contract';
+import { useAccount } from '@/hooks/account/use-account';
+import { useOverlays } from '@/hooks/app/use-overlays';
+import { useStack } from '@/hooks/app/use-stack';
+import { useOpenChat } from '@/hooks/chat/use-open-chat';
+import { useSafetyActions } from '@/hooks/safety/use-safety-actions';
+import { useRead, type Read } from '@/hooks/server/use-read';
+import { isRefusal } from '@/lib/api/api-error';
+import type { Routes } from '@/lib/routes';
+import { useMatches } from './use-matches';
+
+interface DogProfileState {
+  read: Read<DogProfile>;
+  isOwn: boolean;
+  isMatch: boolean;
+  message(dog: DogProfile): Promise<void>;
+  invite(dog: DogProfile): void;
+  openMenu(dog: DogProfile): Promise<void>;
+}
+
+export function useDogProfile({ dogId, fromList }: Routes['DogProfile']): DogProfileState {
+  const account = useAccount();
+  const stack = useStack();
+  const { choose } = useOverlays();
+  const openChat = useOpenChat();
+  const safetyActions = useSafetyActions();
+  const { data: matches = [] } = useMatches();
+
+  const fetched = useRead(
+    nearbyEndpoints.profile,
+    { params: { id: dogId } },
+    { keepOffline: true },
+  );
+  const isListNewer = fromList && fromList.updatedAt > fetched.updatedAt;
+  const read = isListNewer && !isRefusal(fetched.error) ? { ...fetched, ...fromList } : fetched;
+
+  return {
+    read,
+    isOwn: read.data?.ownerId === account.id,
+    isMatch: matches.some(({ id }) => id === dogId),
+    message: ({ owner }) => openChat(owner.id),
+    invite({ id, name, owner, photoKeys: [photoKey] }) {
+      const dog = photoKey ? { id, name, photoKey } : null;
+      stack.navigate('EventEditor', { invitee: { ...owner, dog } });
+    },
+    async openMenu({ name, owner }) {
+      const action = await choose(name, safetyActions(owner, { dogId }));
+      await action?.run();
+    },
+  };
+}
