@@ -27,3 +27,12 @@ test('serves the icon that link previews use', async () => {
 
   expect(body.subarray(1, 4).toString()).toBe('PNG');
 });
+
+test.each([
+  ['/terms', 'no tolerance for objectionable content'],
+  ['/privacy', 'Deleting your account'],
+  ['/credits', 'CC BY 4.0'],
+])('the footer leads to %s, which needs no sign-in', async (path, words) => {
+  expect((await signedOut.get('/')).body).toContain(`href="https://wagabout.example${path}"`);
+  expect((await signedOut.get(path)).body).toContain(words);
+});

@@ -1,0 +1,68 @@
+import { addHours } from 'date-fns/addHours';
+import { expect, test } from 'vitest';
+import { signedOut } from '../testing/client.ts';
+import { finishJobs, runJob, setServerTime } from '../testing/controls.ts';
+import { dogFields, newOwner } from '../testing/owners.ts';
+import { newPhoto } from '../testing/photos.ts';
+import { serverForTests } from '../testing/server.ts';
+import { photosOnDisk } from '../testing/stored.ts';
+
+const server = serverForTests();
+
+const statusFor = async (viewer, key) => (await viewer.get(`/media/${key}`)).status;
+
+async function cleanUpAfter(hours) {
+  await setServerTime(addHours(Date.now(), hours));
+  await runJob('delete-unused-photos');
+  await finishJobs();
+}
+
+test('a dog’s photo is served to other owners, but not to the public', async () => {
+  const [key] = (await newOwner()).dog.photoKeys;
+
+  expect([await statusFor(await newOwner(), key), await statusFor(signedOut, key)]).toEqual([
+    200, 401,
+  ]);
+});
+
+test('a hidden dog’s photo is served to its owner alone', async () => {
+  const owner = await newOwner({ dog: { visible: false } });
+  const [key] = owner.dog.photoKeys;
+
+  expect([await statusFor(owner, key), await statusFor(await newOwner(), key)]).toEqual([200, 404]);
+});
+
+test('a photo not yet attached is served to its uploader alone', async () => {
+  const owner = await newOwner();
+  const key = await newPhoto(owner);
+
+  expect([await statusFor(owner, key), await statusFor(await newOwner(), key)]).toEqual([200, 404]);
+});
+
+test('only its uploader can attach a photo', async () => {
+  const [sam, priya] = [await newOwner(), await newOwner()];
+
+  const reply = await priya.post('/dogs', await dogFields(priya, { photoKeys: sam.dog.photoKeys }));
+
+  expect([reply.status, Object.keys(reply.body.fields)]).toEqual([422, ['photoKeys']]);
+});
+
+test('an upload that is never attached lasts a day, then its files go', async () => {
+  const owner = await newOwner();
+  const key = await newPhoto(owner);
+
+  await cleanUpAfter(23);
+  expect(await photosOnDisk(server)).toContain(key);
+
+  await cleanUpAfter(25);
+  expect(await photosOnDisk(server)).not.toContain(key);
+  expect(await statusFor(owner, key)).toBe(404);
+});
+
+test('the cleanup keeps the photos of a hidden dog', async () => {
+  const owner = await newOwner({ dog: { visible: false } });
+
+  await cleanUpAfter(25);
+
+  expect(await statusFor(owner, owner.dog.photoKeys[0])).toBe(200);
+});
