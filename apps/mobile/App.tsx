@@ -1,28 +1,42 @@
 import '@/lib/i18n/setup';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SessionGate } from '@/navigation/SessionGate';
+import { CrashScreen } from '@/screens/app/CrashScreen';
 import { ServicesContext, type Services } from '@/services/services';
 import { SessionStoreContext, createSessionStore } from '@/stores/session-store';
 
-export function App({ services }: { services: Services }): ReactNode {
-  const [sessionStore] = useState(() => createSessionStore(services));
+interface Props {
+  services: Services;
+}
 
+/** Holds all that the app keeps in memory, so that it starts afresh after a crash. */
+function SessionRoot({ services }: Props): ReactNode {
+  const [sessionStore] = useState(() => createSessionStore(services));
+  return (
+    <SessionStoreContext value={sessionStore}>
+      <SessionGate />
+    </SessionStoreContext>
+  );
+}
+
+export function App({ services }: Props): ReactNode {
   return (
     <ServicesContext value={services}>
-      <SessionStoreContext value={sessionStore}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <KeyboardProvider>
-              <StatusBar style="auto" />
-              <SessionGate />
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </SessionStoreContext>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <StatusBar style="auto" />
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <SessionRoot services={services} />
+            </ErrorBoundary>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
     </ServicesContext>
   );
 }

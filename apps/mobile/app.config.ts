@@ -1,29 +1,98 @@
 import type { ExpoConfig } from 'expo/config';
+import privacyManifests from './privacy-manifest.json';
 
-const BUILD_SETTINGS = ['SERVER_URL', 'OIDC_ISSUER', 'OIDC_CLIENT_ID', 'MAPBOX_TOKEN'];
+const APP_ID = 'app.wagabout';
+const BRAND = '#0a7d5a';
 
-const missing = BUILD_SETTINGS.filter((name) => !process.env[name]);
-if (missing.length > 0) throw new Error(`Set ${missing.join(', ')} before building the app.`);
+/** The paths of shared links: a public event, an invitation and a place. */
+const LINK_PATHS = ['/e/', '/i/', '/p/'];
 
-const config: ExpoConfig = {
-  name: 'Wagabout',
-  slug: 'wagabout',
-  version: '1.0.0',
-  scheme: 'wagabout',
-  platforms: ['ios', 'android'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.wagabout' },
-  android: { package: 'app.wagabout' },
-  experiments: { reactCompiler: true },
-  extra: {
-    serverUrl: process.env.SERVER_URL,
-    issuer: process.env.OIDC_ISSUER,
-    clientId: process.env.OIDC_CLIENT_ID,
+function setting(name: string, pattern: RegExp, expected: string): string {
+  const value = process.env[name]?.trim() ?? '';
+  if (!pattern.test(value)) throw new Error(`Set ${name} to ${expected} before building the app.`);
+  return value;
+}
+
+export default function appConfig(): ExpoConfig {
+  const extra = {
+    serverUrl: setting('SERVER_URL', /^https?:\/\/\S+$/, 'the server’s address'),
+    issuer: setting('OIDC_ISSUER', /^https?:\/\/\S+$/, 'the sign-in provider’s address'),
+    clientId: setting('OIDC_CLIENT_ID', /^[^\s,]+$/, 'this platform’s client id'),
     providerName: process.env.OIDC_PROVIDER_NAME || 'your account',
-    mapboxToken: process.env.MAPBOX_TOKEN,
-  },
-};
+    // A secret token starts with sk., and anyone could read it out of the app.
+    mapboxToken: setting('MAPBOX_TOKEN', /^pk\./, 'a public Mapbox token (pk.…)'),
+  };
+  const host = new URL(extra.serverUrl).hostname;
 
-export default config;
+  return {
+    name: 'Wagabout',
+    slug: 'wagabout',
+    version: '1.0.0',
+    scheme: 'wagabout',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    experiments: { reactCompiler: true },
+    extra,
+    ios: {
+      bundleIdentifier: APP_ID,
+      associatedDomains: [`applinks:${host}`],
+      config: { usesNonExemptEncryption: false },
+      privacyManifests,
+    },
+    android: {
+      package: APP_ID,
+      adaptiveIcon: {
+        foregroundImage: './assets/mark.png',
+        monochromeImage: './assets/mark-monochrome.png',
+        backgroundColor: BRAND,
+      },
+      // A backup would carry one account's cached chats onto another phone.
+      allowBackup: false,
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      intentFilters: [
+        {
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: LINK_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+        },
+      ],
+    },
+    plugins: [
+      '@rnmapbox/maps',
+      'expo-background-task',
+      [
+        'expo-image-picker',
+        {
+          cameraPermission:
+            'Wagabout uses the camera when you take a photo for a dog, a chat or a report.',
+          photosPermission:
+            'Wagabout uploads only the photos that you choose for a dog, a chat or a report.',
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission:
+            'Wagabout uses your location to show dogs, places, events and lost-dog alerts near you. Other owners see only a rough distance.',
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          locationFullAccuracyPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      [
+        'expo-notifications',
+        { icon: './assets/notification.png', color: BRAND, enableRemoteNotifications: false },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        { image: './assets/mark.png', imageWidth: 240, backgroundColor: BRAND },
+      ],
+    ],
+  };
+}

@@ -8,6 +8,8 @@ import { accountEndpoints } from '@wagabout/contract';
 import { isRefusal } from '@/lib/api/api-error';
 import type { KeyValueStorage } from '@/services/storage';
 
+const STORAGE_KEY = 'offline-copy';
+
 /** Android cannot read back a stored value of more than about 2 MB. */
 const MAX_BYTES = 1_500_000;
 const MAX_PAGES = 3;
@@ -54,7 +56,7 @@ export function offlineCopyIn(
   return {
     persister: createAsyncStoragePersister({
       storage,
-      key: 'offline-copy',
+      key: STORAGE_KEY,
       serialize: serializeWithinLimit,
     }),
     buster: FORMAT,
@@ -64,4 +66,8 @@ export function offlineCopyIn(
         meta?.keepOffline === true && state.data !== undefined && !isRefusal(state.error),
     },
   };
+}
+
+export function dropOfflineCopy(storage: KeyValueStorage): Promise<void> {
+  return storage.removeItem(STORAGE_KEY);
 }

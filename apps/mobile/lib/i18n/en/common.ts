@@ -22,6 +22,11 @@ export const common = {
     unreachable: 'Wagabout can’t be reached right now. Try again.',
     unexpected: 'Something went wrong. Try again.',
   },
+  crash: {
+    title: 'Wagabout tripped over its leash',
+    detail: 'Something went wrong on this screen. Your account and chats are safe.',
+    action: 'Back to Wagabout',
+  },
   stale: {
     offline: 'You’re offline. Last updated {{when}}.',
     failed: 'Couldn’t refresh. Last updated {{when}}.',
