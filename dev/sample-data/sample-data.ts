@@ -1,7 +1,10 @@
 import { inTransaction, type Context } from '@wagabout/api/platform/context';
+import { addOffers } from './offers.ts';
 import { addOwners } from './owners.ts';
 import { addWags } from './wags.ts';
 import { addPlaces } from './places.ts';
+import { addReports } from './reports.ts';
+import { addTickets } from './tickets.ts';
 
 /** Fills an empty database through the server's own rules, so it holds only what owners could. */
 export function addSampleDataOnce(context: Context): Promise<void> {
@@ -10,6 +13,9 @@ export function addSampleDataOnce(context: Context): Promise<void> {
     if (someone) return;
 
     await addOwners(context);
+    await addReports(context);
+    await addOffers(context);
+    await addTickets(context);
     await addWags(context);
     await addPlaces(context);
   });

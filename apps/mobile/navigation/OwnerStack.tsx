@@ -5,7 +5,11 @@ import { DogEditorScreen } from '@/screens/dogs/DogEditorScreen';
 import { DogProfileScreen } from '@/screens/dogs/DogProfileScreen';
 import { MyDogsScreen } from '@/screens/dogs/MyDogsScreen';
 import { NewsScreen } from '@/screens/news/NewsScreen';
+import { OfferEditorScreen } from '@/screens/offers/OfferEditorScreen';
 import { OffersScreen } from '@/screens/offers/OffersScreen';
+import { StaffOffersScreen } from '@/screens/offers/StaffOffersScreen';
+import { ReportDetailScreen } from '@/screens/reports/ReportDetailScreen';
+import { ReportEditorScreen } from '@/screens/reports/ReportEditorScreen';
 import { BlockedOwnersScreen } from '@/screens/safety/BlockedOwnersScreen';
 import { FlagEditorScreen } from '@/screens/safety/FlagEditorScreen';
 import { StaffTicketsScreen } from '@/screens/support/StaffTicketsScreen';
@@ -27,11 +31,15 @@ export function OwnerStack(): ReactNode {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Support" component={SupportScreen} />
       <Stack.Screen name="StaffTickets" component={StaffTicketsScreen} />
+      <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+      <Stack.Screen name="StaffOffers" component={StaffOffersScreen} />
       <Stack.Group screenOptions={EDITOR}>
         <Stack.Screen name="DogEditor" component={DogEditorScreen} />
         <Stack.Screen name="FlagEditor" component={FlagEditorScreen} />
         <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
         <Stack.Screen name="TicketReply" component={TicketReplyScreen} />
+        <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
+        <Stack.Screen name="OfferEditor" component={OfferEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

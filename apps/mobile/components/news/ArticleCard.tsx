@@ -1,6 +1,6 @@
 import type { NewsItem } from '@wagabout/contract';
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +12,8 @@ import { radius, space } from '@/theme/tokens';
 export function ArticleCard({ article }: { article: NewsItem }): ReactNode {
   const { links } = useServices();
   const palette = usePalette();
+  const [brokenUrl, setBrokenUrl] = useState<string | null>(null);
+
   return (
     <Tappable role="link" onPress={() => links.openInBrowser(article.url)} style={styles.card}>
       <View style={styles.words}>
@@ -22,10 +24,11 @@ export function ArticleCard({ article }: { article: NewsItem }): ReactNode {
           {joinDetails(article.source, formatStamp(article.publishedAt))}
         </Text>
       </View>
-      {article.imageUrl !== null && (
+      {article.imageUrl !== null && article.imageUrl !== brokenUrl && (
         <Image
           source={article.imageUrl}
           recyclingKey={article.id}
+          onError={() => setBrokenUrl(article.imageUrl)}
           style={[styles.picture, { backgroundColor: palette.fill }]}
         />
       )}

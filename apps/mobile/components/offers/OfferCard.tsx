@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { useOverlays } from '@/hooks/app/use-overlays';
+import { useCopy } from '@/hooks/app/use-copy';
 import { useServices } from '@/hooks/app/use-services';
 import { formatDate, joinDetails } from '@/lib/format';
 import { usePalette } from '@/theme/palette';
@@ -15,19 +15,13 @@ import { radius, size, space } from '@/theme/tokens';
 
 function CopyableCode({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
-  const { sharing } = useServices();
-  const { toast } = useOverlays();
+  const copy = useCopy();
   const { brandSoft: backgroundColor, brand: borderColor } = usePalette();
-
-  async function copy(): Promise<void> {
-    await sharing.copyText(code);
-    toast(t('offers.copied'));
-  }
 
   return (
     <Tappable
       aria-label={t('offers.copyCode', { code })}
-      onPress={copy}
+      onPress={() => copy(code, t('offers.copied'))}
       style={[styles.coupon, { backgroundColor, borderColor }]}
     >
       <Text variant="strong" style={styles.code}>

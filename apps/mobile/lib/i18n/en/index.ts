@@ -12,6 +12,7 @@ export { offers } from './offers';
 export { partners } from './partners';
 export { photos } from './photos';
 export { pickers } from './pickers';
+export { reports } from './reports';
 export { safety } from './safety';
 export { signIn } from './sign-in';
 export { support } from './support';

@@ -12,7 +12,7 @@ export const offers = {
     add: 'New offer',
     edit: 'Edit offer',
     empty: 'Publish an offer for every owner to see.',
-    period: '{{start}} – {{end}}',
+    detail: '{{partner}}\n{{start}} – {{end}}',
   },
   status: { scheduled: 'Scheduled', running: 'Running', ended: 'Ended' },
   fields: {

@@ -1,0 +1,41 @@
+import { offerEndpoints, type Offer, type OfferFields } from '@wagabout/contract';
+import { useTranslation } from 'react-i18next';
+import { useOverlays } from '@/hooks/app/use-overlays';
+import { useEditor, type Editor } from '@/hooks/forms/use-editor';
+import { useWrite } from '@/hooks/server/use-write';
+import { offerFormSchema, toOfferForm, type OfferForm } from '@/lib/offer-form';
+
+const OFFER_READS = [offerEndpoints.managed, offerEndpoints.running];
+
+interface OfferEditor extends Editor<OfferForm, OfferFields> {
+  remove(offer: Offer): Promise<void>;
+}
+
+export function useOfferEditor(offer: Offer | undefined): OfferEditor {
+  const { t } = useTranslation();
+  const { confirm } = useOverlays();
+  const createOffer = useWrite(offerEndpoints.create, OFFER_READS);
+  const updateOffer = useWrite(offerEndpoints.update, OFFER_READS);
+  const removeOffer = useWrite(offerEndpoints.remove, OFFER_READS);
+
+  const editor = useEditor({
+    schema: offerFormSchema,
+    defaults: toOfferForm(offer),
+    save: (body) =>
+      offer ? updateOffer({ params: { id: offer.id }, body }) : createOffer({ body }),
+  });
+
+  async function remove({ id }: Offer): Promise<void> {
+    const confirmed = await confirm({
+      title: t('offers.remove.title'),
+      message: t('offers.remove.message'),
+      confirmLabel: t('offers.remove.confirm'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    await removeOffer({ params: { id } });
+    editor.leave();
+  }
+
+  return { ...editor, remove };
+}

@@ -1,0 +1,73 @@
+import { publicPointOf, reportEndpoints, reportFieldsSchema } from '@wagabout/contract';
+import type { Dog, ReportFields } from '@wagabout/contract';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { usePosition } from '@/hooks/account/use-location';
+import { useStack } from '@/hooks/app/use-stack';
+import { useMyDogs } from '@/hooks/dogs/use-my-dogs';
+import { useEditor, type Editor } from '@/hooks/forms/use-editor';
+import { useOrigin } from '@/hooks/map/use-origin';
+import { useWrite } from '@/hooks/server/use-write';
+import { describeDog } from '@/lib/report-words';
+import { REPORT_READS } from './use-reports';
+
+export interface ReportEditor extends Editor<ReportFields> {
+  type: ReportFields['type'];
+  dogs: Dog[];
+  /** The owner's dog that the form was filled in from. */
+  dog: Dog | undefined;
+  /** Changes when a photo is filled in, which the photo field must start over to show. */
+  photoFieldKey: number;
+  setType(type: ReportFields['type']): void;
+  fillFrom(dog: Dog | undefined): void;
+}
+
+export function useReportEditor(): ReportEditor {
+  const stack = useStack();
+  const dogs = useMyDogs().data ?? [];
+  const origin = useOrigin();
+  const here = usePosition() ?? origin;
+  const [openedAt] = useState(() => new Date().toISOString());
+  const [photoFieldKey, setPhotoFieldKey] = useState(0);
+  const postReport = useWrite(reportEndpoints.create, REPORT_READS);
+
+  const editor = useEditor({
+    schema: reportFieldsSchema,
+    defaults: {
+      type: 'lost',
+      dogId: null,
+      photoKey: '',
+      description: '',
+      // Everyone sees this point, and where the phone is now is often the reporter's home.
+      lastSeenPoint: publicPointOf(here),
+      lastSeenAt: openedAt,
+      contactText: '',
+    },
+    save: (body) => postReport({ body }),
+    onSaved: ({ id }) => stack.replace('ReportDetail', { reportId: id }),
+  });
+  const { form } = editor;
+  const [type, dogId] = useWatch({ control: form.control, name: ['type', 'dogId'] });
+  const dog = dogs.find(({ id }) => id === dogId);
+
+  /** Leaves alone what the owner typed or picked themselves. */
+  function fill(name: 'photoKey' | 'description', previous: string | undefined, next = ''): void {
+    const current = form.getValues(name);
+    if (current && current !== previous) return;
+    form.setValue(name, next, { shouldDirty: true, shouldValidate: next !== '' });
+    if (name === 'photoKey') setPhotoFieldKey(photoFieldKey + 1);
+  }
+
+  function fillFrom(next: Dog | undefined): void {
+    fill('photoKey', dog?.photoKeys[0], next?.photoKeys[0]);
+    fill('description', dog && describeDog(dog), next && describeDog(next));
+    form.setValue('dogId', next?.id ?? null, { shouldDirty: true });
+  }
+
+  function setType(next: ReportFields['type']): void {
+    form.setValue('type', next);
+    if (next === 'found') fillFrom(undefined);
+  }
+
+  return { ...editor, type, dogs, dog, photoFieldKey, setType, fillFrom };
+}

@@ -1,0 +1,147 @@
+import { allItems } from '@wagabout/api/testing/client';
+import { finishJobs } from '@wagabout/api/testing/controls';
+import { hoursAfter } from '@wagabout/api/testing/events';
+import { newOwner } from '@wagabout/api/testing/owners';
+import { AUSTIN, kmNorth } from '@wagabout/api/testing/points';
+import { newReport } from '@wagabout/api/testing/reports';
+import { block } from '@wagabout/api/testing/safety';
+import { publicPointOf } from '@wagabout/contract';
+import { formatDate } from '@/lib/format';
+import { addPhoto, field, isShown, shown, tap, tapThrough, type } from './support/gestures';
+import { moveMapTo } from './support/map';
+import { openAppAs } from './support/phone';
+
+const DESCRIPTION = 'Black and tan, green collar.';
+
+async function openAlerts(owner, fields) {
+  const phone = await openAppAs(owner, fields);
+  await tap('Alerts');
+  return phone;
+}
+
+async function reportByTess() {
+  const tess = await newOwner({ displayName: 'Tess', dog: null });
+  await newReport(tess, { description: DESCRIPTION, contactText: '512-555-0142' });
+  return tess;
+}
+
+test('a report filled in from the owner’s dog has its photo, and not the owner’s exact position', async () => {
+  const owner = await newOwner();
+  await openAlerts(owner);
+
+  await tapThrough('Report', 'Biscuit', 'Post report');
+
+  await shown('Reported by you');
+  expect(await allItems(owner, '/me/reports')).toMatchObject([
+    {
+      dogId: owner.dog.id,
+      photoKey: owner.dog.photoKeys[0],
+      description: 'Golden Retriever, male, large.',
+      lastSeenPoint: publicPointOf(AUSTIN),
+    },
+  ]);
+});
+
+test('a found dog is reported exactly where the pin was moved', async () => {
+  const owner = await newOwner();
+  await openAlerts(owner);
+
+  await tapThrough('Report', 'Biscuit', 'Found');
+  await addPhoto();
+  await type('Description', 'A gray pug.');
+  await moveMapTo(kmNorth(2));
+  await tap('Post report');
+
+  await shown('Found dog');
+  expect(await allItems(owner, '/me/reports')).toMatchObject([
+    { type: 'found', dogId: null, contactText: null, lastSeenPoint: kmNorth(2) },
+  ]);
+});
+
+test('filling in from a dog keeps the description that was typed', async () => {
+  await openAlerts(await newOwner());
+  await tap('Report');
+  await type('Description', 'Slipped his collar.');
+
+  await tap('Biscuit');
+
+  expect(await field('Description')).toHaveDisplayValue('Slipped his collar.');
+});
+
+test('a report needs a photo', async () => {
+  await openAlerts(await newOwner());
+
+  await tapThrough('Report', 'Post report');
+
+  expect(await shown('Add a photo.')).toBeOnTheScreen();
+});
+
+test('a new report appears while Alerts is open', async () => {
+  await openAlerts(await newOwner());
+  await shown('No lost or found dogs nearby');
+
+  await reportByTess();
+  await finishJobs();
+
+  expect(await shown(DESCRIPTION)).toBeOnTheScreen();
+});
+
+test('a neighbor opens a chat with the reporter', async () => {
+  await reportByTess();
+  await openAlerts(await newOwner());
+
+  await tapThrough(DESCRIPTION, 'Message Tess');
+
+  expect(await field('Message')).toBeOnTheScreen();
+});
+
+test('across a block a report has its contact text and no chat button', async () => {
+  const owner = await newOwner();
+  await block(await reportByTess(), owner);
+  const phone = await openAlerts(owner);
+
+  await tapThrough(DESCRIPTION, '512-555-0142');
+
+  expect(phone.clipboard).toBe('512-555-0142');
+  expect(isShown('Message Tess')).toBe(false);
+});
+
+test('a listed report opens offline, with the time of the copy', async () => {
+  await reportByTess();
+  const phone = await openAlerts(await newOwner());
+  await shown(DESCRIPTION);
+
+  await phone.setOnline(false);
+  await tap(DESCRIPTION);
+
+  expect(await shown('512-555-0142')).toBeOnTheScreen();
+  expect(await shown(/^You’re offline\. Last updated \d/)).toBeOnTheScreen();
+});
+
+test('a reporter far from their report finds it and renews it', async () => {
+  const owner = await newOwner();
+  const { expiresAt } = await newReport(owner, { lastSeenPoint: kmNorth(300) });
+  await openAlerts(owner);
+
+  await tapThrough(`Expires ${formatDate(expiresAt)}`, 'Renew');
+
+  expect(await shown(`Expires ${formatDate(hoursAfter(expiresAt, 30 * 24))}`)).toBeOnTheScreen();
+});
+
+test('a resolved report leaves Alerts', async () => {
+  const owner = await newOwner();
+  await newReport(owner, { description: DESCRIPTION });
+  await openAlerts(owner);
+
+  await tapThrough(DESCRIPTION, 'Mark Resolved', 'Yes, resolve it');
+
+  expect(await shown('No lost or found dogs nearby')).toBeOnTheScreen();
+});
+
+test('with notifications denied, Alerts has a banner that leads to Settings', async () => {
+  const phone = await openAlerts(await newOwner(), { notificationPermission: 'denied' });
+
+  await tap('Open Settings');
+
+  expect(phone.opened).toEqual(['Settings']);
+});

@@ -1,0 +1,63 @@
+import { allItems } from '@wagabout/api/testing/client';
+import { newOwner, newStaff } from '@wagabout/api/testing/owners';
+import { newTicket } from '@wagabout/api/testing/tickets';
+import { field, shown, tap, tapThrough, type } from './support/gestures';
+import { openAppAs } from './support/phone';
+
+async function openSupport(owner) {
+  const phone = await openAppAs(owner);
+  await tapThrough('More', 'Support');
+  return phone;
+}
+
+test('a sent message is listed, and the form is blank again', async () => {
+  const owner = await newOwner();
+  await openSupport(owner);
+
+  await tap('Suggestion');
+  await type('Message', 'Add dog beaches.');
+  await tap('Send');
+
+  await shown('Add dog beaches.');
+  expect(await field('Message')).toHaveDisplayValue('');
+  expect(await allItems(owner, '/tickets')).toMatchObject([{ category: 'suggestion' }]);
+});
+
+test('sending offline says so and keeps the message', async () => {
+  const phone = await openSupport(await newOwner());
+  await type('Message', 'Add dog beaches.');
+
+  await phone.setOnline(false);
+  await tap('Send');
+
+  expect(await shown("You're offline — try again")).toBeOnTheScreen();
+  expect(await field('Message')).toHaveDisplayValue('Add dog beaches.');
+});
+
+test('a reply appears while Support is open', async () => {
+  const [owner, staff] = [await newOwner(), await newStaff()];
+  const ticket = await newTicket(owner);
+  await openSupport(owner);
+  await shown(ticket.message);
+
+  await staff.post(`/staff/tickets/${ticket.id}/reply`, { reply: 'Fixed now.' });
+
+  expect(await shown('Fixed now.')).toBeOnTheScreen();
+});
+
+test('staff reply to a ticket, then close it', async () => {
+  const owner = await newOwner();
+  await newTicket(owner);
+  await openAppAs(await newStaff());
+
+  await tapThrough('More', 'Staff', 'Support tickets', 'Reply');
+  await type('Your reply', 'Fixed now.');
+  await tap('Send');
+  await shown('No tickets are waiting.');
+  await tapThrough('Answered', 'Close ticket');
+
+  await shown('No answered tickets.');
+  expect(await allItems(owner, '/tickets')).toMatchObject([
+    { status: 'closed', reply: 'Fixed now.' },
+  ]);
+});
