@@ -1,11 +1,8 @@
+import identity from '@wagabout/contract/app-identity.json';
 import type { ExpoConfig } from 'expo/config';
 import privacyManifests from './privacy-manifest.json';
 
-const APP_ID = 'app.wagabout';
 const BRAND = '#0a7d5a';
-
-/** The paths of shared links: a public event, an invitation and a place. */
-const LINK_PATHS = ['/e/', '/i/', '/p/'];
 
 function setting(name: string, pattern: RegExp, expected: string): string {
   const value = process.env[name]?.trim() ?? '';
@@ -36,13 +33,13 @@ export default function appConfig(): ExpoConfig {
     experiments: { reactCompiler: true },
     extra,
     ios: {
-      bundleIdentifier: APP_ID,
+      bundleIdentifier: identity.appId,
       associatedDomains: [`applinks:${host}`],
       config: { usesNonExemptEncryption: false },
       privacyManifests,
     },
     android: {
-      package: APP_ID,
+      package: identity.appId,
       adaptiveIcon: {
         foregroundImage: './assets/mark.png',
         monochromeImage: './assets/mark-monochrome.png',
@@ -56,7 +53,7 @@ export default function appConfig(): ExpoConfig {
           action: 'VIEW',
           autoVerify: true,
           category: ['BROWSABLE', 'DEFAULT'],
-          data: LINK_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+          data: identity.linkPaths.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
         },
       ],
     },

@@ -1,4 +1,5 @@
 import { accountsArea } from './accounts/area.ts';
+import { appLinksArea } from './app-links/area.ts';
 import { chatArea } from './chat/area.ts';
 import { dogsArea } from './dogs/area.ts';
 import { nearbyArea } from './nearby/area.ts';
@@ -21,6 +22,7 @@ import { safetyArea } from './safety/area.ts';
 export const areas: Area[] = [
   // In alphabetical order.
   accountsArea,
+  appLinksArea,
   chatArea,
   dogsArea,
   nearbyArea,

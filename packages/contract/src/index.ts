@@ -1,4 +1,5 @@
 export * from './accounts.ts';
+export * from './app-links.ts';
 export * from './chat.ts';
 export * from './directions.ts';
 export * from './dogs.ts';

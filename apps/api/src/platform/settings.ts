@@ -16,6 +16,11 @@ const listSchema = z.string().transform((list) =>
     .filter(Boolean),
 );
 
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'must list SHA-256 fingerprints, like AB:CD:…');
+
 export const serverSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   HOST: z.string().default('127.0.0.1'),
@@ -23,6 +28,11 @@ export const serverSettingsSchema = z.object({
   PUBLIC_URL: addressSchema.transform((address) => address.replace(/\/$/, '')),
   APP_STORE_URL: addressSchema.optional(),
   PLAY_STORE_URL: addressSchema.optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be 10 capitals or digits')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: listSchema.pipe(z.array(fingerprintSchema)).optional(),
   MEDIA_DIR: z.string(),
   OIDC_ISSUER: addressSchema,
   OIDC_CLIENT_ID: listSchema.pipe(z.array(z.string()).min(1, 'must name a client')),
