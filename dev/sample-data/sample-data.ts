@@ -1,5 +1,6 @@
 import { inTransaction, type Context } from '@wagabout/api/platform/context';
 import { addOffers } from './offers.ts';
+import { addChats } from './chats.ts';
 import { addOwners } from './owners.ts';
 import { addWags } from './wags.ts';
 import { addPlaces } from './places.ts';
@@ -16,6 +17,7 @@ export function addSampleDataOnce(context: Context): Promise<void> {
     await addReports(context);
     await addOffers(context);
     await addTickets(context);
+    await addChats(context);
     await addWags(context);
     await addPlaces(context);
   });

@@ -68,11 +68,12 @@ export function createLiveSocket(open: () => WebSocket): LiveSocket {
     next(retryLater, ANSWER_WITHIN_MS);
     socket.onopen = () => {
       isOpen = true;
-      failures = 0;
       next(ping, PING_AFTER_MS);
       for (const listener of listeners) listener.onOpen?.();
     };
     socket.onmessage = ({ data }) => {
+      // Not on opening: a server that accepts and then drops us still needs to be backed away from.
+      failures = 0;
       next(ping, PING_AFTER_MS);
       const frame = JSON.parse(String(data)) as ServerFrame;
       for (const listener of listeners) listener.onFrame?.(frame);

@@ -12,6 +12,8 @@ import type {
 
 export type TabRoutes = Record<'Nearby' | 'Map' | 'Events' | 'Alerts' | 'More', undefined>;
 
+export type InboxSegment = 'messages' | 'activity';
+
 /** Every screen of a signed-in owner, with what it is opened with. */
 export type Routes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
@@ -23,8 +25,9 @@ export type Routes = {
   DogProfile: { dogId: string; fromList?: { data: DogProfile; updatedAt: number } };
 
   // Chat
-  Inbox: undefined;
+  Inbox: { segment?: InboxSegment } | undefined;
   Chat: { conversationId: string };
+  PhotoViewer: { photoKey: string };
 
   // Safety
   BlockedOwners: undefined;

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { ProfileEditorScreen } from '@/screens/account/ProfileEditorScreen';
 import { SettingsScreen } from '@/screens/account/SettingsScreen';
+import { ChatScreen } from '@/screens/chat/ChatScreen';
+import { InboxScreen } from '@/screens/chat/InboxScreen';
+import { PhotoViewerScreen } from '@/screens/chat/PhotoViewerScreen';
 import { DogEditorScreen } from '@/screens/dogs/DogEditorScreen';
 import { DogProfileScreen } from '@/screens/dogs/DogProfileScreen';
 import { MyDogsScreen } from '@/screens/dogs/MyDogsScreen';
@@ -24,6 +27,17 @@ export function OwnerStack(): ReactNode {
     <Stack.Navigator screenOptions={PUSHED}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="DogProfile" component={DogProfileScreen} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen
+        name="Chat"
+        component={ChatScreen}
+        getId={({ params }) => params.conversationId}
+      />
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        options={{ animation: 'fade' }}
+      />
       <Stack.Screen name="MyDogs" component={MyDogsScreen} />
       <Stack.Screen name="BlockedOwners" component={BlockedOwnersScreen} />
       <Stack.Screen name="News" component={NewsScreen} />

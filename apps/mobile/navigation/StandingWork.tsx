@@ -1,12 +1,14 @@
 import { useLocationSync } from '@/hooks/account/use-location-sync';
 import { useLiveEvents } from '@/hooks/events/use-live-events';
 import { useWagUpdates } from '@/hooks/dogs/use-wag-updates';
+import { useLiveChats } from '@/hooks/chat/use-live-chats';
 import { useSocketConnection } from '@/hooks/server/use-socket-connection';
 
 /** What runs behind every screen once an owner is Home. A component, so it re-renders no tab. */
 export function StandingWork(): null {
   useLocationSync();
   useSocketConnection();
+  useLiveChats();
   useLiveEvents();
   useWagUpdates();
   return null;

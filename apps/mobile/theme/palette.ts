@@ -20,6 +20,7 @@ const light = {
   dangerSoft: '#fde9e7',
   scrim: 'rgba(0, 0, 0, 0.6)',
   onScrim: '#ffffff',
+  lightbox: '#000000',
 };
 
 export type Palette = typeof light;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityValue } from 'react-native';
 import type { PressHandler } from '@/hooks/app/use-press';
 import type { IconName } from '@/theme/icons';
 import { usePalette } from '@/theme/palette';
@@ -18,6 +18,8 @@ interface Props {
   /** Lifts it off a photo or the map. */
   floating?: boolean;
   count?: number;
+  /** The count in words, for a screen reader. */
+  accessibilityValue?: AccessibilityValue;
   disabled?: boolean;
 }
 

@@ -29,10 +29,15 @@ export function ScrollBody({ hero, children }: Props & { hero?: ReactNode }): Re
   );
 }
 
+/** The room that a `BottomBar` leaves for the home bar, which the keyboard may cover. */
+export function useBottomBarSlack(): number {
+  return Math.max(useSafeAreaInsets().bottom - space.md, 0);
+}
+
 /** The screen's main actions, always in reach of a thumb. */
 export function BottomBar({ children }: Props): ReactNode {
   const { card: backgroundColor, hairline: borderColor } = usePalette();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.md);
+  const paddingBottom = useBottomBarSlack() + space.md;
   return (
     <View style={[styles.bottomBar, { backgroundColor, borderColor, paddingBottom }]}>
       {children}

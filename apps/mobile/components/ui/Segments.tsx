@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/theme/palette';
 import { radius, size, space } from '@/theme/tokens';
+import { CountBadge } from './CountBadge';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -16,6 +17,7 @@ export interface Choices<Value extends string> {
 interface Props<Value extends string> extends Choices<Value> {
   value: Value | undefined;
   onChange(value: Value): void;
+  countOf?(option: Value): number;
 }
 
 export function Segments<Value extends string>({
@@ -23,6 +25,7 @@ export function Segments<Value extends string>({
   labelOf,
   value,
   onChange,
+  countOf,
 }: Props<Value>): ReactNode {
   const palette = usePalette();
   return (
@@ -39,9 +42,15 @@ export function Segments<Value extends string>({
           onPress={() => onChange(option)}
           style={[styles.segment, option === value && { backgroundColor: palette.card }]}
         >
-          <Text variant="secondaryStrong" color={option === value ? 'text' : 'muted'} centered>
+          <Text
+            variant="secondaryStrong"
+            color={option === value ? 'text' : 'muted'}
+            centered
+            style={styles.label}
+          >
             {labelOf(option)}
           </Text>
+          <CountBadge count={countOf?.(option) ?? 0} />
         </Tappable>
       ))}
     </View>
@@ -55,6 +64,10 @@ const styles = StyleSheet.create({
     minHeight: SEGMENT_HEIGHT,
     paddingHorizontal: space.xs,
     borderRadius: radius.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: space.sm,
   },
+  label: { flexShrink: 1 },
 });

@@ -59,7 +59,7 @@ interface QueryResult<Data> {
   refetch(): Promise<unknown>;
 }
 
-function toRead<Data>(query: QueryResult<Data>, isOnline: boolean): Read<Data> {
+export function toRead<Data>(query: QueryResult<Data>, isOnline: boolean): Read<Data> {
   // What the server has taken back, and another request's answer with no end in sight, are hidden.
   const isWithdrawn = isRefusal(query.error) || (query.isPlaceholderData && !isOnline);
   return {

@@ -23,11 +23,16 @@ function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-function toStoredForm(query: StoredQuery): StoredQuery {
-  const { data } = query.state;
-  const kept = isPaged(data)
+/** The first pages of a paged list, or the end of a list that grows there, as a chat does. */
+function partToKeep({ state: { data }, meta }: StoredQuery): unknown {
+  if (Array.isArray(data) && typeof meta?.keepLast === 'number') return data.slice(-meta.keepLast);
+  return isPaged(data)
     ? { pages: data.pages.slice(0, MAX_PAGES), pageParams: data.pageParams.slice(0, MAX_PAGES) }
     : data;
+}
+
+function toStoredForm(query: StoredQuery): StoredQuery {
+  const kept = partToKeep(query);
   return { ...query, state: { ...query.state, data: kept, status: 'success', error: null } };
 }
 

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BlankSlate } from '@/components/ui/BlankSlate';
+import { Button } from '@/components/ui/Button';
+import { PagedList } from '@/components/ui/PagedList';
+import { useStack } from '@/hooks/app/use-stack';
+import { useConversations } from '@/hooks/chat/use-conversations';
+import { portraits } from '@/theme/portraits';
+import { ConversationRow } from './ConversationRow';
+
+export function ConversationList(): ReactNode {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const conversations = useConversations();
+  return (
+    <PagedList
+      read={conversations}
+      renderItem={(conversation) => <ConversationRow conversation={conversation} />}
+      empty={
+        <BlankSlate
+          art={portraits.corgi}
+          title={t('chat.empty.title')}
+          detail={t('chat.empty.detail')}
+        >
+          <Button
+            label={t('chat.empty.action')}
+            icon="paw"
+            onPress={() => stack.popTo('Home', { screen: 'Nearby' })}
+          />
+        </BlankSlate>
+      }
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import type { Conversation, Message } from '@wagabout/contract';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/hooks/account/use-account';
+import { dayOver, nameOf, timeUnder } from '@/lib/chat/wording';
+import { space } from '@/theme/tokens';
+import { PhotoBubble } from './PhotoBubble';
+import { TextBubble } from './TextBubble';
+
+interface SideProps {
+  isMine: boolean;
+  caption: string | null;
+  children: ReactNode;
+}
+
+/** Puts a bubble on its sender's side, with a small line under it. */
+export function Side({ isMine, caption, children }: SideProps): ReactNode {
+  return (
+    <View style={[styles.side, isMine && styles.mine]}>
+      {children}
+      {caption ? (
+        <Text variant="caption" color="muted" style={styles.caption}>
+          {caption}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface BubbleProps {
+  conversation: Conversation;
+  message: Message;
+  isMine: boolean;
+}
+
+function Bubble({ conversation, message: { text, imageKey }, isMine }: BubbleProps): ReactNode {
+  const { t } = useTranslation();
+  const senderName = isMine ? t('chat.you') : nameOf(conversation);
+  // The phone's copy of a message can outlast its sender's account, and their photos with it.
+  if (imageKey && (isMine || conversation.otherOwner)) {
+    return <PhotoBubble photoKey={imageKey} senderName={senderName} />;
+  }
+  return (
+    <TextBubble text={text ?? t('chat.photoRemoved')} isMine={isMine} senderName={senderName} />
+  );
+}
+
+interface Props extends Omit<BubbleProps, 'isMine'> {
+  previous: Message | undefined;
+  next: Message | undefined;
+}
+
+export const MessageRow = memo(function MessageRow(props: Props): ReactNode {
+  const { conversation, message, previous, next } = props;
+  const isMine = message.senderId === useAccount().id;
+  const day = dayOver(message, previous);
+  return (
+    <View>
+      {day ? (
+        <Text role="heading" variant="caption" color="muted" centered style={styles.day}>
+          {day}
+        </Text>
+      ) : null}
+      <Side isMine={isMine} caption={timeUnder(message, next, isMine)}>
+        <Bubble conversation={conversation} message={message} isMine={isMine} />
+      </Side>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  side: { alignItems: 'flex-start', paddingHorizontal: space.lg, paddingTop: space.xs },
+  mine: { alignItems: 'flex-end' },
+  caption: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  day: { paddingTop: space.md, paddingBottom: space.sm },
+});

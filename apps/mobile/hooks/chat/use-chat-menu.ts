@@ -1,0 +1,25 @@
+import type { OwnerCard } from '@wagabout/contract';
+import { useTranslation } from 'react-i18next';
+import { useOverlays } from '@/hooks/app/use-overlays';
+import { useStack } from '@/hooks/app/use-stack';
+import { useSafetyActions } from '@/hooks/safety/use-safety-actions';
+
+/** Returns a function that shows a chat's ••• menu. */
+export function useChatMenu(conversationId: string): (owner: OwnerCard) => Promise<void> {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const { choose } = useOverlays();
+  const safetyActions = useSafetyActions();
+
+  return async (owner) => {
+    const item = await choose(owner.displayName, [
+      {
+        label: t('chat.invite'),
+        icon: 'calendar-outline' as const,
+        run: () => stack.navigate('EventEditor', { invitee: owner }),
+      },
+      ...safetyActions(owner, { conversationId }),
+    ]);
+    await item?.run();
+  };
+}

@@ -1,0 +1,35 @@
+import { chatEndpoints } from '@wagabout/contract';
+import { useEffect, useEffectEvent } from 'react';
+import { useSession } from '@/hooks/app/use-session';
+import { useFrame } from '@/hooks/server/use-frame';
+import { useRefresh } from '@/hooks/server/use-write';
+import { historyKey, useAddToHistory } from './use-history';
+import { useOutbox } from './use-outbox';
+
+const INBOX_READS = [chatEndpoints.list, chatEndpoints.unread];
+
+/** Keeps Inbox, every history on the phone and the unsent bubbles in step with the socket. */
+export function useLiveChats(): void {
+  const { socket, queryClient } = useSession();
+  const refresh = useRefresh();
+  const addToHistory = useAddToHistory();
+  const outbox = useOutbox();
+
+  useFrame('message.new', (message) => {
+    const { conversationId } = message;
+    const hasBeenOpened = queryClient.getQueryState(historyKey(conversationId)) !== undefined;
+    if (hasBeenOpened) addToHistory(conversationId, [message]);
+    refresh(INBOX_READS);
+  });
+
+  useFrame('message.rejected', ({ clientId, message }) => {
+    if (clientId) outbox.takeBack(clientId, message);
+    refresh(INBOX_READS);
+  });
+
+  useFrame('conversation.read', () => refresh(INBOX_READS));
+
+  // Only a read that starts after the socket has opened is sure to leave no gap before its frames.
+  const catchUp = useEffectEvent(() => refresh([...INBOX_READS, chatEndpoints.messages]));
+  useEffect(() => socket.listen({ onOpen: () => catchUp() }), [socket]);
+}

@@ -1,0 +1,30 @@
+import type { Conversation, Message } from '@wagabout/contract';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isToday } from 'date-fns/isToday';
+import { t } from 'i18next';
+import { formatStamp, formatTime, joinDetails } from '@/lib/format';
+
+const RUN_ENDS_AFTER_MINUTES = 5;
+
+export function nameOf({ otherOwner }: Conversation): string {
+  return otherOwner?.displayName ?? t('chat.deletedUser');
+}
+
+/** The day that goes over a message, when it is that day's first. */
+export function dayOver({ createdAt }: Message, previous: Message | undefined): string | null {
+  if (previous && isSameDay(previous.createdAt, createdAt)) return null;
+  return isToday(createdAt) ? t('chat.today') : formatStamp(createdAt);
+}
+
+/** The time that goes under a message, when it ends a run from one sender. */
+export function timeUnder(
+  { senderId, createdAt }: Message,
+  next: Message | undefined,
+  isMine: boolean,
+): string | null {
+  const runGoesOn =
+    next?.senderId === senderId &&
+    differenceInMinutes(next.createdAt, createdAt) < RUN_ENDS_AFTER_MINUTES;
+  return runGoesOn ? null : joinDetails(formatTime(createdAt), isMine && t('chat.status.sent'));
+}

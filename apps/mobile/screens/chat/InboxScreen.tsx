@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ConversationList } from '@/components/chat/ConversationList';
+import { Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import { TopBar } from '@/components/ui/TopBar';
+import { useUnreadCounts } from '@/hooks/chat/use-unread-counts';
+import type { InboxSegment, ScreenProps } from '@/lib/routes';
+import { space } from '@/theme/tokens';
+
+const SEGMENTS: InboxSegment[] = ['messages', 'activity'];
+
+export function InboxScreen({ navigation, route }: ScreenProps<'Inbox'>): ReactNode {
+  const { t } = useTranslation();
+  const unread = useUnreadCounts();
+  const shown = route.params?.segment ?? 'messages';
+
+  return (
+    <Screen>
+      <TopBar title={t('chat.inbox')} />
+      <View style={styles.segments}>
+        <Segments
+          options={SEGMENTS}
+          labelOf={(segment) => t(`chat.segments.${segment}`)}
+          countOf={(segment) => (segment === shown ? 0 : unread[segment])}
+          value={shown}
+          onChange={(segment) => navigation.setParams({ segment })}
+        />
+      </View>
+      {shown === 'messages' && <ConversationList />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -1,0 +1,49 @@
+import { createStore, type StoreApi } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Session } from '@/lib/session';
+
+/** Text or a photo that the server has not confirmed. */
+export interface UnsentMessage {
+  clientId: string;
+  conversationId: string;
+  status: 'uploading' | 'sending' | 'failed';
+  text?: string;
+  photoUri?: string;
+  uploadedFraction?: number;
+  imageKey?: string;
+  /** Why it failed, when there is more to say than that it did. */
+  problem?: string;
+}
+
+export interface Draft {
+  text: string;
+  /** Why Send left the text here, or the server gave it back. */
+  problem?: string;
+}
+
+export interface UnsentState {
+  /** By conversation. */
+  drafts: Record<string, Draft>;
+  messages: UnsentMessage[];
+}
+
+/** Nothing is on its way after a restart, and nothing is sent again by itself. */
+function restore(saved: UnsentState, current: UnsentState): UnsentState {
+  const drafts = Object.entries(saved.drafts).map(([id, { text }]) => [id, { text }]);
+  const failed = saved.messages.map((message) => ({ ...message, status: 'failed' as const }));
+  return {
+    drafts: { ...Object.fromEntries(drafts), ...current.drafts },
+    messages: [...failed, ...current.messages],
+  };
+}
+
+/** Drafts and bubbles are saved as one value, so text moving between them is always in one. */
+export function createUnsentStore({ storage }: Session): StoreApi<UnsentState> {
+  return createStore<UnsentState>()(
+    persist((): UnsentState => ({ drafts: {}, messages: [] }), {
+      name: 'unsent-chat',
+      storage: createJSONStorage(() => storage),
+      merge: (saved, current) => (saved ? restore(saved as UnsentState, current) : current),
+    }),
+  );
+}

@@ -1,0 +1,170 @@
+import { fireEvent, waitFor } from '@testing-library/react-native';
+import { markRead, messagesOf, newChat, newMessage, unreadOf } from '@wagabout/api/testing/chat';
+import { addHistory, markSuspended, setServerTime } from '@wagabout/api/testing/controls';
+import { newOwner } from '@wagabout/api/testing/owners';
+import { subDays } from 'date-fns/subDays';
+import { bubbles, expectBubbles, inChat, openPriyasChat, send } from './support/chat';
+import { isShown, shown, tap, tapThrough, type } from './support/gestures';
+import { openAppAs } from './support/phone';
+
+const expectInboxCount = (text) =>
+  waitFor(async () => expect((await shown('Inbox')).props.accessibilityValue.text).toBe(text));
+
+test('two owners chat live', async () => {
+  const { priya, chat } = await inChat();
+
+  await send('Saturday at 10?');
+  await shown(/· Sent$/);
+  await newMessage(priya, chat, 'Perfect');
+
+  await expectBubbles(['Priya: Hi!', 'You: Saturday at 10?', 'Priya: Perfect']);
+});
+
+test('an empty Inbox says how to start a chat', async () => {
+  await openAppAs(await newOwner());
+
+  await tap('Inbox');
+
+  expect(await shown('No messages yet')).toBeOnTheScreen();
+});
+
+test('the Inbox button counts messages and activity, and follows another phone’s reading', async () => {
+  const { sam, priya, chat } = await newChat();
+  await priya.post(`/dogs/${sam.dog.id}/wag`, {});
+  await openAppAs(sam);
+
+  const message = await newMessage(priya, chat, 'Hi!');
+  await expectInboxCount('2 unread');
+
+  await markRead(sam, message);
+  await expectInboxCount('1 unread');
+});
+
+test('what arrives in the open chat is read, and what arrives behind another screen is not', async () => {
+  const { sam, priya, chat } = await inChat();
+  await newMessage(priya, chat, 'Seen');
+  await waitFor(async () => expect(await unreadOf(sam)).toBe(0));
+
+  await tap('Back');
+  await newMessage(priya, chat, 'Not seen');
+
+  await shown('Not seen');
+  expect(await shown('1 unread')).toBeOnTheScreen();
+});
+
+test('each day’s messages sit under its name', async () => {
+  const { sam, priya, chat } = await newChat();
+  await setServerTime(subDays(Date.now(), 1).toISOString());
+  await newMessage(priya, chat, 'Hi!');
+  await setServerTime(new Date().toISOString());
+  await newMessage(priya, chat, 'Morning!');
+
+  await openAppAs(sam);
+  await openPriyasChat();
+
+  expect(await shown('Yesterday')).toBeOnTheScreen();
+  expect(await shown('Today')).toBeOnTheScreen();
+});
+
+test('a link in a message opens', async () => {
+  const { priya, chat, phone } = await inChat();
+  await newMessage(priya, chat, 'Sign up at rescue.org/walk.');
+
+  await tap('rescue.org/walk');
+
+  expect(phone.opened).toEqual(['https://rescue.org/walk']);
+});
+
+test('a long press copies a message', async () => {
+  const { phone } = await inChat();
+
+  await fireEvent(await shown('Priya: Hi!'), 'longPress');
+  await tap('Copy');
+
+  await shown('Copied');
+  expect(phone.clipboard).toBe('Hi!');
+});
+
+test('a photo shows how far its upload has come', async () => {
+  const { phone } = await inChat();
+  const upload = Promise.withResolvers();
+  phone.services.photos.upload.mockImplementationOnce(({ onProgress }) => {
+    onProgress(0.4);
+    return upload.promise;
+  });
+
+  await tapThrough('Send a photo', 'Choose from library');
+
+  expect(await shown('Uploading 40%')).toBeOnTheScreen();
+  upload.reject(new Error('Connection lost'));
+});
+
+test('a photo whose upload failed is sent by Retry, and opens full screen', async () => {
+  const { priya, chat, phone } = await inChat();
+  phone.services.photos.upload.mockRejectedValueOnce(new Error('Connection lost'));
+
+  await tapThrough('Send a photo', 'Choose from library', 'Retry', 'You: Photo');
+
+  expect(await shown('Photo')).toBeOnTheScreen();
+  expect(await messagesOf(priya, chat)).toMatchObject([{}, { imageKey: expect.any(String) }]);
+});
+
+test('earlier messages load a page at a time, back to the first', async () => {
+  const { sam, priya, chat } = await newChat();
+  await addHistory(priya, chat, 60);
+  const phone = await openAppAs(sam);
+  await openPriyasChat();
+
+  await fireEvent.scroll(await shown('Priya: Message 60'), {
+    nativeEvent: { contentOffset: { x: 0, y: 0 } },
+  });
+
+  await waitFor(() => expect(phone.stored.get('offline-copy')).toContain('"Message 1"'));
+  expect(isShown('Load earlier messages')).toBe(false);
+});
+
+test('a chat with a suspended owner takes no reply', async () => {
+  const { priya, phone } = await inChat();
+
+  await markSuspended(priya);
+  await phone.leaveAndReturn();
+
+  await shown('You can’t reply to this chat.');
+  expect(isShown('Send')).toBe(false);
+});
+
+test('blocking from the menu takes the chat out of Inbox', async () => {
+  await inChat();
+
+  await tapThrough('More actions', 'Block Priya', 'Block');
+
+  expect(await shown('No messages yet')).toBeOnTheScreen();
+});
+
+describe('in a chat of 5,000 messages, all missed while offline', () => {
+  async function inLongChat() {
+    const { sam, priya, chat, phone } = await inChat();
+    await phone.setOnline(false);
+    await addHistory(priya, chat, 4998);
+    await newMessage(priya, chat, 'Message 5000');
+    await phone.setOnline(true);
+    await waitFor(async () => expect(await unreadOf(sam)).toBe(0), { timeout: 50_000 });
+    await tapThrough('Back', 'Priya');
+    await shown('Priya: Message 5000');
+    return { priya, chat, phone };
+  }
+
+  test('neither typing nor a new message draws another bubble again', async () => {
+    const { priya, chat } = await inLongChat();
+    // Each render gives an element a new props object.
+    const drawn = bubbles().map((bubble) => ({ bubble, props: bubble.props }));
+
+    await type('Message', 'W');
+    await type('Message', 'Wow');
+    await newMessage(priya, chat, 'One more');
+    await shown('Priya: One more');
+
+    expect(drawn.length).toBeGreaterThan(3);
+    expect(drawn.filter(({ bubble, props }) => bubble.props !== props)).toHaveLength(0);
+  });
+});
