@@ -6,6 +6,7 @@ import type {
   FlagTargetType,
   Offer,
   OwnerCard,
+  Place,
   Point,
   Ticket,
 } from '@wagabout/contract';
@@ -36,6 +37,7 @@ export type Routes = {
   // Places
   PlaceDetail: { placeId: string };
   PlaceEditor: { placeId?: string; near?: Point } | undefined;
+  SuggestEdit: { place: Place };
 
   // Events
   EventDetail: { eventId: string };

@@ -13,6 +13,9 @@ import { OffersScreen } from '@/screens/offers/OffersScreen';
 import { StaffOffersScreen } from '@/screens/offers/StaffOffersScreen';
 import { ReportDetailScreen } from '@/screens/reports/ReportDetailScreen';
 import { ReportEditorScreen } from '@/screens/reports/ReportEditorScreen';
+import { PlaceDetailScreen } from '@/screens/places/PlaceDetailScreen';
+import { PlaceEditorScreen } from '@/screens/places/PlaceEditorScreen';
+import { SuggestEditScreen } from '@/screens/places/SuggestEditScreen';
 import { BlockedOwnersScreen } from '@/screens/safety/BlockedOwnersScreen';
 import { FlagEditorScreen } from '@/screens/safety/FlagEditorScreen';
 import { StaffTicketsScreen } from '@/screens/support/StaffTicketsScreen';
@@ -47,7 +50,10 @@ export function OwnerStack(): ReactNode {
       <Stack.Screen name="StaffTickets" component={StaffTicketsScreen} />
       <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
       <Stack.Screen name="StaffOffers" component={StaffOffersScreen} />
+      <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
       <Stack.Group screenOptions={EDITOR}>
+        <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
+        <Stack.Screen name="SuggestEdit" component={SuggestEditScreen} />
         <Stack.Screen name="DogEditor" component={DogEditorScreen} />
         <Stack.Screen name="FlagEditor" component={FlagEditorScreen} />
         <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />

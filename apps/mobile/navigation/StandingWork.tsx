@@ -2,6 +2,7 @@ import { useLocationSync } from '@/hooks/account/use-location-sync';
 import { useLiveEvents } from '@/hooks/events/use-live-events';
 import { useWagUpdates } from '@/hooks/dogs/use-wag-updates';
 import { useLiveChats } from '@/hooks/chat/use-live-chats';
+import { useSavedPlaces } from '@/hooks/places/use-saved-places';
 import { useSocketConnection } from '@/hooks/server/use-socket-connection';
 
 /** What runs behind every screen once an owner is Home. A component, so it re-renders no tab. */
@@ -9,6 +10,7 @@ export function StandingWork(): null {
   useLocationSync();
   useSocketConnection();
   useLiveChats();
+  useSavedPlaces({ keepFresh: true });
   useLiveEvents();
   useWagUpdates();
   return null;

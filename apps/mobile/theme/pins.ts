@@ -17,4 +17,5 @@ export const pins = {
 
 export type PinKind = keyof typeof pins;
 
+export const clusterColor = '#151a18';
 export const positionDotColor = '#1a73e8';

@@ -58,16 +58,21 @@ const placeMapSchema = z.object({
 });
 export type PlaceMap = z.infer<typeof placeMapSchema>;
 
-const nearestPlacesQuerySchema = placeFiltersSchema.extend({
-  ...pageQuerySchema.shape,
-  ...pointQuerySchema.shape,
-  limit: z.coerce
-    .number<number>(`Ask for 1 to ${MAX_PLACES_PER_REPLY} places.`)
-    .int()
-    .min(1)
-    .max(MAX_PLACES_PER_REPLY)
-    .default(20),
-});
+const nearestPlacesQuerySchema = placeFiltersSchema
+  .extend({
+    ...pageQuerySchema.shape,
+    ...pointQuerySchema.partial().shape,
+    limit: z.coerce
+      .number<number>(`Ask for 1 to ${MAX_PLACES_PER_REPLY} places.`)
+      .int()
+      .min(1)
+      .max(MAX_PLACES_PER_REPLY)
+      .default(20),
+  })
+  .refine(
+    ({ lat, lng }) => (lat === undefined) === (lng === undefined),
+    'Give both a latitude and a longitude.',
+  );
 export type NearestPlacesQuery = z.infer<typeof nearestPlacesQuerySchema>;
 
 const nearPlaceSchema = placeSchema.extend({ distanceKm: z.number() });
@@ -83,7 +88,7 @@ export const placeSearchEndpoints = {
     response: placeMapSchema,
   },
   nearest: {
-    summary: 'Lists or searches places by distance from a point, however far away they are.',
+    summary: 'Lists or searches places by distance from a point, or else from the caller’s origin.',
     method: 'GET',
     path: '/places/nearest',
     access: 'owner',

@@ -17,7 +17,9 @@ import { acceptEdit, declineEdit, listSuggestedEdits, suggestEdit } from './sugg
 export const placesArea: Area = {
   routes: [
     route(placeSearchEndpoints.map, ({ context, query }) => getMap(context, query)),
-    route(placeSearchEndpoints.nearest, ({ context, query }) => listNearest(context, query)),
+    route(placeSearchEndpoints.nearest, ({ context, viewer, query }) =>
+      listNearest(context, viewer, query),
+    ),
 
     route(placeEndpoints.create, ({ context, viewer, body }) => addPlace(context, viewer, body)),
     route(placeEndpoints.get, ({ context, viewer, params }) =>

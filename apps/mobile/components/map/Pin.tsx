@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/theme/palette';
-import { pins, type PinKind } from '@/theme/pins';
-import { floatingShadow, radius } from '@/theme/tokens';
+import { clusterColor, pins, positionDotColor, type PinKind } from '@/theme/pins';
+import { floatingShadow, radius, space } from '@/theme/tokens';
 
 interface DiscProps {
   color: string;
@@ -12,7 +14,7 @@ interface DiscProps {
 }
 
 /** The white-ringed shape of everything that sits on the map. */
-export function Disc({ color, size, children }: DiscProps): ReactNode {
+function Disc({ color, size, children }: DiscProps): ReactNode {
   const borderColor = usePalette().onScrim;
   return (
     <View
@@ -32,7 +34,33 @@ export function Pin({ kind, large }: { kind: PinKind; large?: boolean }): ReactN
   );
 }
 
+export function ClusterPin({ count }: { count: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Disc color={clusterColor} size={42}>
+      <Text
+        variant="secondaryStrong"
+        color="onScrim"
+        maxFontSizeMultiplier={1.2}
+        style={styles.count}
+      >
+        {count < 1000 ? count : t('map.thousands', { count: Math.round(count / 1000) })}
+      </Text>
+    </Disc>
+  );
+}
+
+export function PositionDot(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="img" aria-label={t('map.position')}>
+      <Disc color={positionDotColor} size={22} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  count: { paddingHorizontal: space.xs },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

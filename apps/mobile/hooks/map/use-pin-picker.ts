@@ -1,16 +1,14 @@
-import { distanceKm, geocodingEndpoints } from '@wagabout/contract';
-import type { GeocodeResult, Point } from '@wagabout/contract';
+import { distanceKm, type GeocodeResult, type Point } from '@wagabout/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDebounced } from '@/hooks/app/use-debounced';
-import { useRead } from '@/hooks/server/use-read';
 import { messageOf } from '@/lib/api/api-error';
 import { ZOOM } from '@/lib/map/camera';
 import type { Camera } from '@/services/map';
+import { useAddressSearch } from './use-address-search';
 import { useOrigin } from './use-origin';
 
-const MAX_RESULTS = 4;
 const SAME_POINT_KM = 0.001;
 
 export interface PinnedAddress {
@@ -47,11 +45,7 @@ export function usePinPicker(pinned: PinnedAddress): PinPicker {
   const [step, setStep] = useState<'typing' | 'areaPicked' | 'idle'>('idle');
   const q = useDebounced(address.trim());
   const isSearching = step === 'typing' && q !== '';
-  const search = useRead(
-    geocodingEndpoints.search,
-    { query: { q } },
-    { enabled: isSearching, keepPrevious: true },
-  );
+  const search = useAddressSearch(isSearching ? q : '');
 
   // The form may set the point itself, and the pin must always be on it.
   if (point && !isCenteredOn(camera, point)) setCamera({ center: point, zoom: ZOOM.door });
@@ -60,13 +54,13 @@ export function usePinPicker(pinned: PinnedAddress): PinPicker {
     if (isSearching && search.error) return messageOf(search.error);
     if (point) return t('map.picker.adjust');
     if (camera.zoom < ZOOM.neighborhood) return t('map.picker.zoomIn');
-    const isUnknown = step === 'areaPicked' || (isSearching && search.data?.items.length === 0);
+    const isUnknown = step === 'areaPicked' || (isSearching && search.data?.length === 0);
     return isUnknown ? t('map.picker.notExact') : t('map.picker.start');
   }
 
   return {
     camera,
-    results: (isSearching && search.data?.items.slice(0, MAX_RESULTS)) || [],
+    results: search.data ?? [],
     hint: hint(),
     type(text) {
       setStep('typing');

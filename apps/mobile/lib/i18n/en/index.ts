@@ -11,6 +11,7 @@ export { notifications } from './notifications';
 export { offers } from './offers';
 export { partners } from './partners';
 export { photos } from './photos';
+export { places } from './places';
 export { pickers } from './pickers';
 export { reports } from './reports';
 export { safety } from './safety';

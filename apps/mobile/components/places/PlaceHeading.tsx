@@ -1,0 +1,38 @@
+import { directionsEndpoints, distanceKm, type Place } from '@wagabout/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Wrap } from '@/components/ui/Wrap';
+import { useOrigin } from '@/hooks/map/use-origin';
+import { useRead } from '@/hooks/server/use-read';
+import { formatKm, joinDetails } from '@/lib/format';
+import { PlaceStatusPill } from './PlaceStatusPill';
+
+export function PlaceHeading({ place }: { place: Place }): ReactNode {
+  const { t } = useTranslation();
+  const { name, category, address, point, status } = place;
+  const distance = formatKm(distanceKm(useOrigin(), point));
+  const heading = useRead(directionsEndpoints.get, { query: { ...point, name } }).data?.heading;
+
+  return (
+    <>
+      <View>
+        <Text role="heading" variant="title">
+          {name}
+        </Text>
+        <Text variant="secondary" color="muted" selectable>
+          {joinDetails(t(`places.category.${category}`), address)}
+        </Text>
+      </View>
+      <Wrap>
+        <PlaceStatusPill status={status} />
+        <Pill
+          icon="compass-outline"
+          label={heading ? t(`map.heading.${heading}`, { distance }) : distance}
+        />
+      </Wrap>
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { placeSearchEndpoints } from '@wagabout/contract';
+import type { Bounds, Place, PlaceCluster, PlaceFilters, PlaceMap } from '@wagabout/contract';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useLocation } from '@/hooks/account/use-location';
+import { useRead, type Read } from '@/hooks/server/use-read';
+import { ZOOM, boundsOf, cameraAround, clampZoom } from '@/lib/map/camera';
+import { ZOOM_RANGE, type Camera } from '@/services/map';
+import { useOrigin } from './use-origin';
+
+export type MapFilters = Omit<PlaceFilters, 'q'>;
+
+export interface PlaceMapState {
+  camera: Camera;
+  bounds: Bounds;
+  places: Read<PlaceMap>;
+  selectedPlace: Place | undefined;
+  /** Places so close together that no zoom would part them. */
+  selectedCluster: PlaceCluster | undefined;
+  move(camera: Camera): void;
+  jumpTo(camera: Camera, placeId?: string): void;
+  selectPlace(place: Place): void;
+  openCluster(cluster: PlaceCluster): void;
+  deselect(): void;
+  recenter(): Promise<void>;
+}
+
+/** Where the map looks, the places there, and which of them is selected. */
+export function usePlaceMap(filters: MapFilters): PlaceMapState {
+  const origin = useOrigin();
+  const { position, locate } = useLocation();
+  const size = useWindowDimensions();
+  const [camera, setCamera] = useState<Camera>({
+    center: position ?? origin,
+    zoom: ZOOM.neighborhood,
+  });
+  const [selection, setSelection] = useState<{ placeId?: string; cluster?: PlaceCluster }>({});
+  const bounds = boundsOf(camera, size);
+  const bbox = [bounds.west, bounds.south, bounds.east, bounds.north]
+    .map((edge) => edge.toFixed(5))
+    .join();
+  const places = useRead(
+    placeSearchEndpoints.map,
+    { query: { ...filters, bbox } },
+    { keepPrevious: true },
+  );
+
+  function jumpTo(target: Camera, placeId?: string): void {
+    setCamera(target);
+    setSelection({ placeId });
+  }
+
+  return {
+    camera,
+    bounds,
+    places,
+    selectedPlace: places.data?.items.find(({ id }) => id === selection.placeId),
+    selectedCluster: selection.cluster,
+    move: setCamera,
+    jumpTo,
+    selectPlace({ id, point }) {
+      const wouldBeUnderCard = point.lat < camera.center.lat;
+      jumpTo(wouldBeUnderCard ? { ...camera, center: point } : camera, id);
+    },
+    openCluster(cluster) {
+      const { center, zoom } = cameraAround(cluster.bounds, size);
+      if (zoom === ZOOM_RANGE.max) setSelection({ cluster });
+      else jumpTo({ center, zoom: clampZoom(Math.max(zoom, camera.zoom + 1)) });
+    },
+    deselect: () => setSelection({}),
+    async recenter() {
+      jumpTo({ center: position ?? origin, zoom: ZOOM.neighborhood });
+      const fix = await locate();
+      if (fix) setCamera({ center: fix, zoom: ZOOM.neighborhood });
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import {
+  placeEndpoints,
+  placeReviewEndpoints,
+  suggestedEditFieldsSchema,
+} from '@wagabout/contract';
+import type { Place, SuggestedEditFields } from '@wagabout/contract';
+import { useTranslation } from 'react-i18next';
+import { useOverlays } from '@/hooks/app/use-overlays';
+import { useEditor, type Editor } from '@/hooks/forms/use-editor';
+import { useWrite } from '@/hooks/server/use-write';
+
+export function useSuggestionEditor({ id, policy, amenities }: Place): Editor<SuggestedEditFields> {
+  const { t } = useTranslation();
+  const { toast } = useOverlays();
+  const suggest = useWrite(placeEndpoints.suggestEdit, [
+    placeReviewEndpoints.counts,
+    placeReviewEndpoints.suggestedEdits,
+  ]);
+
+  return useEditor({
+    schema: suggestedEditFieldsSchema,
+    defaults: { policy, amenities },
+    async save(body) {
+      await suggest({ params: { id }, body });
+      toast(t('places.suggestion.sent'));
+    },
+  });
+}

@@ -1,0 +1,95 @@
+import { waitFor } from '@testing-library/react-native';
+import { allItems } from '@wagabout/api/testing/client';
+import { newOwner, newStaff } from '@wagabout/api/testing/owners';
+import { newPlace, verifiedPlace } from '@wagabout/api/testing/places';
+import { kmNorth } from '@wagabout/api/testing/points';
+import { isShown, shown, tap, tapThrough, type } from './support/gestures';
+import { openMapAs } from './support/map';
+
+async function openDetail(owner, place) {
+  const phone = await openMapAs(owner);
+  await tapThrough(`${place.name} · Park`, 'Details');
+  await shown('Report wrong info');
+  return phone;
+}
+
+async function openOwnPlace(fields) {
+  const owner = await newOwner();
+  const place = await newPlace(owner, fields);
+  return { place, phone: await openDetail(owner, place) };
+}
+
+test('a suggested policy shows once staff accept it', async () => {
+  const staff = await newStaff();
+  const phone = await openDetail(await newOwner(), await verifiedPlace(staff, { policy: '' }));
+  await shown('No pet policy listed yet');
+
+  await tap('Suggest an edit');
+  await type('Pet policy', 'Leashes on the trail.');
+  await tapThrough('Waste bags', 'Save');
+  await shown('Thanks! Our team will check your edit.');
+  const [edit] = await allItems(staff, '/staff/suggested-edits');
+  await staff.post(`/staff/suggested-edits/${edit.id}/accept`);
+  await phone.leaveAndReturn();
+
+  expect(await shown('Leashes on the trail.')).toBeOnTheScreen();
+  expect(await shown('Waste bags')).toBeOnTheScreen();
+});
+
+test('Still accurate takes one tap, and is not offered again', async () => {
+  await openOwnPlace();
+
+  await tap('Still accurate');
+
+  await shown('Confirmed just now');
+  expect(isShown('Still accurate')).toBe(false);
+});
+
+test('a place says how far it is and which way', async () => {
+  await openOwnPlace({ point: kmNorth(0.8) });
+
+  expect(await shown('0.8 km north')).toBeOnTheScreen();
+});
+
+test('Directions opens the phone’s maps app', async () => {
+  const { phone } = await openOwnPlace();
+
+  await tap('Directions');
+
+  await waitFor(() => expect(phone.opened).toEqual(['https://maps.apple.com/?daddr=30.2672,-97.7431']));
+});
+
+test('Share sends the name and the link', async () => {
+  const { phone, place } = await openOwnPlace();
+
+  await tap('Share');
+
+  expect(phone.shared).toEqual([`${place.name}\n${place.shareUrl}`]);
+});
+
+test('Report wrong info asks what is wrong', async () => {
+  await openOwnPlace();
+
+  await tap('Report wrong info');
+
+  expect(await shown('No longer allows dogs')).toBeOnTheScreen();
+});
+
+test('the author edits a place while it is pending', async () => {
+  await openOwnPlace();
+
+  await tap('Edit');
+  await type('Pet policy', 'Closed on Mondays.');
+  await tap('Save');
+
+  expect(await shown('Closed on Mondays.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['staff', true, newStaff],
+  ['an owner', false, newOwner],
+])('a verified place offers %s Edit: %s', async (_who, isOffered, newViewer) => {
+  await openDetail(await newViewer(), await verifiedPlace(await newStaff()));
+
+  expect(isShown('Edit')).toBe(isOffered);
+});
