@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { retry } from 'es-toolkit';
 import { chromium } from 'playwright-core';
 
 function findChromium() {
@@ -40,7 +41,20 @@ export async function openPreview(browser, url, { width = 390, colorScheme = 'li
 
   return {
     page,
-    shown: (name) => named(page, name).waitFor(),
+    /** Waits for it, and resolves to its words. */
+    shown: (name) => named(page, name).textContent(),
+    /** A list draws only the rows near the screen. */
+    async scrollTo(name) {
+      await page.mouse.move(viewport.width / 2, viewport.height / 2);
+      await retry(async () => {
+        await named(page, name)
+          .waitFor({ timeout: 1500 })
+          .catch(async (error) => {
+            await page.mouse.wheel(0, viewport.height / 2);
+            throw error;
+          });
+      }, 30);
+    },
     type: (label, text) =>
       page.getByRole('textbox', { name: label, exact: true }).last().fill(text),
     async tap(...names) {

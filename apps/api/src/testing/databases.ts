@@ -33,9 +33,13 @@ export interface ScratchDatabase {
   drop(): Promise<void>;
 }
 
-/** An empty database under a random name, so the developer's own is never touched. */
+/** Random, so the developer's own database is never touched. */
+export function scratchDatabaseName(): string {
+  return `wagabout_test_${randomBytes(6).toString('hex')}`;
+}
+
 export async function createScratchDatabase(): Promise<ScratchDatabase> {
-  const name = `wagabout_test_${randomBytes(6).toString('hex')}`;
+  const name = scratchDatabaseName();
   await createDatabase(name);
   return { url: databaseUrl(name), drop: () => dropDatabase(name) };
 }
