@@ -1,8 +1,10 @@
 import { inTransaction, type Context } from '@wagabout/api/platform/context';
+import { addEvents } from './events.ts';
 import { addOffers } from './offers.ts';
 import { addChats } from './chats.ts';
 import { addOwners } from './owners.ts';
 import { addWags } from './wags.ts';
+import { addPartnerPages } from './partners.ts';
 import { addPlaces } from './places.ts';
 import { addReports } from './reports.ts';
 import { addTickets } from './tickets.ts';
@@ -20,5 +22,7 @@ export function addSampleDataOnce(context: Context): Promise<void> {
     await addChats(context);
     await addWags(context);
     await addPlaces(context);
+    await addPartnerPages(context);
+    await addEvents(context);
   });
 }

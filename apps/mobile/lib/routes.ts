@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type {
   Dog,
   DogProfile,
+  Event,
   FlagTargetType,
   Offer,
   OwnerCard,
@@ -10,10 +11,23 @@ import type {
   Point,
   Ticket,
 } from '@wagabout/contract';
+import type { Venue } from './events/event-draft';
 
 export type TabRoutes = Record<'Nearby' | 'Map' | 'Events' | 'Alerts' | 'More', undefined>;
 
 export type InboxSegment = 'messages' | 'activity';
+
+export interface EventEditorParams {
+  /** The event to edit, or else the one to host again. */
+  event?: Event;
+  copyOf?: Event;
+  /** What a new event starts with. */
+  invitee?: OwnerCard;
+  placeId?: string;
+  official?: boolean;
+  /** What a picker has just handed back. */
+  picked?: { venue?: Venue; invitees?: OwnerCard[] };
+}
 
 /** Every screen of a signed-in owner, with what it is opened with. */
 export type Routes = {
@@ -41,7 +55,13 @@ export type Routes = {
 
   // Events
   EventDetail: { eventId: string };
-  EventEditor: { invitee?: OwnerCard; placeId?: string; official?: boolean } | undefined;
+  EventEditor: EventEditorParams | undefined;
+  EventGuests: { eventId: string };
+  AnnouncementEditor: { eventId: string };
+  InviteMore: { eventId: string };
+  InviteePicker: { eventId?: string; invitees: OwnerCard[] };
+  VenuePicker: { venue: Venue | null };
+  VenueAddress: { venue: Venue | null };
 
   // Partners
   Partner: { partnerId: string };

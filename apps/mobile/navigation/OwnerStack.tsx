@@ -21,6 +21,17 @@ import { FlagEditorScreen } from '@/screens/safety/FlagEditorScreen';
 import { StaffTicketsScreen } from '@/screens/support/StaffTicketsScreen';
 import { SupportScreen } from '@/screens/support/SupportScreen';
 import { TicketReplyScreen } from '@/screens/support/TicketReplyScreen';
+import { AnnouncementEditorScreen } from '@/screens/events/AnnouncementEditorScreen';
+import { EventDetailScreen } from '@/screens/events/EventDetailScreen';
+import { EventEditorScreen } from '@/screens/events/EventEditorScreen';
+import { EventGuestsScreen } from '@/screens/events/EventGuestsScreen';
+import { InviteMoreScreen } from '@/screens/events/InviteMoreScreen';
+import { InviteePickerScreen } from '@/screens/events/InviteePickerScreen';
+import { VenueAddressScreen } from '@/screens/events/VenueAddressScreen';
+import { VenuePickerScreen } from '@/screens/events/VenuePickerScreen';
+import { OrganizerEventsScreen } from '@/screens/partners/OrganizerEventsScreen';
+import { PartnerScreen } from '@/screens/partners/PartnerScreen';
+import { PartnerEditorScreen } from '@/screens/partners/PartnerEditorScreen';
 import { HomeTabs } from './HomeTabs';
 import { EDITOR, PUSHED, Stack } from './stack';
 
@@ -51,9 +62,20 @@ export function OwnerStack(): ReactNode {
       <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
       <Stack.Screen name="StaffOffers" component={StaffOffersScreen} />
       <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="EventGuests" component={EventGuestsScreen} />
+      <Stack.Screen name="InviteMore" component={InviteMoreScreen} />
+      <Stack.Screen name="InviteePicker" component={InviteePickerScreen} />
+      <Stack.Screen name="VenuePicker" component={VenuePickerScreen} />
+      <Stack.Screen name="Partner" component={PartnerScreen} />
+      <Stack.Screen name="OrganizerEvents" component={OrganizerEventsScreen} />
       <Stack.Group screenOptions={EDITOR}>
         <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
         <Stack.Screen name="SuggestEdit" component={SuggestEditScreen} />
+        <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+        <Stack.Screen name="VenueAddress" component={VenueAddressScreen} />
+        <Stack.Screen name="AnnouncementEditor" component={AnnouncementEditorScreen} />
+        <Stack.Screen name="PartnerEditor" component={PartnerEditorScreen} />
         <Stack.Screen name="DogEditor" component={DogEditorScreen} />
         <Stack.Screen name="FlagEditor" component={FlagEditorScreen} />
         <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />

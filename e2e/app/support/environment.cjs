@@ -4,6 +4,8 @@ const path = require('node:path');
 const NativeEnvironment = require('jest-expo/src/preset/nativeEnvironment');
 const { WebSocket } = require('ws');
 
+const MACHINE_TIME_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 /** The native environment, with a real server for each test file and a network to reach it. */
 module.exports = class ServerEnvironment extends NativeEnvironment {
   async setup() {
@@ -14,6 +16,8 @@ module.exports = class ServerEnvironment extends NativeEnvironment {
     if (typeof url !== 'string') throw new Error('The test server did not start.');
 
     this.global.process.env.TEST_SERVER_URL = url;
+    // A test sees only a copy of process.env, where TZ has no effect.
+    this.global.setTimeZone = (timeZone = MACHINE_TIME_ZONE) => (process.env.TZ = timeZone);
     this.global.nodeNetwork = { fetch, FormData, Blob, AbortController, WebSocket };
   }
 

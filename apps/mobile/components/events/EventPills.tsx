@@ -31,7 +31,7 @@ export function VisibilityPill({ event: { visibility } }: Props): ReactNode {
   return <Pill label={t(`events.visibility.${visibility}`)} icon={icon} />;
 }
 
-function AnswerPill({ event }: Props): ReactNode {
+export function AnswerPill({ event }: Props): ReactNode {
   const { t } = useTranslation();
   if (event.status !== 'scheduled' || !event.rsvp) return null;
   if (isHosting(event)) return <Pill label={t('events.hosting')} tone="brand" icon="star" />;

@@ -5,6 +5,7 @@ import { Photo } from '@/components/photos/Photo';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useStack } from '@/hooks/app/use-stack';
+import { useKeepEvent } from '@/hooks/events/use-event';
 import { venueTitle } from '@/lib/events/event-facts';
 import { formatEventDay, formatEventStart } from '@/lib/events/event-time';
 import { joinDetails } from '@/lib/format';
@@ -30,16 +31,25 @@ function DateTile({ event }: { event: Event }): ReactNode {
 
 interface Props {
   event: Event;
+  /** When its list was loaded. Event detail opens on this copy, which also serves offline. */
+  listedAt: number;
   /** Shows an official event's cover, and its partner's name in place of the venue. */
   featured?: boolean;
   pills?: ReactNode;
 }
 
-export function EventRow({ event, featured, pills }: Props): ReactNode {
+export function EventRow({ event, listedAt, featured, pills }: Props): ReactNode {
   const stack = useStack();
+  const keepEvent = useKeepEvent();
   const byline = (featured && event.partnerName) || venueTitle(event);
+
+  function open(): void {
+    keepEvent(event, listedAt);
+    stack.navigate('EventDetail', { eventId: event.id });
+  }
+
   return (
-    <Tappable onPress={() => stack.navigate('EventDetail', { eventId: event.id })}>
+    <Tappable onPress={open}>
       {featured && event.coverKey ? (
         <Photo photoKey={event.coverKey} size="full" style={styles.cover} />
       ) : null}

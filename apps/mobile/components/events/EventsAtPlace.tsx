@@ -20,7 +20,7 @@ export function EventsAtPlace({ placeId: id }: { placeId: string }): ReactNode {
     <Section title={t('events.atPlace')}>
       <RowCard>
         {events.data.map((event) => (
-          <EventRow key={event.id} event={event} />
+          <EventRow key={event.id} event={event} listedAt={events.updatedAt} />
         ))}
       </RowCard>
       <ShowMore read={events} />

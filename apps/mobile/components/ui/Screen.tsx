@@ -13,6 +13,11 @@ export function Screen({ children }: Props): ReactNode {
   return <View style={[styles.screen, { backgroundColor: usePalette().floor }]}>{children}</View>;
 }
 
+/** Controls that stay put between the top bar and a list. */
+export function Pinned({ children }: Props): ReactNode {
+  return <View style={[styles.column, styles.pinned]}>{children}</View>;
+}
+
 /** A column of cards inside the side margins, which ends clear of the home bar. */
 export function Column({ children }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
@@ -49,6 +54,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   scrolled: { gap: space.lg },
   column: { gap: space.md, paddingHorizontal: space.lg },
+  pinned: { paddingBottom: space.md },
   bottomBar: {
     gap: space.sm,
     paddingTop: space.md,

@@ -12,6 +12,17 @@ export function isHosting({ canManage, official }: Event): boolean {
   return canManage && !official;
 }
 
+/** Going, maybe or waiting for a seat. */
+export function mayAttend({ rsvp }: Event): boolean {
+  return rsvp !== null && rsvp.response !== 'pending' && rsvp.response !== 'no';
+}
+
+/** "rescue.example/walk" */
+export function shortLink(link: string): string {
+  const { host, pathname } = new URL(link);
+  return (host + pathname).replace(/^www\.|\/$/g, '');
+}
+
 export function venueTitle({ venueName, address }: Pick<Event, 'venueName' | 'address'>): string {
   return venueName || address;
 }

@@ -13,8 +13,16 @@ export interface FieldProps<Values extends FieldValues, Parsed> {
 export function FieldError({ message }: { message: string | null | undefined }): ReactNode {
   if (!message) return null;
   return (
-    <Text role="alert" variant="caption" color="danger" style={styles.error}>
+    <Text role="alert" variant="caption" color="danger" style={styles.footnote}>
       {message}
+    </Text>
+  );
+}
+
+export function FieldHint({ text }: { text: string }): ReactNode {
+  return (
+    <Text variant="caption" color="muted" style={styles.footnote}>
+      {text}
     </Text>
   );
 }
@@ -48,5 +56,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   label: { maxWidth: '50%' },
-  error: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  footnote: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

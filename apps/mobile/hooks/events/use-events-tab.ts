@@ -1,0 +1,44 @@
+import { eventEndpoints, type Event, type EventsQuery } from '@wagabout/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '@/hooks/account/use-account';
+import { useOverlays } from '@/hooks/app/use-overlays';
+import { useStack } from '@/hooks/app/use-stack';
+import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
+
+export interface EventsTab {
+  view: EventsQuery['view'];
+  setView(view: EventsQuery['view']): void;
+  officialOnly: boolean;
+  toggleOfficial(): void;
+  events: PagedRead<Event>;
+  host(): Promise<void>;
+}
+
+export function useEventsTab(): EventsTab {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const { choose } = useOverlays();
+  const { partnerName } = useAccount();
+  const [view, setView] = useState<EventsQuery['view']>('discover');
+  const [officialOnly, setOfficialOnly] = useState(false);
+  const query = { view, official: view === 'discover' && officialOnly };
+  const events = usePagedRead(eventEndpoints.list, { query }, { keepOffline: true });
+
+  async function host(): Promise<void> {
+    if (!partnerName) return stack.navigate('EventEditor');
+
+    const kind = await choose(t('events.create'), [
+      {
+        label: t('events.kinds.official', { name: partnerName }),
+        icon: 'ribbon-outline',
+        official: true,
+      },
+      { label: t('events.kinds.own'), icon: 'paw-outline', official: false },
+    ]);
+    if (kind) stack.navigate('EventEditor', { official: kind.official });
+  }
+
+  const toggleOfficial = (): void => setOfficialOnly(!officialOnly);
+  return { view, setView, officialOnly, toggleOfficial, events, host };
+}

@@ -1,0 +1,68 @@
+import { eventGuestEndpoints, type Event, type Guest } from '@wagabout/contract';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '@/hooks/account/use-account';
+import { useOverlays } from '@/hooks/app/use-overlays';
+import { useStack } from '@/hooks/app/use-stack';
+import { useOpenChat } from '@/hooks/chat/use-open-chat';
+import { useWrite } from '@/hooks/server/use-write';
+import type { MenuItem } from '@/stores/overlay-store';
+import { EVENT_READS } from './event-reads';
+
+interface GuestActions {
+  /** Left out when there is nothing to see or do. */
+  open?(): Promise<void>;
+  toggleCheckIn(): Promise<unknown>;
+}
+
+export function useGuestActions(event: Event, guest: Guest): GuestActions {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const account = useAccount();
+  const { choose, confirm } = useOverlays();
+  const openChat = useOpenChat();
+  const removeGuest = useWrite(eventGuestEndpoints.remove, EVENT_READS);
+  const checkIn = useWrite(eventGuestEndpoints.checkIn, EVENT_READS);
+  const params = { id: event.id, userId: guest.id };
+  const name = guest.displayName;
+
+  async function remove(): Promise<void> {
+    const confirmed = await confirm({
+      title: t('events.guests.remove.title', { name }),
+      message: t('events.guests.remove.message'),
+      confirmLabel: t('events.guests.remove.confirm'),
+      destructive: true,
+    });
+    if (confirmed) await removeGuest({ params });
+  }
+
+  const items: (MenuItem & { run(): unknown })[] = guest.dogs.map((dog) => ({
+    label: t('events.guests.see', { name: dog.name }),
+    icon: 'paw-outline',
+    run: () => stack.navigate('DogProfile', { dogId: dog.id }),
+  }));
+  if (event.canManage && guest.id !== account.id) {
+    items.push(
+      {
+        label: t('events.guests.message', { name }),
+        icon: 'chatbubble-outline',
+        run: () => openChat(guest.id),
+      },
+      {
+        label: t('events.guests.remove.action'),
+        icon: 'person-remove-outline',
+        destructive: true,
+        run: remove,
+      },
+    );
+  }
+
+  async function open(): Promise<void> {
+    const item = items.length === 1 ? items[0] : await choose(name, items);
+    await item?.run();
+  }
+
+  return {
+    open: items.length > 0 ? open : undefined,
+    toggleCheckIn: () => checkIn({ params, body: { checkedIn: !guest.checkedIn } }),
+  };
+}

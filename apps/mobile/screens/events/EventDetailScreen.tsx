@@ -1,0 +1,111 @@
+import type { Event } from '@wagabout/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Announcements } from '@/components/events/Announcements';
+import { DogsComing } from '@/components/events/DogsComing';
+import { AnswerButtons, EventActionBar } from '@/components/events/EventActionBar';
+import { EventBanner } from '@/components/events/EventBanner';
+import { EventFacts } from '@/components/events/EventFacts';
+import { AnswerPill, OfficialPill, VisibilityPill } from '@/components/events/EventPills';
+import { GuestsSummary } from '@/components/events/GuestsSummary';
+import { PointMap } from '@/components/map/PointMap';
+import { Photo } from '@/components/photos/Photo';
+import { RowCard } from '@/components/ui/Card';
+import { StaleBanner, UnloadedScreen } from '@/components/ui/ReadStates';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { TopBar } from '@/components/ui/TopBar';
+import { Wrap } from '@/components/ui/Wrap';
+import { useServices } from '@/hooks/app/use-services';
+import { useEvent } from '@/hooks/events/use-event';
+import { useEventMenu } from '@/hooks/events/use-event-menu';
+import { useEventSharing } from '@/hooks/events/use-event-sharing';
+import { useRsvp } from '@/hooks/events/use-rsvp';
+import type { Read } from '@/hooks/server/use-read';
+import { mayAttend, shortLink } from '@/lib/events/event-facts';
+import type { ScreenProps } from '@/lib/routes';
+
+const HERO_HEIGHT = 220;
+
+function Hero({ event: { coverKey, point } }: { event: Event }): ReactNode {
+  if (coverKey) return <Photo photoKey={coverKey} size="full" style={styles.cover} />;
+  return <PointMap point={point} pin="event" height={HERO_HEIGHT} />;
+}
+
+function EventDetail({ event, read }: { event: Event; read: Read<Event> }): ReactNode {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const rsvp = useRsvp(event);
+  const sharing = useEventSharing(event);
+  const openMenu = useEventMenu(event);
+  const isScheduled = event.status === 'scheduled';
+  const { link } = event;
+
+  return (
+    <Screen>
+      <ScrollBody hero={<Hero event={event} />}>
+        <StaleBanner read={read} />
+        <Wrap>
+          {event.official && <OfficialPill />}
+          <VisibilityPill event={event} />
+          <AnswerPill event={event} />
+        </Wrap>
+        <Text role="heading" variant="title">
+          {event.title}
+        </Text>
+        <EventBanner event={event} />
+        <EventFacts event={event} />
+        <RowCard>
+          <GuestsSummary event={event} />
+        </RowCard>
+        {isScheduled && mayAttend(event) && <DogsComing event={event} rsvp={rsvp} />}
+        {event.description ? <Text selectable>{event.description}</Text> : null}
+        {link ? (
+          <Wrap>
+            <TextButton
+              icon="open-outline"
+              label={shortLink(link)}
+              onPress={() => links.openInBrowser(link)}
+            />
+          </Wrap>
+        ) : null}
+        <Announcements event={event} />
+        {isScheduled && event.official && event.canManage && (
+          <Section title={t('events.rsvp.asGuest')}>
+            <AnswerButtons event={event} rsvp={rsvp} />
+          </Section>
+        )}
+      </ScrollBody>
+      <TopBar floating>
+        {sharing.canShareInvite && (
+          <RoundButton
+            icon="share-outline"
+            label={t('events.actions.share')}
+            floating
+            onPress={sharing.shareInvite}
+          />
+        )}
+        <RoundButton
+          icon="ellipsis-horizontal"
+          label={t('common.moreActions')}
+          floating
+          onPress={openMenu}
+        />
+      </TopBar>
+      <EventActionBar event={event} rsvp={rsvp} />
+    </Screen>
+  );
+}
+
+export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactNode {
+  const read = useEvent(route.params.eventId);
+  return read.data ? <EventDetail event={read.data} read={read} /> : <UnloadedScreen read={read} />;
+}
+
+const styles = StyleSheet.create({
+  cover: { height: HERO_HEIGHT },
+});

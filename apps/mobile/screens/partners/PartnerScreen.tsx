@@ -1,0 +1,53 @@
+import { eventEndpoints } from '@wagabout/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EventRow } from '@/components/events/EventRow';
+import { PartnerHeader } from '@/components/partners/PartnerHeader';
+import { BlankSlate } from '@/components/ui/BlankSlate';
+import { PagedList } from '@/components/ui/PagedList';
+import { UnloadedScreen } from '@/components/ui/ReadStates';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Screen } from '@/components/ui/Screen';
+import { TopBar } from '@/components/ui/TopBar';
+import { usePartner } from '@/hooks/partners/use-partner';
+import { usePagedRead } from '@/hooks/server/use-read';
+import type { ScreenProps } from '@/lib/routes';
+
+export function PartnerScreen({ route, navigation }: ScreenProps<'Partner'>): ReactNode {
+  const { t } = useTranslation();
+  const id = route.params.partnerId;
+  const partner = usePartner(id);
+  const events = usePagedRead(
+    eventEndpoints.ofPartner,
+    { params: { id }, query: {} },
+    { keepOffline: true },
+  );
+  if (!partner.data) return <UnloadedScreen read={partner} />;
+
+  return (
+    <Screen>
+      <TopBar>
+        {partner.data.canEdit && (
+          <RoundButton
+            icon="create-outline"
+            label={t('partners.edit')}
+            onPress={() => navigation.navigate('PartnerEditor', route.params)}
+          />
+        )}
+      </TopBar>
+      <PagedList
+        read={events}
+        header={<PartnerHeader partner={partner.data} />}
+        headingOf={() => t('partners.upcoming')}
+        renderItem={(event) => <EventRow event={event} listedAt={events.updatedAt} />}
+        empty={
+          <BlankSlate
+            art="calendar-outline"
+            title={t('partners.noEvents')}
+            detail={t('partners.noEventsDetail')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
