@@ -7,7 +7,7 @@ import type { Camera } from '@/services/map';
 
 const COLORS = {
   light: { land: '#eeede5', street: '#ffffff', park: '#cfe8c6', water: '#b7dbf3' },
-  dark: { land: '#1d2220', street: '#323937', park: '#1f3a28', water: '#17344a' },
+  dark: { land: '#323836', street: '#464e4b', park: '#2f4d39', water: '#27475f' },
 };
 
 /** The grid and the river are laid out from here, the south edge of downtown Austin. */

@@ -40,6 +40,7 @@ export function PlaceList(props: Props): ReactNode {
   return (
     <PagedList
       read={places}
+      underButton
       header={
         <>
           {onRetryMap && places.updatedAt > 0 && !places.error && (

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePress } from '@/hooks/app/use-press';
 import type { PagedRead, Read } from '@/hooks/server/use-read';
 import { usePalette } from '@/theme/palette';
-import { radius, space } from '@/theme/tokens';
+import { radius, size, space } from '@/theme/tokens';
 import { Hairline } from './Card';
 import { StaleBanner, Unloaded } from './ReadStates';
 import { Spinner } from './Spinner';
@@ -20,13 +20,15 @@ interface Props<Item> {
   headingOf?(item: Item): string;
   /** Items share a card, as rows, except those for which this is true. */
   hasOwnCard?(item: Item): boolean;
+  /** Lets the last row scroll clear of a round button that floats over the list. */
+  underButton?: boolean;
 }
 
 /** A virtualized list with its loading, empty, error and offline states. It refreshes and pages. */
 export function PagedList<Item extends { id: string }>(props: Props<Item>): ReactNode {
   const { read, renderItem, empty, header, headingOf, hasOwnCard } = props;
   const { card: backgroundColor } = usePalette();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useSafeAreaInsets().bottom + (props.underButton ? size.touch : 0);
   const pull = usePress(read.refresh);
   const items = read.data ?? [];
 

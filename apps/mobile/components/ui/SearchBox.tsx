@@ -7,22 +7,30 @@ import { Input } from './Input';
 import { Tappable } from './Tappable';
 
 interface Props {
-  /** The placeholder, and what a screen reader says. */
+  /** What a screen reader says. */
   label: string;
+  /** The label when left out. */
+  placeholder?: string;
   value: string;
   onChange(text: string): void;
   autoFocus?: boolean;
 }
 
 /** A search row. It goes in a `RowCard`, alone or above its results. */
-export function SearchBox({ label, value, onChange, autoFocus }: Props): ReactNode {
+export function SearchBox({
+  label,
+  placeholder = label,
+  value,
+  onChange,
+  autoFocus,
+}: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.box}>
       <Icon name="search" color="muted" size={20} />
       <Input
         label={label}
-        placeholder={label}
+        placeholder={placeholder}
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}

@@ -59,11 +59,14 @@ export function useMapScreen(): MapScreenState {
   if (tilesFailed && !isOnline) setTilesFailed(false);
 
   function anchor(): ListAnchor {
+    const nearYou = { point: origin, heading: t('map.list.nearYou') };
+    // The places saved for offline are those around the owner.
+    if (!isOnline) return nearYou;
     if (area && distanceKm(center, area.point) < SAME_AREA_KM) {
       return { point: area.point, heading: t('map.list.nearArea', { area: area.label }) };
     }
     return distanceKm(center, origin) < SAME_AREA_KM
-      ? { point: origin, heading: t('map.list.nearYou') }
+      ? nearYou
       : { point: center, heading: t('map.list.nearCenter') };
   }
 

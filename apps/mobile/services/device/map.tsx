@@ -25,6 +25,8 @@ function MapboxMap(props: MapViewProps): ReactNode {
   const [firstStop] = useState(() => toStop(camera));
   const nativeCamera = useRef<Mapbox.Camera>(null);
   const shown = useRef(camera);
+  // While it starts, the map may pass through cameras that nobody chose.
+  const isStarting = useRef(true);
   const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isMovable = onMove !== undefined;
   const bottom = bottomInset + space.sm;
@@ -44,7 +46,9 @@ function MapboxMap(props: MapViewProps): ReactNode {
   useEffect(() => () => clearTimeout(restTimer.current), []);
 
   // Mapbox's own idle event waits for every tile, which takes long on a weak signal.
-  function reportOnceAtRest({ properties: { center, zoom } }: MapState): void {
+  function reportOnceAtRest({ properties: { center, zoom }, gestures }: MapState): void {
+    if (gestures.isGestureActive) isStarting.current = false;
+    if (isStarting.current) return;
     const [lng = 0, lat = 0] = center;
     clearTimeout(restTimer.current);
     restTimer.current = setTimeout(() => {
@@ -68,6 +72,7 @@ function MapboxMap(props: MapViewProps): ReactNode {
       // On Android a surface ignores rounded corners, and a scrolling form would take the drag.
       surfaceView={false}
       requestDisallowInterceptTouchEvent={isMovable}
+      onDidFinishLoadingMap={() => (isStarting.current = false)}
       onCameraChanged={reportOnceAtRest}
       onPress={() => onPress?.()}
       onMapLoadingError={onLoadFailed}

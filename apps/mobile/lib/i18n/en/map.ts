@@ -1,5 +1,6 @@
 export const map = {
   search: 'Place, address or city',
+  searchShort: 'Search',
   showList: 'Show as a list',
   showMap: 'Show the map',
   recenter: 'Center on me',
