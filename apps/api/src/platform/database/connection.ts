@@ -23,6 +23,8 @@ export function connect(url: string): Connection {
     connectionString: url,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // One high cost estimate would have PostgreSQL spend 500 ms compiling a 2 ms query.
+    options: '-c jit=off',
     types,
   });
   // A cut connection fails its own query. Left unheard, its error event would end the process.
