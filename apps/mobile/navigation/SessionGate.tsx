@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Overlays } from '@/components/ui/overlays/Overlays';
 import { useDeviceSignals } from '@/hooks/app/use-device-signals';
 import { useSessionState } from '@/hooks/app/use-session';
+import { useIncomingLinks } from '@/hooks/notifications/use-incoming-links';
 import { offlineCopyIn } from '@/lib/cache/offline-copy';
 import { SessionContext, type Session } from '@/lib/session';
 import { SignInScreen } from '@/screens/account/SignInScreen';
@@ -23,6 +24,7 @@ function SignedIn({ session }: { session: Session }): ReactNode {
 export function SessionGate(): ReactNode {
   const { session, restore } = useSessionState();
   useDeviceSignals();
+  useIncomingLinks();
   useEffect(() => void restore(), [restore]);
 
   if (session === undefined) return null;

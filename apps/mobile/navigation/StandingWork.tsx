@@ -3,6 +3,10 @@ import { useLiveEvents } from '@/hooks/events/use-live-events';
 import { useWagUpdates } from '@/hooks/dogs/use-wag-updates';
 import { useLiveChats } from '@/hooks/chat/use-live-chats';
 import { useSavedPlaces } from '@/hooks/places/use-saved-places';
+import { useArrivals } from '@/hooks/notifications/use-arrivals';
+import { useLiveActivity } from '@/hooks/notifications/use-live-activity';
+import { usePushDelivery } from '@/hooks/notifications/use-push-delivery';
+import { usePushRegistration } from '@/hooks/notifications/use-push-registration';
 import { useSocketConnection } from '@/hooks/server/use-socket-connection';
 
 /** What runs behind every screen once an owner is Home. A component, so it re-renders no tab. */
@@ -13,5 +17,9 @@ export function StandingWork(): null {
   useSavedPlaces({ keepFresh: true });
   useLiveEvents();
   useWagUpdates();
+  useArrivals();
+  useLiveActivity();
+  usePushDelivery();
+  usePushRegistration();
   return null;
 }

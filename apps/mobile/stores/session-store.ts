@@ -5,9 +5,14 @@ import { keyOf } from '@/lib/cache/query-keys';
 import { openSession, type Session } from '@/lib/session';
 import type { Services } from '@/services/services';
 
+const PENDING_LINK_KEY = 'pending-link';
+
 export interface SessionState {
   /** Undefined while the stored token is being read, and null when signed out. */
   session: Session | null | undefined;
+  /** A link that waits for the owner to reach Home. It outlasts signing in, and a restart. */
+  pendingLink: string | null;
+  setPendingLink(link: string | null): Promise<void>;
   restore(): Promise<void>;
   begin(token: string, account: Account): Promise<void>;
   end(): Promise<void>;
@@ -18,22 +23,32 @@ export const SessionStoreContext = createContext<StoreApi<SessionState> | null>(
 export function createSessionStore(services: Services): StoreApi<SessionState> {
   const { tokenStorage, storage, photos, push } = services;
 
-  async function emptyPhone(): Promise<void> {
-    await Promise.all([
-      tokenStorage.clear(),
-      storage.clear(),
-      photos.clearCache(),
-      push.unregister(),
-    ]);
-  }
-
   return createStore((set, get) => {
     const open = (token: string): Session => openSession(services, token, () => void get().end());
+
+    async function emptyPhone(): Promise<void> {
+      await Promise.all([
+        tokenStorage.clear(),
+        storage.clear(),
+        photos.clearCache(),
+        push.unregister(),
+      ]);
+      await get().setPendingLink(get().pendingLink);
+    }
+
     return {
       session: undefined,
+      pendingLink: null,
+      setPendingLink(link) {
+        set({ pendingLink: link });
+        return link
+          ? storage.setItem(PENDING_LINK_KEY, link)
+          : storage.removeItem(PENDING_LINK_KEY);
+      },
       async restore() {
         const token = await tokenStorage.read().catch(() => null);
-        set({ session: token ? open(token) : null });
+        const keptLink = await storage.getItem(PENDING_LINK_KEY).catch(() => null);
+        set({ session: token ? open(token) : null, pendingLink: get().pendingLink ?? keptLink });
       },
       async begin(token, account) {
         // Again here, in case the app was killed halfway through the last sign-out.

@@ -1,0 +1,37 @@
+import { accountEndpoints } from '@wagabout/contract';
+import { noop } from 'es-toolkit/function';
+import { useEffect, useEffectEvent } from 'react';
+import { useAccount } from '@/hooks/account/use-account';
+import { useServices } from '@/hooks/app/use-services';
+import { useSession } from '@/hooks/app/use-session';
+import { useFrame } from '@/hooks/server/use-frame';
+import { usePushPermission } from './use-push-permission';
+
+const HAS_ASKED_KEY = 'asked-for-notifications';
+
+/** Asks for permission once the owner awaits a reply, and registers the phone once it is given. */
+export function usePushRegistration(): void {
+  const { push } = useServices();
+  const { api, storage } = useSession();
+  const account = useAccount();
+  const { permission, ask } = usePushPermission();
+
+  async function askOnce(): Promise<void> {
+    if (permission !== 'undetermined' || (await storage.getItem(HAS_ASKED_KEY))) return;
+    await storage.setItem(HAS_ASKED_KEY, 'yes');
+    await ask();
+  }
+
+  useFrame('message.new', ({ senderId }) => {
+    if (senderId === account.id) askOnce().catch(noop);
+  });
+
+  const register = useEffectEvent(async () => {
+    const pushId = await push.register();
+    if (pushId !== account.pushId) await api.call(accountEndpoints.update, { body: { pushId } });
+  });
+  useEffect(() => {
+    // If this fails, the next start tries again.
+    if (permission === 'granted') register().catch(noop);
+  }, [permission]);
+}
