@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConversationList } from '@/components/chat/ConversationList';
+import { ActivityList } from '@/components/notifications/ActivityList';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { TopBar } from '@/components/ui/TopBar';
@@ -28,7 +29,7 @@ export function InboxScreen({ navigation, route }: ScreenProps<'Inbox'>): ReactN
           onChange={(segment) => navigation.setParams({ segment })}
         />
       </View>
-      {shown === 'messages' && <ConversationList />}
+      {shown === 'messages' ? <ConversationList /> : <ActivityList />}
     </Screen>
   );
 }
