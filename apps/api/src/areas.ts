@@ -2,6 +2,7 @@ import { accountsArea } from './accounts/area.ts';
 import { appLinksArea } from './app-links/area.ts';
 import { chatArea } from './chat/area.ts';
 import { dogsArea } from './dogs/area.ts';
+import { moderationArea } from './moderation/area.ts';
 import { nearbyArea } from './nearby/area.ts';
 import { wagsArea } from './wags/area.ts';
 import { eventsArea } from './events/area.ts';
@@ -30,6 +31,7 @@ export const areas: Area[] = [
   geocodingArea,
   eventsArea,
   healthArea,
+  moderationArea,
   newsArea,
   notificationsArea,
   offersArea,

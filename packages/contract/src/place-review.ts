@@ -17,17 +17,7 @@ const suggestedEditSchema = placeSchema.pick({ policy: true, amenities: true }).
 });
 export type SuggestedEdit = z.infer<typeof suggestedEditSchema>;
 
-const placeReviewCountsSchema = z.object({ pending: z.int(), suggestedEdits: z.int() });
-export type PlaceReviewCounts = z.infer<typeof placeReviewCountsSchema>;
-
 export const placeReviewEndpoints = {
-  counts: {
-    summary: 'Counts the places and suggested edits that wait for staff.',
-    method: 'GET',
-    path: '/staff/places/counts',
-    access: 'staff',
-    response: placeReviewCountsSchema,
-  },
   pending: {
     summary: 'Lists pending places, oldest first, with owners’ places ahead of imported ones.',
     method: 'GET',

@@ -41,3 +41,7 @@ export async function deleteOwnDog(db: Database, ownerId: string, id: string): P
     .executeTakeFirstOrThrow();
   return numDeletedRows > 0;
 }
+
+export function deleteDog(db: Database, id: string): Promise<DogRow | undefined> {
+  return db.deleteFrom('dogs').where('id', '=', id).returningAll().executeTakeFirst();
+}

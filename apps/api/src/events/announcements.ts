@@ -11,6 +11,7 @@ import {
   type AnnouncementRow,
 } from './announcement-queries.ts';
 import { emitEventUpdated, tellAttendees } from './notices.ts';
+import { recordIfOfficial } from './official-record.ts';
 
 const cursorSchema = z.tuple([instantSchema, idSchema]);
 
@@ -45,6 +46,7 @@ export function announce(
       body: text,
     });
     await emitEventUpdated(context, event);
+    await recordIfOfficial(context, viewer, event, 'event_announced');
     return toAnnouncement(row);
   });
 }

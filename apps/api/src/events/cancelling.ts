@@ -6,6 +6,7 @@ import { updateEvent, type EventRow } from './event-queries.ts';
 import { getEvent } from './event-view.ts';
 import { selectGuestIds } from './guest-queries.ts';
 import { ATTENDING_OR_WAITING, emitEventUpdated, notifyOfEvent } from './notices.ts';
+import { recordIfOfficial } from './official-record.ts';
 import { requireScheduled } from './status.ts';
 import { describeTime } from './wording.ts';
 
@@ -28,6 +29,7 @@ export function cancelEvent(context: Context, viewer: Viewer, id: string): Promi
     if (!event.cancelledAt) {
       requireScheduled(event, context.clock.now());
       await callOff(context, event, viewer.id);
+      await recordIfOfficial(context, viewer, event, 'event_cancelled');
     }
     return getEvent(context, viewer, id);
   });

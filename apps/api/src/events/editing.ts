@@ -9,6 +9,7 @@ import { getEvent, toEvent } from './event-view.ts';
 import { closeGuestList } from './guest-queries.ts';
 import { sendInvitations } from './invitations.ts';
 import { emitEventUpdated, tellAttendees } from './notices.ts';
+import { recordIfOfficial } from './official-record.ts';
 import { reminderTimeFor } from './reminders.ts';
 import { fillFreeSeats } from './seats.ts';
 import { requireScheduled } from './status.ts';
@@ -54,6 +55,7 @@ export function editEvent(
     }
     await sendInvitations(context, viewer, id, changes.inviteeIds);
     await emitEventUpdated(context, after);
+    await recordIfOfficial(context, viewer, after, 'event_edited');
     return getEvent(context, viewer, id);
   });
 }

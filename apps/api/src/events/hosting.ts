@@ -14,6 +14,7 @@ import { upsertAnswer } from './guest-queries.ts';
 import { selectGuestsToInviteAgain } from './invitation-queries.ts';
 import { sendInvitations } from './invitations.ts';
 import { emitEventUpdated } from './notices.ts';
+import { recordIfOfficial } from './official-record.ts';
 import { reminderTimeFor } from './reminders.ts';
 
 async function schedule(
@@ -48,6 +49,7 @@ async function schedule(
   }
   await sendInvitations(context, viewer, event.id, fields.inviteeIds, original?.id);
   await emitEventUpdated(context, event);
+  await recordIfOfficial(context, viewer, event, 'event_published');
   return getEvent(context, viewer, event.id);
 }
 

@@ -10,6 +10,7 @@ import { findEvent, findManagedEvent, withManagedEvent } from './access.ts';
 import { getEvent } from './event-view.ts';
 import { countInvitable, insertInvitations, selectCandidates } from './invitation-queries.ts';
 import { actorIdOf, emitEventUpdated, notifyOfEvent } from './notices.ts';
+import { recordIfOfficial } from './official-record.ts';
 import { requireScheduled } from './status.ts';
 import { describeTime } from './wording.ts';
 
@@ -70,6 +71,7 @@ export function inviteMore(
     requireScheduled(event, context.clock.now());
     await sendInvitations(context, viewer, id, inviteeIds);
     await emitEventUpdated(context, event);
+    await recordIfOfficial(context, viewer, event, 'guests_changed');
     return getEvent(context, viewer, id);
   });
 }

@@ -11,6 +11,7 @@ import { canManage, findEvent, findManagedEvent, isHost, withManagedEvent } from
 import type { EventRow } from './event-queries.ts';
 import { updateGuest } from './guest-queries.ts';
 import { ATTENDING, emitEventUpdated } from './notices.ts';
+import { recordIfOfficial } from './official-record.ts';
 import { selectRoster, type RosterRow } from './roster-queries.ts';
 import { isCheckInOpen } from './status.ts';
 
@@ -75,6 +76,7 @@ export function checkGuestIn(
     if (!row) throw guestNotFound();
 
     await emitEventUpdated(context, event);
+    await recordIfOfficial(context, viewer, event, 'guests_changed');
     return toGuest(event, row);
   });
 }

@@ -9,6 +9,7 @@ import type { EventView } from './event-view-queries.ts';
 import { getEvent } from './event-view.ts';
 import { promoteWaitlist, updateGuest, upsertAnswer } from './guest-queries.ts';
 import { emitEventUpdated, notifyOfEvent } from './notices.ts';
+import { recordIfOfficial } from './official-record.ts';
 import { guestNotFound } from './roster.ts';
 import { requireScheduled, statusOf } from './status.ts';
 import { describeTime } from './wording.ts';
@@ -81,6 +82,7 @@ export function removeGuest(
       updatedAt: context.clock.now(),
     });
     if (!wasGuest) throw guestNotFound();
+    await recordIfOfficial(context, viewer, event, 'guests_changed');
     await fillFreeSeats(context, event);
     await emitEventUpdated(context, event, [userId]);
   });

@@ -1,5 +1,6 @@
 import type { Partner, PartnerFields } from '@wagabout/contract';
 import { isOperatorName } from '../accounts/roles.ts';
+import { recordStaffAction } from '../moderation/staff-actions.ts';
 import { requireOwnPhotos } from '../photos/photos.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { forbidden, invalid, notFound } from '../platform/errors.ts';
@@ -42,6 +43,7 @@ export function editPartner(
       await requireOwnPhotos(context.db, viewer.id, [logoKey], 'logoKey');
     }
     await updatePartner(context.db, id, changes);
+    await recordStaffAction(context, viewer, 'partner_edited', { title: name ?? partner.name });
     return { ...partner, ...changes };
   });
 }

@@ -10,7 +10,7 @@ import { getDirections } from './directions.ts';
 import { getMap } from './map.ts';
 import { listNearest } from './nearest.ts';
 import { addPlace, confirmPlace, editPlace, getPlace } from './places.ts';
-import { countWaiting, listPendingPlaces, verifyPlace } from './review.ts';
+import { listPendingPlaces, verifyPlace } from './review.ts';
 import { renderPlacePage } from './share-page.ts';
 import { acceptEdit, declineEdit, listSuggestedEdits, suggestEdit } from './suggested-edits.ts';
 
@@ -37,7 +37,6 @@ export const placesArea: Area = {
     ),
     route(placeEndpoints.sharePage, ({ context, params }) => renderPlacePage(context, params.id)),
 
-    route(placeReviewEndpoints.counts, ({ context }) => countWaiting(context)),
     route(placeReviewEndpoints.pending, ({ context, query }) => listPendingPlaces(context, query)),
     route(placeReviewEndpoints.verify, ({ context, viewer, params }) =>
       verifyPlace(context, viewer, params.id),

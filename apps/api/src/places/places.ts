@@ -1,6 +1,7 @@
 import type { PlaceDetail, PlaceFields } from '@wagabout/contract';
 import { subDays } from 'date-fns/subDays';
 import { isEqual } from 'es-toolkit';
+import { recordStaffAction } from '../moderation/staff-actions.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { conflict, forbidden, notFound } from '../platform/errors.ts';
 import { isStaff, type Viewer } from '../platform/viewer.ts';
@@ -98,7 +99,11 @@ export function editPlace(
     if (!canEdit(viewer, row))
       throw forbidden('You can’t edit this place. Suggest an edit instead.');
     checkName(viewer, changes.name);
-    return toPlaceDetail(context, viewer, await applyChanges(context, row, changes));
+    const edited = await applyChanges(context, row, changes);
+    if (isStaff(viewer)) {
+      await recordStaffAction(context, viewer, 'place_edited', { title: edited.name });
+    }
+    return toPlaceDetail(context, viewer, edited);
   });
 }
 

@@ -22,12 +22,3 @@ export function selectPendingPlaces(
   if (!after) return query.execute();
   return query.where(sql<boolean>`(${QUEUE_ORDER}) > (${sql.join(after)})`).execute();
 }
-
-export async function countPendingPlaces(db: Database): Promise<number> {
-  const { count } = await db
-    .selectFrom('places')
-    .select(db.fn.countAll<number>().as('count'))
-    .where('status', '=', 'pending')
-    .executeTakeFirstOrThrow();
-  return count;
-}

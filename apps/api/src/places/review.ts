@@ -1,12 +1,7 @@
 import { idSchema, instantSchema } from '@wagabout/contract';
-import type {
-  Page,
-  PageQuery,
-  PendingPlace,
-  PlaceDetail,
-  PlaceReviewCounts,
-} from '@wagabout/contract';
+import type { Page, PageQuery, PendingPlace, PlaceDetail } from '@wagabout/contract';
 import { z } from 'zod';
+import { recordStaffAction } from '../moderation/staff-actions.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { readCursor, toPage } from '../platform/database/paging.ts';
 import { conflict } from '../platform/errors.ts';
@@ -14,15 +9,9 @@ import type { Viewer } from '../platform/viewer.ts';
 import { lockPlace, updatePlace } from './place-queries.ts';
 import { toPlace } from './place-rows.ts';
 import { requireVisible, toPlaceDetail } from './places.ts';
-import { countPendingPlaces, selectPendingPlaces } from './review-queries.ts';
-import { countOpenEdits } from './suggested-edit-queries.ts';
+import { selectPendingPlaces } from './review-queries.ts';
 
 const sortKeySchema = z.tuple([z.boolean(), instantSchema, idSchema]);
-
-export async function countWaiting({ db }: Context): Promise<PlaceReviewCounts> {
-  const [pending, suggestedEdits] = await Promise.all([countPendingPlaces(db), countOpenEdits(db)]);
-  return { pending, suggestedEdits };
-}
 
 export async function listPendingPlaces(
   { db }: Context,
@@ -35,11 +24,22 @@ export async function listPendingPlaces(
   );
 }
 
+/** Locks the place, and refuses if a colleague has ruled on it since the viewer saw it. */
+export async function requireStatus(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  seen: PlaceDetail['status'],
+): Promise<void> {
+  const { status } = requireVisible(viewer, await lockPlace(context.db, id));
+  if (status !== seen) throw conflict(`This place is already ${status}.`, 'settled');
+}
+
 export function verifyPlace(context: Context, viewer: Viewer, id: string): Promise<PlaceDetail> {
   return inTransaction(context, async (context) => {
-    const { status } = requireVisible(viewer, await lockPlace(context.db, id));
-    if (status !== 'pending') throw conflict(`This place has already been ${status}.`, 'settled');
+    await requireStatus(context, viewer, id, 'pending');
     const row = await updatePlace(context.db, id, { status: 'verified' });
+    await recordStaffAction(context, viewer, 'place_verified', { title: row.name });
     return toPlaceDetail(context, viewer, row);
   });
 }

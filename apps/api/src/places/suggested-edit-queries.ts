@@ -60,12 +60,3 @@ export function selectOpenEdits(
   if (!after) return query.execute();
   return query.where(sql<boolean>`(edits.created_at, edits.id) > (${sql.join(after)})`).execute();
 }
-
-export async function countOpenEdits(db: Database): Promise<number> {
-  const { count } = await db
-    .selectFrom('suggestedEdits')
-    .select(db.fn.countAll<number>().as('count'))
-    .where('status', '=', 'open')
-    .executeTakeFirstOrThrow();
-  return count;
-}

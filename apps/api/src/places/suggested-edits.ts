@@ -8,6 +8,7 @@ import type {
 } from '@wagabout/contract';
 import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
+import { recordStaffAction } from '../moderation/staff-actions.ts';
 import { notify } from '../notifications/notify.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { readCursor, toPage } from '../platform/database/paging.ts';
@@ -81,17 +82,19 @@ export async function listSuggestedEdits(
 }
 
 async function settleEdit(
-  { db }: Context,
+  context: Context,
   viewer: Viewer,
   id: string,
   status: 'accepted' | 'declined',
 ): Promise<{ edit: EditRow; place: PlaceRow }> {
+  const { db } = context;
   const edit = await selectEdit(db, id);
   if (!edit) throw notFound('This suggestion isn’t here any more.');
   const place = requireVisible(viewer, await lockPlace(db, edit.placeId));
   if ((await closeOpenEdits(db, { id }, status)) === 0) {
     throw conflict('This suggestion has already been settled.', 'settled');
   }
+  await recordStaffAction(context, viewer, `edit_${status}`, { title: place.name });
   return { edit, place };
 }
 

@@ -1,4 +1,9 @@
-import { placeEndpoints, placeReviewEndpoints, placeSearchEndpoints } from '@wagabout/contract';
+import {
+  moderationEndpoints,
+  placeEndpoints,
+  placeReviewEndpoints,
+  placeSearchEndpoints,
+} from '@wagabout/contract';
 import type { Endpoint } from '@wagabout/contract';
 
 /** Every read that a change to a place outdates. */
@@ -6,7 +11,8 @@ export const PLACE_READS: Endpoint[] = [
   placeEndpoints.get,
   placeSearchEndpoints.map,
   placeSearchEndpoints.nearest,
-  placeReviewEndpoints.counts,
+  moderationEndpoints.counts,
+  moderationEndpoints.flagged,
   placeReviewEndpoints.pending,
   placeReviewEndpoints.suggestedEdits,
 ];

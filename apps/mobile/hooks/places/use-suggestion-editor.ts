@@ -12,10 +12,7 @@ import { useWrite } from '@/hooks/server/use-write';
 export function useSuggestionEditor({ id, policy, amenities }: Place): Editor<SuggestedEditFields> {
   const { t } = useTranslation();
   const { toast } = useOverlays();
-  const suggest = useWrite(placeEndpoints.suggestEdit, [
-    placeReviewEndpoints.counts,
-    placeReviewEndpoints.suggestedEdits,
-  ]);
+  const suggest = useWrite(placeEndpoints.suggestEdit, [placeReviewEndpoints.suggestedEdits]);
 
   return useEditor({
     schema: suggestedEditFieldsSchema,

@@ -37,6 +37,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       execute function forget_owner_of_staff_action();
 
     create index flags_queue on flags (created_at, id) where status = 'open';
+    create index flags_by_target on flags (target_id);
     create index users_suspended on users (id) where suspension_reason is not null;
   `.execute(db);
 }

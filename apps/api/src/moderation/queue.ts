@@ -1,0 +1,40 @@
+import { idSchema, instantSchema } from '@wagabout/contract';
+import type { FlaggedItem, Page, PageQuery, WaitingCounts } from '@wagabout/contract';
+import { z } from 'zod';
+import type { Context } from '../platform/context.ts';
+import { readCursor, toPage } from '../platform/database/paging.ts';
+import type { Viewer } from '../platform/viewer.ts';
+import { selectFlagged, selectWaitingCounts, type FlaggedRow } from './queue-queries.ts';
+import { canUphold } from './rulings.ts';
+import { canSuspend } from './suspensions.ts';
+
+const sortKeySchema = z.tuple([instantSchema, idSchema]);
+
+function toFlaggedItem(viewer: Viewer, row: FlaggedRow): FlaggedItem {
+  return {
+    ...row,
+    flags: row.flags.map((flag) => ({
+      ...flag,
+      createdAt: new Date(flag.createdAt).toISOString(),
+    })),
+    lastFlaggedAt: row.lastFlaggedAt.toISOString(),
+    canUphold: canUphold(viewer, row),
+    canSuspend: canSuspend(viewer, row.authorRole) && !row.isAuthorSuspended,
+  };
+}
+
+export async function listFlagged(
+  { db }: Context,
+  viewer: Viewer,
+  { cursor }: PageQuery,
+): Promise<Page<FlaggedItem>> {
+  return toPage(
+    await selectFlagged(db, viewer, readCursor(sortKeySchema, cursor)),
+    (row) => toFlaggedItem(viewer, row),
+    (row) => [row.firstFlaggedAt, row.firstFlagId],
+  );
+}
+
+export function countWaiting({ db }: Context, viewer: Viewer): Promise<WaitingCounts> {
+  return selectWaitingCounts(db, viewer);
+}
