@@ -1,6 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../platform/database/connection.ts';
 
+/** Deletions take turns, since two friends leaving at once would each wait for the other's rows. */
+export async function lockDeletions(db: Database): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('account deletions'))`.execute(db);
+}
+
 /** The owner's id, and the id of each record that goes with their account. */
 function recordsOf(userId: string): RawBuilder<string> {
   return sql`any(array(
@@ -12,7 +17,11 @@ function recordsOf(userId: string): RawBuilder<string> {
 }
 
 export async function deleteFlagsAbout(db: Database, userId: string): Promise<void> {
-  await db.deleteFrom('flags').where('targetId', '=', recordsOf(userId)).execute();
+  await db
+    .deleteFrom('flags')
+    .where('targetType', 'in', ['user', 'dog', 'report'])
+    .where('targetId', '=', recordsOf(userId))
+    .execute();
 }
 
 /** Also those that nobody else received, since their words were written for this owner. */

@@ -10,12 +10,14 @@ import {
   deleteFlagsAbout,
   deleteNotificationsAbout,
   deleteUser,
+  lockDeletions,
 } from './deletion-queries.ts';
 
 /** Foreign keys remove or anonymize most of what an owner leaves. This removes the rest. */
 export function deleteAccount(context: Context, { id: userId }: Viewer): Promise<void> {
   return inTransaction(context, async (context) => {
     const { db } = context;
+    await lockDeletions(db);
     await withdrawFromEvents(context, userId);
     await deleteFlagsAbout(db, userId);
     await deleteNotificationsAbout(db, userId);

@@ -52,10 +52,10 @@ test('an upload that is never attached lasts a day, then its files go', async ()
   const key = await newPhoto(owner);
 
   await cleanUpAfter(23);
-  expect(await photosOnDisk(server)).toContain(key);
+  expect(await photosOnDisk(server, [key])).toEqual([key]);
 
   await cleanUpAfter(25);
-  expect(await photosOnDisk(server)).not.toContain(key);
+  expect(await photosOnDisk(server, [key])).toEqual([]);
   expect(await statusFor(owner, key)).toBe(404);
 });
 

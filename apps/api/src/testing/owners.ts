@@ -44,3 +44,5 @@ export const newStaff = (account) =>
 
 export const newPartner = (partnerName = 'Hill Country Rescue', account = {}) =>
   newColleague('partner', partnerName, { displayName: 'Dana', ...account });
+
+export const deleteAccount = async (owner) => bodyOf(await owner.delete('/me'));

@@ -1,0 +1,113 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { markSuspended } from '@wagabout/api/testing/controls';
+import { neighbor } from '@wagabout/api/testing/nearby';
+import { newOwner } from '@wagabout/api/testing/owners';
+import { expectStored, storedOn } from './support/account';
+import { isShown, setSwitch, shown, tap, tapThrough } from './support/gestures';
+import { SIGN_IN, signInOnNewPhone } from './support/onboarding';
+import { newPhone, openAppAs } from './support/phone';
+
+afterEach(() => jest.useRealTimers());
+
+const neverAnswer = (_url, { signal }) =>
+  new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+
+test('canceling at the provider is no error', async () => {
+  await signInOnNewPhone({ subject: null });
+
+  await waitFor(async () => expect(await shown(SIGN_IN)).not.toBeBusy());
+  expect(isShown('Try again')).toBe(false);
+});
+
+test('a sign-in that fails can be tried again', async () => {
+  const phone = await signInOnNewPhone({ subject: '' });
+  await shown('We couldn’t sign you in.');
+
+  phone.subject = 'alex';
+  await tap('Try again');
+
+  expect(await shown('About you')).toBeOnTheScreen();
+});
+
+test('a slow server gets a spinner for 15 seconds, then "Try again"', async () => {
+  await newPhone().launch();
+  const button = await shown(SIGN_IN);
+  jest.spyOn(globalThis, 'fetch').mockImplementationOnce(neverAnswer);
+  jest.useFakeTimers();
+
+  await tap(SIGN_IN);
+  await act(() => jest.advanceTimersByTimeAsync(14_900));
+  expect(button).toBeBusy();
+
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(isShown('Try again')).toBe(true);
+});
+
+test('a 401 forgets the token and returns to Sign-in', async () => {
+  const phone = await newPhone({ token: 'ended-long-ago' }).launch();
+
+  expect(await shown(SIGN_IN)).toBeOnTheScreen();
+  expect(phone.token).toBeNull();
+});
+
+test('the next account on a phone sees nothing of the last', async () => {
+  const [sam, priya] = [
+    await newOwner({ dog: { name: 'Biscuit' } }),
+    await neighbor(200, 'Pepper'),
+  ];
+  const phone = await openAppAs(sam);
+  await tap('More');
+  await expectStored(phone, 'Biscuit');
+  await tapThrough('Sign out', 'Sign out');
+  await shown(SIGN_IN);
+  expect(phone.services.photos.clearCache).toHaveBeenCalled();
+
+  Object.assign(phone, { subject: priya.subject, position: null });
+  await tapThrough(SIGN_IN, 'More');
+  await expectStored(phone, 'Pepper');
+
+  expect(isShown(/Biscuit/)).toBe(false);
+  expect(storedOn(phone)).not.toContain('Biscuit');
+});
+
+test('an owner whose account cannot load can still sign out', async () => {
+  await openAppAs(await newOwner(), { isOnline: false });
+
+  await tapThrough('Sign out', 'Sign out');
+
+  expect(await shown(SIGN_IN)).toBeOnTheScreen();
+});
+
+test('an owner suspended while in the app is told why at their next call', async () => {
+  const owner = await newOwner();
+  await openAppAs(owner);
+  await tapThrough('More', 'Settings');
+
+  await markSuspended(owner, 'Selling puppies');
+  await setSwitch('New offers', true);
+
+  expect(await shown('Selling puppies')).toBeOnTheScreen();
+});
+
+test('a suspended owner keeps Support and Delete account', async () => {
+  const owner = await newOwner();
+  await markSuspended(owner);
+  await openAppAs(owner);
+
+  await tapThrough('Contact Support', 'Back', 'Delete account', 'Delete');
+
+  await shown(SIGN_IN);
+  expect((await owner.get('/me')).status).toBe(401);
+});
+
+test('an owner whose suspension is lifted is Home when they come back', async () => {
+  const owner = await newOwner();
+  await markSuspended(owner);
+  const phone = await openAppAs(owner);
+  await tap('Contact Support');
+
+  await markSuspended(owner, null);
+  await phone.leaveAndReturn();
+
+  expect(await shown('Nearby')).toBeOnTheScreen();
+});

@@ -1,0 +1,107 @@
+import { waitFor } from '@testing-library/react-native';
+import { newOwner } from '@wagabout/api/testing/owners';
+import { AUSTIN, kmNorth } from '@wagabout/api/testing/points';
+import { expectAccount } from './support/account';
+import { setSwitch, shown, tap, tapThrough, type } from './support/gestures';
+import { openAppAs } from './support/phone';
+
+const realFetch = fetch;
+
+afterEach(() => {
+  globalThis.fetch = realFetch;
+});
+
+async function openSettings(fields) {
+  const owner = await newOwner();
+  const phone = await openAppAs(owner, fields);
+  await tapThrough('More', 'Settings');
+  return { owner, phone };
+}
+
+/** Holds the next save on its way to the server, and counts the saves that were answered. */
+function holdNextSave() {
+  const saves = { answered: 0 };
+  const holds = [new Promise((resolve) => (saves.release = resolve))];
+  globalThis.fetch = async (url, options) => {
+    if (options.method !== 'PATCH') return realFetch(url, options);
+    await holds.pop();
+    return realFetch(url, options).finally(() => saves.answered++);
+  };
+  return saves;
+}
+
+test('a toggle moves before the server answers, and is saved', async () => {
+  const { owner } = await openSettings();
+  const saves = holdNextSave();
+
+  await setSwitch('New offers', true);
+  expect(await shown('New offers')).toBeChecked();
+
+  saves.release();
+  await expectAccount(owner, { notifyPrefs: { offers: true } });
+});
+
+test('the second of two quick taps wins, though the first is slow', async () => {
+  const { owner } = await openSettings();
+  const saves = holdNextSave();
+
+  await setSwitch('Wags', false);
+  await setSwitch('Wags', true);
+  saves.release();
+
+  await waitFor(() => expect(saves.answered).toBe(2));
+  await expectAccount(owner, { notifyPrefs: { wags: true } });
+  expect(await shown('Wags')).toBeChecked();
+});
+
+test('a toggle tapped offline goes back, and is not sent once the network returns', async () => {
+  const { owner, phone } = await openSettings();
+  await phone.setOnline(false);
+
+  await setSwitch('Wags', false);
+  await shown("You're offline — try again");
+  expect(await shown('Wags')).toBeChecked();
+
+  await phone.setOnline(true);
+  await setSwitch('New offers', true);
+  await expectAccount(owner, { notifyPrefs: { wags: true, offers: true } });
+});
+
+test('changing the name while out leaves the home where it is', async () => {
+  const { owner } = await openSettings({ position: kmNorth(8) });
+
+  await tap('Profile');
+  await type('Display name', 'Samantha');
+  await tap('Save');
+
+  expect(await shown('Samantha')).toBeOnTheScreen();
+  await expectAccount(owner, { displayName: 'Samantha', homePoint: AUSTIN });
+});
+
+test('choosing another city moves the home there', async () => {
+  const { owner } = await openSettings();
+
+  await tap('Profile');
+  await type('City or ZIP code', 'Portl');
+  await tapThrough('Portland, OR', 'Save');
+
+  await expectAccount(owner, { homeCity: 'Portland, OR', timeZone: 'America/Los_Angeles' });
+});
+
+test('the privacy policy opens in the browser', async () => {
+  const { phone } = await openSettings();
+
+  await tap('Privacy Policy');
+
+  expect(phone.opened).toEqual([`${process.env.TEST_SERVER_URL}/privacy`]);
+});
+
+test('deleting the account while offline says so and stays signed in', async () => {
+  const { owner, phone } = await openSettings();
+  await phone.setOnline(false);
+
+  await tapThrough('Delete account', 'Delete');
+
+  expect(await shown("You're offline — try again")).toBeOnTheScreen();
+  expect(phone.token).toBe(owner.token);
+});
