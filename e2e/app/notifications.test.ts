@@ -1,9 +1,13 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { chatWith, newChat, newMessage } from '@wagabout/api/testing/chat';
+import { finishJobs } from '@wagabout/api/testing/controls';
 import { unshownOf } from '@wagabout/api/testing/notifications';
 import { newOwner, signIn } from '@wagabout/api/testing/owners';
+import { newReport } from '@wagabout/api/testing/reports';
 import { wag } from '@wagabout/api/testing/wags';
 import { catchUpInBackground } from '@/lib/notifications/background';
-import { shown, tapThrough } from './support/gestures';
+import { inChat, openPriyasChat, send } from './support/chat';
+import { expectGone, shown, tap, tapThrough } from './support/gestures';
 import { newPhone, openAppAs } from './support/phone';
 
 const allAcknowledged = (owner) => waitFor(async () => expect(await unshownOf(owner)).toEqual([]));
@@ -84,11 +88,95 @@ test('signing out takes notifications away, and no more come', async () => {
 
   await tapThrough('More', 'Sign out');
   await shown('Sign out of Wagabout?');
-  await tapThrough('Sign out');
+  await tap('Sign out');
   await waitFor(() => expect(phone.token).toBeNull());
   await wagFrom('Juno', owner);
   await catchUpInBackground(phone.services);
 
   expect(phone.push.tray).toEqual([]);
   expect(await unshownOf(await signIn(owner.subject))).toHaveLength(1);
+});
+
+test('an alert carries its photo, and tapping it opens the report from a cold start', async () => {
+  const owner = await newOwner();
+  const phone = newPhone({ token: owner.token });
+  await newReport(await newOwner(), { description: 'Green collar.' });
+  await finishJobs();
+  await catchUpInBackground(phone.services);
+  const [alert] = phone.push.tray;
+
+  phone.push.tap(alert);
+  await phone.launch();
+
+  expect([...alert.jpeg.slice(0, 2)]).toEqual([0xff, 0xd8]);
+  expect(await shown('Green collar.')).toBeOnTheScreen();
+});
+
+test('the chat on screen makes no notification, while another chat does', async () => {
+  const { sam, priya, chat, phone } = await inChat();
+
+  await newMessage(priya, chat, 'At the gate');
+  await chatWith(await newOwner(), sam, 'Free on Sunday?');
+
+  const bodies = () => phone.push.history.map(({ body }) => body);
+  await waitFor(() => expect(bodies()).toContain('Free on Sunday?'));
+  expect(bodies()).not.toContain('At the gate');
+});
+
+test('tapping a message’s notification opens its chat', async () => {
+  const { sam, priya, chat } = await newChat();
+  const phone = await openAppAs(sam);
+  await newMessage(priya, chat, 'Hi!');
+  await allAcknowledged(sam);
+
+  phone.push.tap(phone.push.tray[0]);
+
+  expect(await shown('Priya: Hi!')).toBeOnTheScreen();
+});
+
+test('reading a chat takes its notification away', async () => {
+  const { sam, priya, chat } = await newChat();
+  await newMessage(priya, chat, 'Hi!');
+  const phone = await openAppAs(sam);
+  await waitFor(() => expect(phone.push.tray).toHaveLength(1));
+
+  await openPriyasChat();
+
+  await waitFor(() => expect(phone.push.tray).toEqual([]));
+});
+
+test('permission is asked for when the owner first awaits a reply, and not before', async () => {
+  const { sam, priya, chat } = await newChat();
+  await newMessage(priya, chat, 'Hi!');
+  const phone = await openAppAs(sam, { notificationPermission: 'undetermined' });
+  await openPriyasChat();
+  await expectGone('Connecting…');
+  expect(phone.notificationPermission).toBe('undetermined');
+
+  await send('Free on Sunday?');
+
+  await waitFor(() => expect(phone.notificationPermission).toBe('granted'));
+});
+
+test('Alerts gives the reason for notifications, and turns them on', async () => {
+  const phone = await openAppAs(await newOwner(), { notificationPermission: 'undetermined' });
+
+  await tapThrough('Alerts', 'Turn on');
+
+  await expectGone(/^Notifications are off/);
+  expect(phone.notificationPermission).toBe('granted');
+});
+
+test('allowing notifications in Settings is noticed, and what waited is shown', async () => {
+  const owner = await newOwner();
+  await wagFrom('Mochi', owner);
+  const phone = await openAppAs(owner, { notificationPermission: 'denied' });
+  await tapThrough('Alerts', 'Open Settings');
+  expect(phone.push.history).toEqual([]);
+
+  phone.notificationPermission = 'granted';
+  await phone.leaveAndReturn();
+
+  await expectGone(/^Notifications are off/);
+  await waitFor(() => expect(phone.push.history).toHaveLength(1));
 });

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
 import { notificationEndpoints, type Notification } from '@wagabout/contract';
 import { noop } from 'es-toolkit/function';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
+import { useIsInFront } from '@/hooks/app/use-is-in-front';
 import { useWag } from '@/hooks/dogs/use-wag';
 import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
 import { useWrite } from '@/hooks/server/use-write';
@@ -21,7 +21,7 @@ interface Activity {
 
 function useMarkSeenAsRead({ data, updatedAt }: PagedRead<Notification>): void {
   const markRead = useWrite(notificationEndpoints.markRead, [notificationEndpoints.unreadCount]);
-  const isAppInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isAppInFront = useIsInFront();
   const isInView = useIsFocused() && isAppInFront;
   const through = data?.find(({ readAt }) => readAt === null)?.createdAt;
 

@@ -31,7 +31,7 @@ export function useOpenDestination(): (destination: Destination) => Promise<void
       case 'dog':
         return show('DogProfile', { dogId: destination.id });
       case 'conversation':
-        return show('Chat', { conversationId: destination.id });
+        return stack.navigate('Chat', { conversationId: destination.id }, { pop: true });
       case 'chat_with':
         return openChat(destination.ownerId);
       case 'inbox':

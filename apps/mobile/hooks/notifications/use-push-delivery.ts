@@ -4,6 +4,7 @@ import { noop } from 'es-toolkit/function';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '@/hooks/app/use-services';
 import { useSession } from '@/hooks/app/use-session';
+import { useFrame } from '@/hooks/server/use-frame';
 import { createPresenter } from '@/lib/notifications/presenter';
 import type { Routes } from '@/lib/routes';
 import { usePushPermission } from './use-push-permission';
@@ -49,9 +50,5 @@ export function usePushDelivery(): void {
     };
   }, [api, push, socket, storage, isAllowed]);
 
-  useEffect(() => {
-    if (!topChatId) return;
-    void push.dismiss(topChatId);
-    return focusManager.subscribe((isInFront) => isInFront && void push.dismiss(topChatId));
-  }, [push, topChatId]);
+  useFrame('conversation.read', ({ conversationId }) => void push.dismiss(conversationId));
 }
