@@ -7,13 +7,12 @@ import {
   rsvp,
 } from '@wagabout/api/testing/events';
 import { newDog, newOwner } from '@wagabout/api/testing/owners';
-import { travelTo } from './support/clock';
 import { openEventAs, textOf } from './support/events';
 import { expectGone, isShown, shown, tap, tapThrough } from './support/gestures';
 
 let host;
 beforeEach(async () => {
-  await travelTo('2027-03-01T18:00:00Z');
+  globalThis.setTimeZone('America/Chicago');
   host = await newOwner({ displayName: 'Priya', dog: { name: 'Pepper', bio: 'Herds picnics.' } });
 });
 
@@ -63,10 +62,10 @@ test('an owner of two dogs is asked which is coming', async () => {
 });
 
 test('a guest sees a changed time without refreshing', async () => {
-  const { event } = await watchAsGuest({ start: '2027-03-07T21:00:00Z' });
+  const { event } = await watchAsGuest({ start: '2094-03-07T21:00:00Z' });
   await shown('3:00 PM – 5:00 PM');
 
-  await host.patch(`/events/${event.id}`, { start: '2027-03-07T22:00:00Z' });
+  await host.patch(`/events/${event.id}`, { start: '2094-03-07T22:00:00Z' });
 
   expect(await shown('4:00 PM – 5:00 PM')).toBeOnTheScreen();
 });

@@ -1,16 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { allItems } from '@wagabout/api/testing/client';
+import { setServerTime } from '@wagabout/api/testing/controls';
 import { newEvent, newGuest, newOfficialEvent } from '@wagabout/api/testing/events';
 import { newOwner, newPartner } from '@wagabout/api/testing/owners';
 import { newPlace } from '@wagabout/api/testing/places';
-import { travelTo } from './support/clock';
 import { openEventAs, textOf } from './support/events';
 import { addPhoto, expectGone, isShown, shown, tap, tapThrough, type } from './support/gestures';
 import { openAppAs } from './support/phone';
 
 let dana;
 beforeEach(async () => {
-  await travelTo('2027-03-12T18:00:00Z');
   dana = await newPartner();
 });
 
@@ -37,7 +36,7 @@ test('a partner publishes an event, an owner joins it, and a colleague checks th
   await shown('1 going');
   await screen.unmount();
 
-  await travelTo(event.start);
+  await setServerTime(event.start);
   await openAppAs(await newPartner());
   await tapThrough('More', 'Staff', 'Official events', 'Adoption day', 'Check in', 'Check in Sam');
   await shown('Biscuit · Checked in');

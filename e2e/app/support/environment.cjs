@@ -17,11 +17,12 @@ module.exports = class ServerEnvironment extends NativeEnvironment {
 
     this.global.process.env.TEST_SERVER_URL = url;
     // A test sees only a copy of process.env, where TZ has no effect.
-    this.global.setTimeZone = (timeZone = MACHINE_TIME_ZONE) => (process.env.TZ = timeZone);
+    this.global.setTimeZone = (timeZone) => (process.env.TZ = timeZone);
     this.global.nodeNetwork = { fetch, FormData, Blob, AbortController, WebSocket };
   }
 
   async teardown() {
+    process.env.TZ = MACHINE_TIME_ZONE;
     if (this.server.connected) this.server.disconnect();
     await this.exited;
     await super.teardown();
