@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { allItems } from '../testing/client.ts';
-import { recordsOf } from '../testing/event-records.ts';
 import { newEvent, newGuest } from '../testing/events.ts';
+import { noticesOf } from '../testing/notifications.ts';
 import { newOwner } from '../testing/owners.ts';
 import { serverForTests } from '../testing/server.ts';
 
-const { noticesOf } = recordsOf(serverForTests());
+serverForTests();
 
 const announce = (host, event, text) => host.post(`/events/${event.id}/announcements`, { text });
 

@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 import { allItems, signedOut } from '../testing/client.ts';
-import { recordsOf } from '../testing/event-records.ts';
 import {
   eventSeenBy,
   eventTitles,
@@ -9,12 +8,13 @@ import {
   newOfficialEvent,
   rsvp,
 } from '../testing/events.ts';
-import { newOwner, newPartner } from '../testing/owners.ts';
+import { noticesOf } from '../testing/notifications.ts';
+import { deleteAccount, newOwner, newPartner } from '../testing/owners.ts';
+import { block } from '../testing/safety.ts';
 import { serverForTests } from '../testing/server.ts';
 import { takeDownEvent } from './take-down.ts';
 
 const server = serverForTests();
-const { block, deleteAccount, noticesOf } = recordsOf(server);
 
 test('deleting the host’s account cancels the event and tells guests without naming them', async () => {
   const host = await newOwner({ displayName: 'Maya' });

@@ -1,14 +1,14 @@
 import { beforeEach, expect, test } from 'vitest';
 import { setServerTime } from '../testing/controls.ts';
-import { recordsOf } from '../testing/event-records.ts';
 import { eventSeenBy, newEvent, newGuest, newPrivateEvent, rsvp } from '../testing/events.ts';
+import { noticesOf } from '../testing/notifications.ts';
 import { newOwner } from '../testing/owners.ts';
 import { newPlace } from '../testing/places.ts';
 import { kmNorth } from '../testing/points.ts';
 import { serverForTests } from '../testing/server.ts';
 import { openSocket } from '../testing/sockets.ts';
 
-const { noticesOf } = recordsOf(serverForTests());
+serverForTests();
 
 let host, event;
 

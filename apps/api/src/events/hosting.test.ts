@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { takeDownPlace } from '../places/take-down.ts';
 import { setServerTime } from '../testing/controls.ts';
-import { recordsOf } from '../testing/event-records.ts';
 import {
   eventFields,
   eventSeenBy,
@@ -10,13 +9,13 @@ import {
   newEvent,
   newGuest,
 } from '../testing/events.ts';
+import { noticesOf } from '../testing/notifications.ts';
 import { newOwner } from '../testing/owners.ts';
 import { newPlace } from '../testing/places.ts';
 import { kmNorth } from '../testing/points.ts';
 import { serverForTests } from '../testing/server.ts';
 
 const server = serverForTests();
-const { noticesOf } = recordsOf(server);
 
 const CHICAGO = { lat: 41.8781, lng: -87.6298 };
 const NEW_YORK = { lat: 40.7128, lng: -74.006 };

@@ -1,12 +1,15 @@
 import { expect, test } from 'vitest';
+import { chatWith } from '../testing/chat.ts';
 import { allItems } from '../testing/client.ts';
 import { markSuspended } from '../testing/controls.ts';
-import { recordsOf } from '../testing/event-records.ts';
 import { eventFields, eventSeenBy, eventTitles, newPrivateEvent, rsvp } from '../testing/events.ts';
+import { noticesOf } from '../testing/notifications.ts';
 import { newOwner } from '../testing/owners.ts';
+import { block } from '../testing/safety.ts';
 import { serverForTests } from '../testing/server.ts';
+import { wag } from '../testing/wags.ts';
 
-const { block, chat, noticesOf, wag } = recordsOf(serverForTests());
+serverForTests();
 
 const invite = (host, event, owner) =>
   host.post(`/events/${event.id}/invitations`, { inviteeIds: [owner.id] });
@@ -23,8 +26,8 @@ async function newFriend(host, displayName, dog = {}) {
 test('offers the owners whom the host has chatted with or wagged, once each', async () => {
   const host = await newOwner();
   await newFriend(host, 'Wagged');
-  await chat(host, await newOwner({ displayName: 'Chatted' }));
-  await chat(host, await newFriend(host, 'Both'));
+  await chatWith(host, await newOwner({ displayName: 'Chatted' }));
+  await chatWith(host, await newFriend(host, 'Both'));
   await wag(await newOwner({ displayName: 'Admirer' }), host);
 
   expect(await candidateNames(host)).toEqual(['Both', 'Chatted', 'Wagged']);

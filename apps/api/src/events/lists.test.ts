@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { allItems } from '../testing/client.ts';
 import { markSuspended, setServerTime } from '../testing/controls.ts';
-import { recordsOf } from '../testing/event-records.ts';
 import {
   eventTitles,
   hoursFromNow,
@@ -13,9 +12,10 @@ import {
 } from '../testing/events.ts';
 import { newOwner, newPartner } from '../testing/owners.ts';
 import { kmNorth } from '../testing/points.ts';
+import { block } from '../testing/safety.ts';
 import { serverForTests } from '../testing/server.ts';
 
-const { block } = recordsOf(serverForTests());
+serverForTests();
 
 const discover = (owner) => eventTitles(owner, '/events?view=discover');
 const mine = (owner) => eventTitles(owner, '/events?view=mine');

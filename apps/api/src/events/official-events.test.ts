@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { allItems } from '../testing/client.ts';
 import { giveRole, setServerTime } from '../testing/controls.ts';
-import { recordsOf } from '../testing/event-records.ts';
 import {
   eventFields,
   eventSeenBy,
@@ -11,11 +10,11 @@ import {
   newGuest,
   newOfficialEvent,
 } from '../testing/events.ts';
-import { newOwner, newPartner, newStaff } from '../testing/owners.ts';
+import { deleteAccount, newOwner, newPartner, newStaff } from '../testing/owners.ts';
 import { newPhoto } from '../testing/photos.ts';
 import { serverForTests } from '../testing/server.ts';
 
-const { deleteAccount } = recordsOf(serverForTests());
+serverForTests();
 
 const rename = (caller, event) => caller.patch(`/events/${event.id}`, { title: 'Adoption day' });
 

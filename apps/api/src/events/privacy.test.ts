@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 import { signedOut } from '../testing/client.ts';
-import { recordsOf } from '../testing/event-records.ts';
 import {
   eventSeenBy,
   eventTitles,
@@ -12,10 +11,11 @@ import {
 } from '../testing/events.ts';
 import { newOwner, newStaff } from '../testing/owners.ts';
 import { newPlace } from '../testing/places.ts';
+import { block } from '../testing/safety.ts';
 import { serverForTests } from '../testing/server.ts';
 import { eventsArea } from './area.ts';
 
-const { block } = recordsOf(serverForTests());
+serverForTests();
 
 const VALID_BODY = { response: 'going', text: 'Hello', inviteeIds: [], checkedIn: true };
 

@@ -1,11 +1,11 @@
 import { beforeEach, expect, test } from 'vitest';
 import { markSuspended, runJob, setServerTime } from '../testing/controls.ts';
-import { recordsOf } from '../testing/event-records.ts';
 import { hoursAfter, newEvent, newGuest } from '../testing/events.ts';
+import { noticesOf } from '../testing/notifications.ts';
 import { newOwner } from '../testing/owners.ts';
 import { serverForTests } from '../testing/server.ts';
 
-const { noticesOf } = recordsOf(serverForTests());
+serverForTests();
 
 const DAY_BEFORE = '2027-03-06T21:00:00Z';
 

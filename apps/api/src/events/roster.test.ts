@@ -1,13 +1,12 @@
 import { parse } from 'csv-parse/sync';
 import { beforeEach, expect, test } from 'vitest';
 import { markSuspended, setServerTime } from '../testing/controls.ts';
-import { recordsOf } from '../testing/event-records.ts';
 import { eventSeenBy, guestsSeenBy, newGuest, newOfficialEvent, rsvp } from '../testing/events.ts';
 import { newDog, newOwner, newPartner } from '../testing/owners.ts';
+import { block } from '../testing/safety.ts';
 import { serverForTests } from '../testing/server.ts';
 
 const server = serverForTests();
-const { block } = recordsOf(server);
 
 let organizer, event;
 

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { markSuspended, setServerTime } from '../testing/controls.ts';
-import { recordsOf } from '../testing/event-records.ts';
 import { eventSeenBy, newEvent, newGuest, rsvp } from '../testing/events.ts';
+import { noticesOf } from '../testing/notifications.ts';
 import { newOwner } from '../testing/owners.ts';
 import { serverForTests } from '../testing/server.ts';
 
-const { noticesOf } = recordsOf(serverForTests());
+serverForTests();
 
 const newOwners = (length) => Promise.all(Array.from({ length }, () => newOwner({ dog: null })));
 const rsvpOf = async (owner, event) => (await eventSeenBy(owner, event)).rsvp;

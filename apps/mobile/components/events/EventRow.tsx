@@ -16,14 +16,15 @@ import { GlancePills } from './EventPills';
 function DateTile({ event }: { event: Event }): ReactNode {
   const palette = usePalette();
   const isOn = event.status === 'scheduled';
+  const [month, day] = [formatEventDay(event, 'MMM'), formatEventDay(event, 'd')];
   const ink = isOn ? 'brand' : 'muted';
   return (
     <View style={[styles.tile, { backgroundColor: isOn ? palette.brandSoft : palette.fill }]}>
       <Text variant="captionStrong" color={ink} style={styles.month}>
-        {formatEventDay(event, 'MMM')}
+        {month}
       </Text>
       <Text variant="heading" color={ink}>
-        {formatEventDay(event, 'd')}
+        {day}
       </Text>
     </View>
   );

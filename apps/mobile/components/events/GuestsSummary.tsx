@@ -1,4 +1,5 @@
 import type { Event } from '@wagabout/contract';
+import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,6 @@ import { Avatar } from '@/components/photos/Avatar';
 import { Row } from '@/components/ui/Row';
 import { useStack } from '@/hooks/app/use-stack';
 import { spotsLeft } from '@/lib/events/event-facts';
-import { joinDetails } from '@/lib/format';
 import { usePalette } from '@/theme/palette';
 import { radius, space } from '@/theme/tokens';
 
@@ -31,6 +31,12 @@ export function GuestsSummary({ event }: { event: Event }): ReactNode {
   const room = left > 0 ? t('events.counts.spotsOf', { left, capacity }) : t('events.full');
   const some = (kind: 'maybe' | 'waitlisted' | 'pending', count = 0): string | false =>
     count > 0 && t(`events.counts.${kind}`, { count });
+  const counts = compact([
+    event.status === 'scheduled' && room,
+    some('maybe', event.maybeCount),
+    some('waitlisted', event.waitlistCount),
+    some('pending', event.hostCounts?.pending),
+  ]);
 
   return (
     <Row
@@ -38,12 +44,7 @@ export function GuestsSummary({ event }: { event: Event }): ReactNode {
       leading={<Faces photoKeys={attendeePhotoKeys} />}
       title={t('events.counts.going', { count: event.goingCount })}
       strong
-      detail={joinDetails(
-        event.status === 'scheduled' && room,
-        some('maybe', event.maybeCount),
-        some('waitlisted', event.waitlistCount),
-        some('pending', event.hostCounts?.pending),
-      )}
+      detail={counts.join('\n')}
       onPress={() => stack.navigate('EventGuests', { eventId: event.id })}
     />
   );

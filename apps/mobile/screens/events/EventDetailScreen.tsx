@@ -62,7 +62,7 @@ function EventDetail({ event, read }: { event: Event; read: Read<Event> }): Reac
         <RowCard>
           <GuestsSummary event={event} />
         </RowCard>
-        {isScheduled && mayAttend(event) && <DogsComing event={event} rsvp={rsvp} />}
+        <Announcements event={event} />
         {event.description ? <Text selectable>{event.description}</Text> : null}
         {link ? (
           <Wrap>
@@ -73,7 +73,7 @@ function EventDetail({ event, read }: { event: Event; read: Read<Event> }): Reac
             />
           </Wrap>
         ) : null}
-        <Announcements event={event} />
+        {isScheduled && mayAttend(event) && <DogsComing event={event} rsvp={rsvp} />}
         {isScheduled && event.official && event.canManage && (
           <Section title={t('events.rsvp.asGuest')}>
             <AnswerButtons event={event} rsvp={rsvp} />

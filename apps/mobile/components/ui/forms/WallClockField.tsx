@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   part: {
     minHeight: PART_HEIGHT,
     justifyContent: 'center',
-    paddingHorizontal: radius.sm,
+    paddingHorizontal: space.md,
     borderRadius: radius.round,
   },
 });

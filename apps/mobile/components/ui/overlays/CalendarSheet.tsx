@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
 import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
@@ -28,6 +28,7 @@ export function CalendarSheet({ title, value, minDate, onPick, onClose }: Props)
   const palette = usePalette();
   const [monthsOn, setMonthsOn] = useState(0);
   const page = formatISO(addMonths(parseISO(value), monthsOn), { representation: 'date' });
+  const month = formatClockDate(page, 'MMMM y');
 
   function pick(date: string): void {
     onPick(date);
@@ -43,7 +44,7 @@ export function CalendarSheet({ title, value, minDate, onPick, onClose }: Props)
           onPress={() => setMonthsOn(monthsOn - 1)}
         />
         <Text variant="strong" centered aria-live="polite" style={styles.month}>
-          {formatClockDate(page, 'MMMM y')}
+          {month}
         </Text>
         <RoundButton
           icon="chevron-forward"

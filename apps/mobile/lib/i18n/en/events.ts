@@ -185,7 +185,7 @@ export const events = {
     noPlaces: 'No places found',
     noPlacesDetail: 'You can hold it at any address instead.',
     name: 'Name',
-    namePlaceholder: 'Our backyard',
+    namePlaceholder: 'Such as “Our backyard”',
     address: 'Address',
     needsWords: 'Enter a name or an address, so guests can find it.',
     needsPoint: 'Move the pin to where you’ll meet.',
