@@ -139,3 +139,16 @@ test('lists each of many places at one point once', async () => {
   expect(places).toHaveLength(250);
   expect(new Set(places.map((place) => place.id)).size).toBe(250);
 });
+
+test('measures from the caller’s origin when no point is given', async () => {
+  const owner = await newOwner({ homePoint: kmNorth(7) });
+  await newPlace(owner);
+
+  const { body } = await owner.get('/places/nearest');
+
+  expect(body.items).toMatchObject([{ distanceKm: expect.closeTo(7) }]);
+});
+
+test('refuses half a point', async () => {
+  expect((await (await newOwner()).get('/places/nearest?lat=30')).status).toBe(422);
+});
