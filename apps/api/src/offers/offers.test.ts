@@ -127,3 +127,16 @@ test('a deleted offer leaves the list and Activity', async () => {
   expect(await allItems(subscriber, '/offers')).toEqual([]);
   expect(await activityOf(subscriber)).toEqual([]);
 });
+
+test('each change to an offer is in the record of staff actions', async () => {
+  const staff = await newStaff();
+  const offer = await newOffer(staff);
+  await edit(staff, offer, { title: '25% off' });
+  await staff.delete(`/staff/offers/${offer.id}`);
+
+  expect(await allItems(staff, '/staff/actions')).toMatchObject([
+    { kind: 'offer_deleted', title: '25% off' },
+    { kind: 'offer_edited', title: '25% off' },
+    { kind: 'offer_added', title: '20% off harnesses' },
+  ]);
+});

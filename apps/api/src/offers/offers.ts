@@ -1,6 +1,7 @@
 import type { Offer, OfferFields, Page, PageQuery } from '@wagabout/contract';
 import { isAfter } from 'date-fns/isAfter';
 import { invariant } from 'es-toolkit';
+import { recordStaffAction } from '../moderation/staff-actions.ts';
 import { deleteNotificationsAbout } from '../notifications/notification-queries.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { toPage } from '../platform/database/paging.ts';
@@ -90,6 +91,7 @@ export function addOffer(context: Context, viewer: Viewer, fields: OfferFields):
       partnerId: viewer.partnerId,
       createdBy: viewer.id,
     });
+    await recordStaffAction(context, viewer, 'offer_added', { title: row.title });
     await enqueue(db, announceOffersJob, {});
     return toOffer(row, clock.now());
   });
@@ -107,14 +109,16 @@ export function editOffer(
     requireEndAfterStart(edited);
 
     const row = await updateOffer(context.db, id, edited);
+    await recordStaffAction(context, viewer, 'offer_edited', { title: row.title });
     return toOffer(row, context.clock.now());
   });
 }
 
 export function removeOffer(context: Context, viewer: Viewer, id: string): Promise<void> {
   return inTransaction(context, async (context) => {
-    await lockManagedOffer(context, viewer, id);
+    const { title } = await lockManagedOffer(context, viewer, id);
     await deleteOffer(context.db, id);
     await deleteNotificationsAbout(context.db, 'offer', id);
+    await recordStaffAction(context, viewer, 'offer_deleted', { title });
   });
 }

@@ -104,3 +104,15 @@ test.each([
 
   expect(reply).toMatchObject({ status: 422, body: { message } });
 });
+
+test('answering and closing are in the record of staff actions', async () => {
+  const staff = await newStaff();
+  const ticket = await newTicket(await newOwner({ displayName: 'Priya' }));
+  await answer(staff, ticket);
+  await close(staff, ticket);
+
+  expect(await allItems(staff, '/staff/actions')).toMatchObject([
+    { kind: 'ticket_closed', ownerName: 'Priya' },
+    { kind: 'ticket_answered', ownerName: 'Priya' },
+  ]);
+});

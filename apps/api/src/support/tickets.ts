@@ -6,6 +6,7 @@ import type {
   TicketStatus,
   TicketsQuery,
 } from '@wagabout/contract';
+import { recordStaffAction } from '../moderation/staff-actions.ts';
 import { notify } from '../notifications/notify.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { toPage } from '../platform/database/paging.ts';
@@ -58,13 +59,14 @@ async function requireStatus({ db }: Context, id: string, allowed: TicketStatus[
 
 export function answerTicket(
   context: Context,
-  _viewer: Viewer,
+  viewer: Viewer,
   id: string,
   reply: string,
 ): Promise<Ticket> {
   return inTransaction(context, async (context) => {
     await requireStatus(context, id, ['open']);
     const row = await updateTicket(context.db, id, { reply, status: 'answered' });
+    await recordStaffAction(context, viewer, 'ticket_answered', { ownerId: row.userId });
     await notify(context, {
       to: [row.userId],
       kind: 'support_reply',
@@ -76,10 +78,11 @@ export function answerTicket(
   });
 }
 
-export function closeTicket(context: Context, _viewer: Viewer, id: string): Promise<Ticket> {
+export function closeTicket(context: Context, viewer: Viewer, id: string): Promise<Ticket> {
   return inTransaction(context, async (context) => {
     await requireStatus(context, id, ['open', 'answered']);
     const row = await updateTicket(context.db, id, { status: 'closed' });
+    await recordStaffAction(context, viewer, 'ticket_closed', { ownerId: row.userId });
     return toTicket(row);
   });
 }

@@ -1,4 +1,4 @@
-import { ticketEndpoints, ticketReplySchema } from '@wagabout/contract';
+import { moderationEndpoints, ticketEndpoints, ticketReplySchema } from '@wagabout/contract';
 import type { Ticket, TicketReply, TicketStatus } from '@wagabout/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
 import { useWrite } from '@/hooks/server/use-write';
 
-const TICKET_READS = [ticketEndpoints.all, ticketEndpoints.mine];
+const TICKET_READS = [ticketEndpoints.all, ticketEndpoints.mine, moderationEndpoints.counts];
 
 interface StaffTickets {
   tickets: PagedRead<Ticket>;
