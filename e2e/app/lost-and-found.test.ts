@@ -6,6 +6,9 @@ import { AUSTIN, kmNorth } from '@wagabout/api/testing/points';
 import { newReport } from '@wagabout/api/testing/reports';
 import { block } from '@wagabout/api/testing/safety';
 import { publicPointOf } from '@wagabout/contract';
+import { format } from 'date-fns/format';
+import { setDate } from 'date-fns/setDate';
+import { subMonths } from 'date-fns/subMonths';
 import { formatDate } from '@/lib/format';
 import { addPhoto, field, isShown, shown, tap, tapThrough, type } from './support/gestures';
 import { moveMapTo } from './support/map';
@@ -66,6 +69,25 @@ test('filling in from a dog keeps the description that was typed', async () => {
   await tap('Biscuit');
 
   expect(await field('Description')).toHaveDisplayValue('Slipped his collar.');
+});
+
+test('the last-seen time can be set to an earlier day', async () => {
+  const owner = await newOwner();
+  const day = setDate(subMonths(Date.now(), 1), 15);
+  await openAlerts(owner);
+
+  await tapThrough(
+    'Report',
+    'Biscuit',
+    /^Seen on/,
+    'Previous month',
+    format(day, 'EEEE, MMMM d'),
+    'Post report',
+  );
+
+  await shown('Reported by you');
+  const [{ lastSeenAt }] = await allItems(owner, '/me/reports');
+  expect(formatDate(lastSeenAt)).toBe(formatDate(day));
 });
 
 test('a report needs a photo', async () => {

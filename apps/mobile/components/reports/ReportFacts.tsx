@@ -36,14 +36,6 @@ export function ReportFacts({ report, isOwn }: { report: Report; isOwn: boolean 
       </Card>
       <RowCard>
         <Row
-          icon="time-outline"
-          title={describeSighting(report)}
-          detail={joinDetails(formatMoment(report.lastSeenAt), distance)}
-        />
-        <PointMap point={report.lastSeenPoint} pin={report.type} />
-      </RowCard>
-      <RowCard>
-        <Row
           icon="person-outline"
           title={
             isOwn
@@ -61,6 +53,14 @@ export function ReportFacts({ report, isOwn }: { report: Report; isOwn: boolean 
             onPress={() => copy(contactText, t('reports.contactCopied'))}
           />
         )}
+      </RowCard>
+      <RowCard>
+        <Row
+          icon="time-outline"
+          title={describeSighting(report)}
+          detail={joinDetails(formatMoment(report.lastSeenAt), distance)}
+        />
+        <PointMap point={report.lastSeenPoint} pin={report.type} />
       </RowCard>
     </>
   );

@@ -1,4 +1,4 @@
-import { publicPointOf, reportEndpoints, reportFieldsSchema } from '@wagabout/contract';
+import { reportEndpoints } from '@wagabout/contract';
 import type { Dog, ReportFields } from '@wagabout/contract';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -8,10 +8,11 @@ import { useMyDogs } from '@/hooks/dogs/use-my-dogs';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { useOrigin } from '@/hooks/map/use-origin';
 import { useWrite } from '@/hooks/server/use-write';
+import { blankReportForm, reportFormSchema, type ReportForm } from '@/lib/report-form';
 import { describeDog } from '@/lib/report-words';
 import { REPORT_READS } from './use-reports';
 
-export interface ReportEditor extends Editor<ReportFields> {
+export interface ReportEditor extends Editor<ReportForm, ReportFields> {
   type: ReportFields['type'];
   dogs: Dog[];
   /** The owner's dog that the form was filled in from. */
@@ -27,22 +28,12 @@ export function useReportEditor(): ReportEditor {
   const dogs = useMyDogs().data ?? [];
   const origin = useOrigin();
   const here = usePosition() ?? origin;
-  const [openedAt] = useState(() => new Date().toISOString());
   const [photoFieldKey, setPhotoFieldKey] = useState(0);
   const postReport = useWrite(reportEndpoints.create, REPORT_READS);
 
   const editor = useEditor({
-    schema: reportFieldsSchema,
-    defaults: {
-      type: 'lost',
-      dogId: null,
-      photoKey: '',
-      description: '',
-      // Everyone sees this point, and where the phone is now is often the reporter's home.
-      lastSeenPoint: publicPointOf(here),
-      lastSeenAt: openedAt,
-      contactText: '',
-    },
+    schema: reportFormSchema,
+    defaults: blankReportForm(here),
     save: (body) => postReport({ body }),
     onSaved: ({ id }) => stack.replace('ReportDetail', { reportId: id }),
   });

@@ -18,6 +18,7 @@ const PART_HEIGHT = 36;
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
   label: string;
   minDate?: string;
+  maxDate?: string;
   /** Told after the form has taken the new value. */
   onMoved?(from: WallClock, to: WallClock): void;
 }
@@ -26,6 +27,7 @@ interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, P
 export function WallClockField<Values extends FieldValues, Parsed>({
   label,
   minDate,
+  maxDate,
   onMoved,
   ...props
 }: Props<Values, Parsed>): ReactNode {
@@ -68,6 +70,7 @@ export function WallClockField<Values extends FieldValues, Parsed>({
           {...sheet}
           value={clock.date}
           minDate={minDate}
+          maxDate={maxDate}
           onPick={(date) => move({ date })}
         />
       )}

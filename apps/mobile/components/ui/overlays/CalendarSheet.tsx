@@ -18,17 +18,29 @@ interface Props {
   /** Such as `2027-03-13`. */
   value: string;
   minDate?: string;
+  maxDate?: string;
   onPick(date: string): void;
   onClose(): void;
 }
 
 /** Picks a day from a month's page. */
-export function CalendarSheet({ title, value, minDate, onPick, onClose }: Props): ReactNode {
+export function CalendarSheet({
+  title,
+  value,
+  minDate,
+  maxDate,
+  onPick,
+  onClose,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const [monthsOn, setMonthsOn] = useState(0);
   const page = formatISO(addMonths(parseISO(value), monthsOn), { representation: 'date' });
   const month = formatClockDate(page, 'MMMM y');
+
+  function isOutOfRange(date: string): boolean {
+    return (minDate !== undefined && date < minDate) || (maxDate !== undefined && date > maxDate);
+  }
 
   function pick(date: string): void {
     onPick(date);
@@ -65,7 +77,7 @@ export function CalendarSheet({ title, value, minDate, onPick, onClose }: Props)
               text={String(date.day)}
               label={formatClockDate(date.dateString, 'EEEE, MMMM d')}
               selected={date.dateString === value}
-              disabled={minDate !== undefined && date.dateString < minDate}
+              disabled={isOutOfRange(date.dateString)}
               faint={state === 'disabled'}
               onPress={() => pick(date.dateString)}
             />

@@ -11,8 +11,6 @@ import { Sheet } from './Sheet';
 interface Props {
   title: string;
   value: Date | null;
-  /** Offers the time of day as well. */
-  withTime?: boolean;
   onPick(date: Date): void;
   /** Makes the date optional. */
   onClear?(): void;
@@ -20,7 +18,7 @@ interface Props {
 }
 
 /** Picks a date that is not in the future. */
-export function DateSheet({ title, value, withTime, onPick, onClear, onClose }: Props): ReactNode {
+export function DateSheet({ title, value, onPick, onClear, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const defaultStyles = useDefaultStyles();
@@ -42,8 +40,6 @@ export function DateSheet({ title, value, withTime, onPick, onClear, onClose }: 
           date={date}
           maxDate={now}
           initialView={value ? 'day' : 'year'}
-          timePicker={withTime}
-          use12Hours
           onChange={(change) => change.date && setDate(new Date(change.date.valueOf()))}
           components={{
             IconPrev: <Icon name="chevron-back" color="brand" />,

@@ -37,7 +37,7 @@ export const reports = {
       found: 'Color, collar, tags, and where they are now',
     },
     lastSeen: 'Last seen',
-    when: 'Date and time',
+    when: 'Seen',
     pinNote: 'Other owners see exactly where the pin is. It starts near you, not at your door.',
     contact: 'Contact',
     contactPlaceholder: 'Phone or email (optional)',
