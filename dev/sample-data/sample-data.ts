@@ -1,13 +1,13 @@
 import { inTransaction, type Context } from '@wagabout/api/platform/context';
+import { addChats } from './chats.ts';
 import { addEvents } from './events.ts';
 import { addOffers } from './offers.ts';
-import { addChats } from './chats.ts';
 import { addOwners } from './owners.ts';
-import { addWags } from './wags.ts';
 import { addPartnerPages } from './partners.ts';
 import { addPlaces } from './places.ts';
 import { addReports } from './reports.ts';
 import { addTickets } from './tickets.ts';
+import { addWags } from './wags.ts';
 
 /** Fills an empty database through the server's own rules, so it holds only what owners could. */
 export function addSampleDataOnce(context: Context): Promise<void> {

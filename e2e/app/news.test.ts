@@ -1,6 +1,6 @@
+import { waitFor } from '@testing-library/react-native';
 import { collectFrom, rssFeed } from '@wagabout/api/testing/feeds';
 import { newOwner } from '@wagabout/api/testing/owners';
-import { waitFor } from '@testing-library/react-native';
 import { shown, tap, tapThrough } from './support/gestures';
 import { openAppAs } from './support/phone';
 
