@@ -17,6 +17,11 @@ export interface MenuItem {
   selected?: boolean;
 }
 
+/** An item that does something once it is picked. */
+export interface MenuAction extends MenuItem {
+  run(): void | Promise<void>;
+}
+
 export interface Menu {
   title: string;
   items: MenuItem[];

@@ -33,7 +33,10 @@ export async function startTestServer({ settings: extraSettings = {}, ...replace
     url: await app.listen({ host: '127.0.0.1', port: 0 }),
     context,
     async stop() {
-      await app.close();
+      const closed = app.close();
+      // A cancelled fetch can leave a connection that never sends, which would be waited for.
+      app.server.closeAllConnections();
+      await closed;
       await context.db.destroy();
       await database.drop();
       await rm(settings.MEDIA_DIR, { recursive: true });

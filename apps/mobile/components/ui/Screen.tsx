@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/theme/palette';
-import { space } from '@/theme/tokens';
+import { size, space } from '@/theme/tokens';
 
 interface Props {
   children: ReactNode;
@@ -24,13 +25,41 @@ export function Column({ children }: Props): ReactNode {
   return <View style={[styles.column, { paddingBottom: bottom + space.xl }]}>{children}</View>;
 }
 
-/** `hero` is a photo or map that runs edge to edge above the cards. */
+/**
+ * `hero` is a photo or map that runs edge to edge above the cards. Once it has scrolled away, the
+ * floor shows behind the status bar and the floating top bar, so that no words run under them.
+ */
 export function ScrollBody({ hero, children }: Props & { hero?: ReactNode }): ReactNode {
+  const backgroundColor = usePalette().floor;
+  const barHeight = useSafeAreaInsets().top + size.touch + 2 * space.sm;
+  const [heroHeight, setHeroHeight] = useState(Infinity);
+  const [isPastHero, setIsPastHero] = useState(false);
+
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
-      {hero}
-      <Column>{children}</Column>
-    </ScrollView>
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrolled}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setIsPastHero(nativeEvent.contentOffset.y + barHeight > heroHeight)
+        }
+      >
+        {hero && (
+          <View onLayout={({ nativeEvent }) => setHeroHeight(nativeEvent.layout.height)}>
+            {hero}
+          </View>
+        )}
+        <Column>{children}</Column>
+      </ScrollView>
+      {isPastHero && (
+        <Animated.View
+          entering={FadeIn}
+          exiting={FadeOut}
+          style={[styles.barGround, { height: barHeight, backgroundColor }]}
+        />
+      )}
+    </>
   );
 }
 
@@ -53,6 +82,7 @@ export function BottomBar({ children }: Props): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   scrolled: { gap: space.lg },
+  barGround: { position: 'absolute', top: 0, left: 0, right: 0 },
   column: { gap: space.md, paddingHorizontal: space.lg },
   pinned: { paddingBottom: space.md },
   bottomBar: {

@@ -5,10 +5,10 @@ import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
 import { useOpenChat } from '@/hooks/chat/use-open-chat';
 import { useWrite } from '@/hooks/server/use-write';
-import type { MenuItem } from '@/stores/overlay-store';
+import type { MenuAction } from '@/stores/overlay-store';
 import { EVENT_READS } from './event-reads';
 
-type Offered = (MenuItem & { run(): unknown }) | false | null;
+type Offered = MenuAction | false | null;
 
 /** Returns a function that opens the ••• menu of Event detail. */
 export function useEventMenu(event: Event): () => Promise<void> {

@@ -5,7 +5,7 @@ import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
 import { useOpenChat } from '@/hooks/chat/use-open-chat';
 import { useWrite } from '@/hooks/server/use-write';
-import type { MenuItem } from '@/stores/overlay-store';
+import type { MenuAction } from '@/stores/overlay-store';
 import { EVENT_READS } from './event-reads';
 
 interface GuestActions {
@@ -35,7 +35,7 @@ export function useGuestActions(event: Event, guest: Guest): GuestActions {
     if (confirmed) await removeGuest({ params });
   }
 
-  const items: (MenuItem & { run(): unknown })[] = guest.dogs.map((dog) => ({
+  const items: MenuAction[] = guest.dogs.map((dog) => ({
     label: t('events.guests.see', { name: dog.name }),
     icon: 'paw-outline',
     run: () => stack.navigate('DogProfile', { dogId: dog.id }),

@@ -6,16 +6,12 @@ import { useSession } from '@/hooks/app/use-session';
 import { useStack } from '@/hooks/app/use-stack';
 import { useWrite } from '@/hooks/server/use-write';
 import type { Routes } from '@/lib/routes';
-import type { MenuItem } from '@/stores/overlay-store';
+import type { MenuAction } from '@/stores/overlay-store';
 
 type Owner = Pick<OwnerCard, 'id' | 'displayName'>;
 
 /** Where the owner was met: on their dog's profile, or in a chat. */
 type Source = { dogId: string } | { conversationId: string };
-
-interface SafetyAction extends MenuItem {
-  run(): void | Promise<void>;
-}
 
 /** A profile and a chat open each other, and neither has anything to show after a block. */
 const SCREENS_OF_AN_OWNER: string[] = ['DogProfile', 'Chat'] satisfies (keyof Routes)[];
@@ -27,7 +23,7 @@ function flagTargetOf(owner: Owner, source: Source): Routes['FlagEditor'] {
 }
 
 /** Returns a function that gives the Report and Block items of a ••• menu. */
-export function useSafetyActions(): (owner: Owner, source: Source) => SafetyAction[] {
+export function useSafetyActions(): (owner: Owner, source: Source) => MenuAction[] {
   const { t } = useTranslation();
   const stack = useStack();
   const { queryClient } = useSession();
