@@ -49,7 +49,7 @@ export function DogGallery({ dog: { name, photoKeys } }: { dog: Dog }): ReactNod
         style={frame}
         onConfigurePanGesture={swipeSidewaysOnly}
         onSnapToItem={setIndex}
-        renderItem={({ item }) => <Photo photoKey={item} size="full" style={frame} />}
+        renderItem={({ item }) => <Photo photoKey={item} size="full" style={styles.photo} />}
       />
       {count.total > 1 && (
         <View style={[styles.count, { backgroundColor }]}>
@@ -63,6 +63,7 @@ export function DogGallery({ dog: { name, photoKeys } }: { dog: Dog }): ReactNod
 }
 
 const styles = StyleSheet.create({
+  photo: { flex: 1, pointerEvents: 'none' },
   count: {
     position: 'absolute',
     right: space.lg,

@@ -28,8 +28,7 @@ export function WagButton({ dog: { id, wags } }: { dog: DogProfile }): ReactNode
   const isAnswer = wags.receivedBy.length > 0 && !wags.mutual;
   const offer = isAnswer ? t('dogs.wag.back') : t('dogs.wag.action');
 
-  async function wagAndSwing(): Promise<void> {
-    if (!(await wag(id))) return;
+  function swing(): void {
     const swings = SWING_DEGREES.map((degrees) => withTiming(degrees, { duration: SWING_MS }));
     angle.set(withSequence(ReduceMotion.System, ...swings));
   }
@@ -40,7 +39,7 @@ export function WagButton({ dog: { id, wags } }: { dog: DogProfile }): ReactNode
         label={isSpent ? t('dogs.wag.done') : offer}
         icon="paw"
         variant={isSpent ? 'wagged' : 'primary'}
-        onPress={wagAndSwing}
+        onPress={() => wag(id, swing)}
       />
     </Animated.View>
   );

@@ -1,10 +1,12 @@
 import { nearbyEndpoints, type DogProfile } from '@wagabout/contract';
+import { useEffect, useEffectEvent } from 'react';
 import { useAccount } from '@/hooks/account/use-account';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
 import { useOpenChat } from '@/hooks/chat/use-open-chat';
 import { useSafetyActions } from '@/hooks/safety/use-safety-actions';
 import { useRead, type Read } from '@/hooks/server/use-read';
+import { useRefresh } from '@/hooks/server/use-write';
 import { isRefusal } from '@/lib/api/api-error';
 import type { Routes } from '@/lib/routes';
 import { useMatches } from './use-matches';
@@ -18,21 +20,30 @@ interface DogProfileState {
   openMenu(dog: DogProfile): Promise<void>;
 }
 
+function useProfileRead({ dogId: id, fromList }: Routes['DogProfile']): Read<DogProfile> {
+  const refresh = useRefresh();
+  const read = useRead(nearbyEndpoints.profile, { params: { id } }, { keepOffline: true });
+  const isGone = isRefusal(read.error);
+
+  const dropFromLists = useEffectEvent(() =>
+    refresh([nearbyEndpoints.list, nearbyEndpoints.matches]),
+  );
+  useEffect(() => {
+    if (isGone) dropFromLists();
+  }, [isGone]);
+
+  const isListNewer = fromList && fromList.updatedAt > read.updatedAt;
+  return isListNewer && !isGone ? { ...read, ...fromList } : read;
+}
+
 export function useDogProfile({ dogId, fromList }: Routes['DogProfile']): DogProfileState {
+  const read = useProfileRead({ dogId, fromList });
   const account = useAccount();
   const stack = useStack();
   const { choose } = useOverlays();
   const openChat = useOpenChat();
   const safetyActions = useSafetyActions();
   const { data: matches = [] } = useMatches();
-
-  const fetched = useRead(
-    nearbyEndpoints.profile,
-    { params: { id: dogId } },
-    { keepOffline: true },
-  );
-  const isListNewer = fromList && fromList.updatedAt > fetched.updatedAt;
-  const read = isListNewer && !isRefusal(fetched.error) ? { ...fetched, ...fromList } : fetched;
 
   return {
     read,

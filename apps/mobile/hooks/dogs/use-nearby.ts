@@ -1,4 +1,5 @@
 import { nearbyEndpoints, type DogFilters, type DogProfile } from '@wagabout/contract';
+import { uniqBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccount } from '@/hooks/account/use-account';
@@ -33,7 +34,12 @@ export function useNearby(): Nearby {
   );
 
   return {
-    dogs: { ...dogs, refresh: () => Promise.all([dogs.refresh(), matches.refresh()]) },
+    dogs: {
+      ...dogs,
+      // A dog that moves while the list is paged can be on two pages.
+      data: dogs.data && uniqBy(dogs.data, (dog) => dog.id),
+      refresh: () => Promise.all([dogs.refresh(), matches.refresh()]),
+    },
     matches,
     radiusKm,
     filters,

@@ -9,8 +9,8 @@ import { useWrite } from '@/hooks/server/use-write';
 import { DOG_PROFILE_READS } from './dog-reads';
 import { useChooseWagger } from './use-choose-wagger';
 
-/** Returns a function that wags at a dog. It resolves to false when the owner backs out. */
-export function useWag(): (dogId: string) => Promise<boolean> {
+/** Returns a function that wags at a dog. After a mutual wag, it offers to open Chat. */
+export function useWag(): (dogId: string, onSent?: () => void) => Promise<void> {
   const { t } = useTranslation();
   const { api } = useSession();
   const { haptics } = useServices();
@@ -30,19 +30,19 @@ export function useWag(): (dogId: string) => Promise<boolean> {
     if (confirmed) await openChat(owner.id);
   }
 
-  return async (id) => {
+  return async (id, onSent) => {
     // Read afresh, since a wag can start where neither side is cached, as in Activity.
     const [ownDogs, to] = await Promise.all([
       api.call(dogEndpoints.mine, {}),
       api.call(nearbyEndpoints.profile, { params: { id } }),
     ]);
     const from = await chooseWagger(ownDogs.items, to);
-    if (!from) return false;
+    if (!from) return;
 
     const { becameMutual } = await sendWag({ params: { id }, body: { fromDogId: from.id } });
     haptics.success();
+    onSent?.();
     if (becameMutual) await offerChat(from, to);
     else toast(t('dogs.wag.sent', { from: from.name, to: to.name }));
-    return true;
   };
 }
