@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/ui/Card';
-import { ParagraphField, TextField } from '@/components/ui/forms/TextField';
+import { LinkField, ParagraphField, TextField } from '@/components/ui/forms/TextField';
 import { WallClockField } from '@/components/ui/forms/WallClockField';
 import type { OfferForm } from '@/lib/offer-form';
 
@@ -40,14 +40,11 @@ export function OfferFormFields({
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        <TextField
+        <LinkField
           control={control}
           name="link"
           label={t('offers.fields.link')}
           placeholder={t('offers.fields.optional')}
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
         />
       </RowCard>
       <RowCard>

@@ -5,6 +5,7 @@ import type { IconName } from '@/theme/icons';
 import { usePalette } from '@/theme/palette';
 import { floatingShadow, radius, size, space } from '@/theme/tokens';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -33,11 +34,15 @@ export function Chip({ label, onPress, selected, icon, opensMenu, floating }: Pr
       onPress={onPress}
       style={[styles.chip, { backgroundColor }, floating && styles.floating]}
     >
-      {icon && <Icon name={icon} color={ink} size={16} />}
-      <Text variant="secondary" color={ink} style={styles.label}>
-        {label}
-      </Text>
-      {opensMenu && <Icon name="chevron-down" color={ink} size={14} />}
+      {(isBusy) => (
+        <>
+          {isBusy ? <Spinner color={ink} /> : icon && <Icon name={icon} color={ink} size={16} />}
+          <Text variant="secondary" color={ink} style={styles.label}>
+            {label}
+          </Text>
+          {opensMenu && <Icon name="chevron-down" color={ink} size={14} />}
+        </>
+      )}
     </Tappable>
   );
 }

@@ -103,7 +103,8 @@ function EventDetail({ event, read }: { event: Event; read: Read<Event> }): Reac
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactNode {
   const read = useEvent(route.params.eventId);
-  return read.data ? <EventDetail event={read.data} read={read} /> : <UnloadedScreen read={read} />;
+  if (!read.data) return <UnloadedScreen read={read} />;
+  return <EventDetail key={read.data.id} event={read.data} read={read} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,7 +9,7 @@ import { PhotoField } from '@/components/photos/PhotosField';
 import { Banner } from '@/components/ui/Banner';
 import { RowCard } from '@/components/ui/Card';
 import { EditorScreen } from '@/components/ui/forms/EditorScreen';
-import { ParagraphField, TextField } from '@/components/ui/forms/TextField';
+import { LinkField, ParagraphField, TextField } from '@/components/ui/forms/TextField';
 import { Section } from '@/components/ui/Section';
 import { useAccount } from '@/hooks/account/use-account';
 import { useEventEditor } from '@/hooks/events/use-event-editor';
@@ -56,14 +56,11 @@ export function EventEditorScreen({
           limit={EVENT_LIMITS.description}
         />
         {official && (
-          <TextField
+          <LinkField
             control={control}
             name="link"
             label={t('events.editor.link')}
             placeholder={t('events.editor.linkPlaceholder')}
-            inputMode="url"
-            autoCapitalize="none"
-            autoCorrect={false}
           />
         )}
       </RowCard>

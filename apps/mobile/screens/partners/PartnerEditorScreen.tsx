@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PhotoField } from '@/components/photos/PhotosField';
 import { RowCard } from '@/components/ui/Card';
 import { EditorScreen } from '@/components/ui/forms/EditorScreen';
-import { ParagraphField, TextField } from '@/components/ui/forms/TextField';
+import { LinkField, ParagraphField, TextField } from '@/components/ui/forms/TextField';
 import { UnloadedScreen } from '@/components/ui/ReadStates';
 import { Section } from '@/components/ui/Section';
 import { usePartner } from '@/hooks/partners/use-partner';
@@ -30,14 +30,11 @@ function PartnerEditor({ partner }: { partner: Partner }): ReactNode {
             autoCapitalize="words"
           />
         )}
-        <TextField
+        <LinkField
           control={control}
           name="website"
           label={t('partners.fields.website')}
           placeholder={t('partners.fields.websitePlaceholder')}
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
         />
         <ParagraphField
           control={control}

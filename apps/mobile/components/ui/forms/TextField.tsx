@@ -32,6 +32,12 @@ export function TextField<Values extends FieldValues, Parsed>({
   );
 }
 
+export function LinkField<Values extends FieldValues, Parsed>(
+  props: Props<Values, Parsed>,
+): ReactNode {
+  return <TextField inputMode="url" autoCapitalize="none" autoCorrect={false} {...props} />;
+}
+
 /** Several lines of text, with a count of the characters used. */
 export function ParagraphField<Values extends FieldValues, Parsed>({
   control,
