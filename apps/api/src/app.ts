@@ -22,6 +22,10 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
   app.setNotFoundHandler(() => {
     throw notFound('There is nothing at this address.');
   });
+  // A connection kept alive after its last reply would hold up a shutdown.
+  app.addHook('onSend', async (_request, reply) => {
+    if (!app.server.listening) reply.header('connection', 'close');
+  });
   await app.register(multipart, { limits: { files: 1, fields: 5, fileSize: PHOTO_LIMITS.bytes } });
 
   const host = { app, context: dependencies, authenticate };

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { resetServer } from '@wagabout/api/testing/controls';
 import { View } from 'react-native';
@@ -6,6 +7,14 @@ import { View } from 'react-native';
 Object.assign(globalThis, globalThis.nodeNetwork);
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The cache's five-minute timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // The dropdown opens only once it has measured itself.
 View.prototype.measureInWindow = (report) => report(0, 0, 300, 48);

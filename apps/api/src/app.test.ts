@@ -1,0 +1,24 @@
+import { expect, test, vi } from 'vitest';
+import { buildApp } from './app.ts';
+import { clientFor } from './testing/client.ts';
+import { serverForTests } from './testing/server.ts';
+
+const server = serverForTests();
+
+test('a request under way at shutdown is answered, and its connection is not kept', async () => {
+  let closed;
+  const app = await buildApp({
+    ...server.context,
+    async verifyIdToken(subject) {
+      closed = app.close();
+      await vi.waitUntil(() => !app.server.listening, { timeout: 15_000 });
+      return subject;
+    },
+  });
+  const phone = clientFor(undefined, await app.listen({ host: '127.0.0.1', port: 0 }));
+
+  const { status, headers } = await phone.post('/auth/session', { idToken: 'sam' });
+
+  expect([status, headers.get('connection')]).toEqual([200, 'close']);
+  await closed;
+});
