@@ -17,11 +17,13 @@ function recordsOf(userId: string): RawBuilder<string> {
 }
 
 export async function deleteFlagsAbout(db: Database, userId: string): Promise<void> {
-  await db
-    .deleteFrom('flags')
-    .where('targetType', 'in', ['user', 'dog', 'report'])
-    .where('targetId', '=', recordsOf(userId))
-    .execute();
+  const hosted = db
+    .selectFrom('events')
+    .select('id')
+    .where('hostId', '=', userId)
+    .where('partnerId', 'is', null);
+  await db.deleteFrom('flags').where('targetId', '=', recordsOf(userId)).execute();
+  await db.deleteFrom('flags').where('targetId', 'in', hosted).execute();
 }
 
 /** Also those that nobody else received, since their words were written for this owner. */
@@ -45,6 +47,15 @@ export async function deleteConversationsLeftTo(db: Database, userId: string): P
     .where('userId', '=', userId)
     .where('otherUserId', 'is', null);
   await db.deleteFrom('conversations').where('id', 'in', left).execute();
+}
+
+export async function detachImagesSentBy(db: Database, userId: string): Promise<void> {
+  await db
+    .updateTable('messages')
+    .set({ imageKey: null })
+    .where('senderId', '=', userId)
+    .where('imageKey', 'is not', null)
+    .execute();
 }
 
 export async function deleteUser(db: Database, userId: string): Promise<void> {

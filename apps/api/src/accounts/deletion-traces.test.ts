@@ -1,11 +1,12 @@
 import { expect, test } from 'vitest';
 import { chatWith, newMessage } from '../testing/chat.ts';
 import { bodyOf } from '../testing/client.ts';
-import { finishJobs } from '../testing/controls.ts';
+import { finishJobs, giveRole } from '../testing/controls.ts';
 import { newEvent, newOfficialEvent, newPrivateEvent, rsvp } from '../testing/events.ts';
+import { flagged, reinstate, suspend, uphold } from '../testing/moderation.ts';
 import { matchNames } from '../testing/nearby.ts';
 import { newOffer } from '../testing/offers.ts';
-import { deleteAccount, newOwner, newStaff } from '../testing/owners.ts';
+import { deleteAccount, newDog, newOwner, newStaff } from '../testing/owners.ts';
 import { newPhoto } from '../testing/photos.ts';
 import { newPlace, newSuggestedEdit, verifiedPlace } from '../testing/places.ts';
 import { newReport } from '../testing/reports.ts';
@@ -36,26 +37,37 @@ async function goOut(leaver, friend, staff) {
   bodyOf(await leaver.post(`/places/${place.id}/confirm`));
   bodyOf(await rsvp(friend, await newPrivateEvent(leaver, [friend]), 'going'));
   bodyOf(await rsvp(leaver, await newPrivateEvent(friend, [leaver]), 'going'));
-  await newFlag(friend, 'event', await newEvent(leaver));
+  await newFlag(friend, 'event', await newEvent(leaver), { reason: 'Zebulon never comes' });
 }
 
-async function askForHelp(leaver, friend) {
+async function askForHelp(leaver, friend, staff) {
   const report = await newReport(leaver, { dogId: leaver.dog.id, contactText: 'Ask for Zebulon' });
   await newFlag(friend, 'report', report, { reason: 'Quixote is home' });
-  await newTicket(leaver, { message: 'This is Zebulon.' });
+  const ticket = await newTicket(leaver, { message: 'This is Zebulon.' });
+  bodyOf(await staff.post(`/staff/tickets/${ticket.id}/reply`, { reply: 'Thanks, Zebulon.' }));
+}
+
+async function getInTrouble(leaver, _friend, staff) {
+  const reason = 'Zebulon is selling Quixote';
+  const removed = await flagged('dog', await newDog(leaver, { name: 'Quixote II' }), { reason });
+  bodyOf(await uphold(staff, 'dog', removed, { reason }));
+  const withdrawn = await flagged('dog', await newDog(leaver), { reason });
+  bodyOf(await leaver.delete(`/dogs/${withdrawn.id}`));
+  bodyOf(await suspend(staff, leaver, reason));
+  bodyOf(await reinstate(staff, leaver));
 }
 
 async function workAsStaff(leaver) {
+  await giveRole(leaver, 'staff');
   await verifiedPlace(leaver, { name: 'Bark Hotel', category: 'hotel' });
   await newOfficialEvent(leaver);
   await newOffer(leaver);
 }
 
-/** Staff with a dog, so that one account has used every area. */
 async function ownerWhoHasDoneEverything() {
-  const leaver = await newStaff({ displayName: 'Zebulon', dog: { name: 'Quixote' } });
+  const leaver = await newOwner({ displayName: 'Zebulon', dog: { name: 'Quixote' } });
   const [friend, staff] = [await newOwner(), await newStaff()];
-  for (const step of [meetAndChat, goOut, askForHelp, workAsStaff]) {
+  for (const step of [meetAndChat, goOut, askForHelp, getInTrouble, workAsStaff]) {
     await step(leaver, friend, staff);
   }
   await block(leaver, await newOwner());

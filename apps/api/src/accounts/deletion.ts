@@ -10,6 +10,7 @@ import {
   deleteFlagsAbout,
   deleteNotificationsAbout,
   deleteUser,
+  detachImagesSentBy,
   lockDeletions,
 } from './deletion-queries.ts';
 
@@ -22,6 +23,7 @@ export function deleteAccount(context: Context, { id: userId }: Viewer): Promise
     await deleteFlagsAbout(db, userId);
     await deleteNotificationsAbout(db, userId);
     await deleteConversationsLeftTo(db, userId);
+    await detachImagesSentBy(db, userId);
 
     const photoKeys = await selectUploadedKeys(db, userId);
     await deleteUser(db, userId);

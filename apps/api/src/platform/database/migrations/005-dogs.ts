@@ -51,6 +51,15 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         is distinct from (new.public_lat, new.public_lng, new.suspension_reason))
       execute function copy_owner_to_dogs();
 
+    -- A flag may name the owner, and without its dog could not be found when their account goes.
+    create function forget_flags_on_dog() returns trigger language plpgsql as $$
+    begin
+      update flags set reason = '' where target_id = old.id;
+      return null;
+    end $$;
+    create trigger forget_flags after delete on dogs
+      for each row execute function forget_flags_on_dog();
+
     create table wags (
       id uuid primary key default gen_random_uuid(),
       from_dog_id uuid not null references dogs on delete cascade,
