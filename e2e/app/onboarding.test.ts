@@ -3,7 +3,7 @@ import { giveRole } from '@wagabout/api/testing/controls';
 import { signIn } from '@wagabout/api/testing/owners';
 import { AUSTIN, kmNorth } from '@wagabout/api/testing/points';
 import { distanceKm } from '@wagabout/contract';
-import { field, shown, tap, tapThrough, type } from './support/gestures';
+import { expectGone, field, shown, tap, tapThrough, type } from './support/gestures';
 import { SIGN_IN, fillInDog, fillInProfile, signInOnNewPhone } from './support/onboarding';
 
 const NEXT = 'Next: add your dog';
@@ -49,6 +49,16 @@ test('typing over a chosen city asks for a new choice', async () => {
 
   expect(await shown('Type your city, then choose it from the list.')).toBeOnTheScreen();
   expect(await shown('Portland, OR')).toBeOnTheScreen();
+});
+
+test('the warning about marked fields goes once they are put right', async () => {
+  await signInOnNewPhone();
+  await tap(NEXT);
+  await shown('Check the fields marked in red.');
+
+  await fillInProfile();
+
+  await expectGone('Check the fields marked in red.');
 });
 
 test('a city that nothing matches says what to try', async () => {

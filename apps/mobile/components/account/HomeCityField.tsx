@@ -12,6 +12,9 @@ import { useDebounced } from '@/hooks/app/use-debounced';
 import { useRead } from '@/hooks/server/use-read';
 import { messageOf } from '@/lib/api/api-error';
 
+const SHORTEST_SEARCH = 2;
+const MOST_SUGGESTIONS = 5;
+
 interface SuggestionsProps {
   typed: string;
   onChoose(city: GeocodeResult): void;
@@ -30,7 +33,7 @@ function Suggestions({ typed, onChoose }: SuggestionsProps): ReactNode {
   }
   if (!data) return <Row leading={<Spinner />} title={t('common.loading')} />;
   if (data.items.length === 0) return <Row title={t('account.profile.noCity')} />;
-  return data.items.map((city, index) => (
+  return data.items.slice(0, MOST_SUGGESTIONS).map((city, index) => (
     <Fragment key={city.label}>
       {index > 0 && <Hairline />}
       <Row
@@ -42,8 +45,6 @@ function Suggestions({ typed, onChoose }: SuggestionsProps): ReactNode {
     </Fragment>
   ));
 }
-
-const SHORTEST_SEARCH = 2;
 
 /** Typing forgets the home point, and choosing a suggestion sets it. */
 export function HomeCityField({ control }: { control: Control<ProfileFields> }): ReactNode {

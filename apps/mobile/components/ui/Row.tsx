@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   centered: { justifyContent: 'center' },
-  words: { flex: 1 },
-  value: { maxWidth: '55%' },
+  words: { flex: 1, minWidth: '30%' },
+  value: { flexShrink: 1, maxWidth: '55%' },
 });

@@ -42,9 +42,11 @@ export function useEditor<Values extends FieldValues, Parsed, Saved>({
     resolver: zodResolver(schema),
     defaultValues: defaults,
   });
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
   const liftGuard = useDiscardGuard(isDirty);
-  const [problem, setProblem] = useState<string | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+  const hasMarkedFields = isSubmitted && Object.keys(errors).length > 0;
+  const problem = failure ?? (hasMarkedFields ? t('common.errors.fields') : null);
 
   function finish(saved: Saved): void {
     liftGuard();
@@ -53,7 +55,7 @@ export function useEditor<Values extends FieldValues, Parsed, Saved>({
   }
 
   function showFailure(error: unknown): void {
-    setProblem(messageOf(error));
+    setFailure(messageOf(error));
     const fields = error instanceof ApiError ? error.fields : {};
     for (const [name, message] of Object.entries(fields)) {
       form.setError(name as Path<Values>, { message });
@@ -62,11 +64,8 @@ export function useEditor<Values extends FieldValues, Parsed, Saved>({
 
   async function submit(): Promise<void> {
     Keyboard.dismiss();
-    setProblem(null);
-    await form.handleSubmit(
-      (fields) => save(fields).then(finish, showFailure),
-      () => setProblem(t('common.errors.fields')),
-    )();
+    setFailure(null);
+    await form.handleSubmit((fields) => save(fields).then(finish, showFailure))();
   }
 
   function leave(): void {
