@@ -73,6 +73,14 @@ test('wagging back leads straight into chat', async () => {
   expect(await field('Message')).toBeOnTheScreen();
 });
 
+test('a play date starts out named for both dogs', async () => {
+  await openPepperAs(await newOwner());
+
+  await tap('Invite to play date');
+
+  expect(await field('Title')).toHaveDisplayValue(/^Biscuit and Pepper/);
+});
+
 test('a dog hidden since the list loaded is no longer shown', async () => {
   const priya = await neighbor(3, 'Pepper', { bio: 'Herds picnics.' });
   await openAppAs(await newOwner());
@@ -83,4 +91,6 @@ test('a dog hidden since the list loaded is no longer shown', async () => {
 
   await shown('This dog isn’t on Wagabout anymore.');
   expect(isShown('Herds picnics.')).toBe(false);
+  await tap('Back');
+  expect(await shown('No dogs near you yet — invite a friend.')).toBeOnTheScreen();
 });

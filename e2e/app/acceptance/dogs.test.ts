@@ -1,7 +1,7 @@
+import { screen, within } from '@testing-library/react-native';
 import { neighbor } from '@wagabout/api/testing/nearby';
 import { newOwner } from '@wagabout/api/testing/owners';
 import { countWags } from '@wagabout/api/testing/wags';
-import { screen, within } from '@testing-library/react-native';
 import { shown, tap, tapThrough } from '../support/gestures';
 import { openAppAs } from '../support/phone';
 

@@ -3,11 +3,12 @@ import { setServerTime } from '../testing/controls.ts';
 import { neighbor } from '../testing/nearby.ts';
 import { activityOf } from '../testing/notifications.ts';
 import { newDog, newOwner } from '../testing/owners.ts';
+import { newPhoto } from '../testing/photos.ts';
 import { serverForTests } from '../testing/server.ts';
 import { openSocket } from '../testing/sockets.ts';
-import { wag } from '../testing/wags.ts';
+import { countWags, wag } from '../testing/wags.ts';
 
-const server = serverForTests();
+serverForTests();
 
 const samAndPriya = async () => [await newOwner(), await neighbor(3, 'Pepper')];
 
@@ -26,13 +27,23 @@ test('a wag tells the other owner which dog sent it', async () => {
   ]);
 });
 
+test('a wag’s notification follows a change of photo', async () => {
+  const [sam, priya] = await samAndPriya();
+  await wag(sam, priya);
+  const photoKey = await newPhoto(sam);
+
+  await sam.patch(`/dogs/${sam.dog.id}`, { photoKeys: [photoKey] });
+
+  expect(await activityOf(priya)).toMatchObject([{ photoKey }]);
+});
+
 test('five wags at once make one record', async () => {
   const [sam, priya] = await samAndPriya();
 
   const replies = await Promise.all(Array.from({ length: 5 }, () => wag(sam, priya)));
 
   expect(replies.map(({ status }) => status).sort()).toEqual([201, 409, 409, 409, 409]);
-  expect(await server.context.db.selectFrom('wags').select('id').execute()).toHaveLength(1);
+  expect(await countWags()).toBe(1);
 });
 
 test('a day ends at the sender’s midnight', async () => {

@@ -43,7 +43,7 @@ export function useActivity(): Activity {
   useMarkSeenAsRead(notifications);
 
   async function wagBack(dogId: string): Promise<void> {
-    if (await wag(dogId)) setWaggedDogIds((ids) => [...ids, dogId]);
+    await wag(dogId, () => setWaggedDogIds((ids) => [...ids, dogId]));
   }
 
   function isAnswered(dogId: string, waggedAt: string): boolean {

@@ -82,6 +82,16 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create trigger withdraw_when_deleted after delete on dogs for each row
       execute function withdraw_wag_notifications();
 
+    -- A photo that is taken off a dog is served to nobody else, so its wags show the new one.
+    create function repicture_wag_notifications() returns trigger language plpgsql as $$
+    begin
+      update notifications set photo_key = new.photo_keys[1]
+        where subject_id = new.id and kind in ('wag', 'mutual_wag');
+      return null;
+    end $$;
+    create trigger repicture after update on dogs for each row
+      when (old.photo_keys[1] <> new.photo_keys[1]) execute function repicture_wag_notifications();
+
     create table matches (
       user_id uuid not null references users on delete cascade,
       day date not null,
