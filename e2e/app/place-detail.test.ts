@@ -3,8 +3,9 @@ import { allItems } from '@wagabout/api/testing/client';
 import { newOwner, newStaff } from '@wagabout/api/testing/owners';
 import { newPlace, verifiedPlace } from '@wagabout/api/testing/places';
 import { kmNorth } from '@wagabout/api/testing/points';
-import { isShown, shown, tap, tapThrough, type } from './support/gestures';
+import { field, isShown, shown, tap, tapThrough, type } from './support/gestures';
 import { openMapAs } from './support/map';
+import { openAppAs } from './support/phone';
 
 async function openDetail(owner, place) {
   const phone = await openMapAs(owner);
@@ -56,7 +57,9 @@ test('Directions opens the phone’s maps app', async () => {
 
   await tap('Directions');
 
-  await waitFor(() => expect(phone.opened).toEqual(['https://maps.apple.com/?daddr=30.2672,-97.7431']));
+  await waitFor(() =>
+    expect(phone.opened).toEqual(['https://maps.apple.com/?daddr=30.2672,-97.7431']),
+  );
 });
 
 test('Share sends the name and the link', async () => {
@@ -92,4 +95,21 @@ test.each([
   await openDetail(await newViewer(), await verifiedPlace(await newStaff()));
 
   expect(isShown('Edit')).toBe(isOffered);
+});
+
+test('Play date here starts an event at the place', async () => {
+  const { place } = await openOwnPlace();
+
+  await tap('Play date here');
+  await field('Title');
+
+  expect(await shown(place.name)).toBeOnTheScreen();
+});
+
+test('a shared link opens the place', async () => {
+  const place = await newPlace(await newOwner());
+
+  await openAppAs(await newOwner(), { launchLink: `wagabout://p/${place.id}` });
+
+  expect(await shown(place.policy)).toBeOnTheScreen();
 });
