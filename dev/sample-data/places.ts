@@ -81,7 +81,7 @@ export async function addPlaces(context: Context): Promise<void> {
 
   for (const [index, sample] of VERIFIED.entries()) {
     const id = await addAs(minutesAgo(context, 60 * DAY), 'Marcus', sample);
-    await verifyPlace(context, staff, id);
+    await verifyPlace(minutesAgo(context, 59 * DAY - index), staff, id);
     const edit = SUGGESTED_EDITS[sample[0]];
     if (edit) await suggestEdit(minutesAgo(context, 95), regular, id, edit);
     else await confirmPlace(minutesAgo(context, (3 + index) * DAY), regular, id);

@@ -1,6 +1,7 @@
 import { inTransaction, type Context } from '@wagabout/api/platform/context';
 import { addChats } from './chats.ts';
 import { addEvents } from './events.ts';
+import { addFlags } from './flags.ts';
 import { addOffers } from './offers.ts';
 import { addOwners } from './owners.ts';
 import { addPartnerPages } from './partners.ts';
@@ -24,5 +25,6 @@ export function addSampleDataOnce(context: Context): Promise<void> {
     await addPlaces(context);
     await addPartnerPages(context);
     await addEvents(context);
+    await addFlags(context);
   });
 }

@@ -12,6 +12,7 @@ import type {
   Ticket,
 } from '@wagabout/contract';
 import type { Venue } from './events/event-draft';
+import type { RulingCase } from './staff/ruling-case';
 
 export type TabRoutes = Record<'Nearby' | 'Map' | 'Events' | 'Alerts' | 'More', undefined>;
 
@@ -90,6 +91,10 @@ export type Routes = {
 
   // Staff
   Staff: undefined;
+  Moderation: undefined;
+  RulingEditor: RulingCase;
+  SuspendedOwners: undefined;
+  StaffActions: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

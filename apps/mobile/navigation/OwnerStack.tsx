@@ -18,6 +18,11 @@ import { PlaceEditorScreen } from '@/screens/places/PlaceEditorScreen';
 import { SuggestEditScreen } from '@/screens/places/SuggestEditScreen';
 import { BlockedOwnersScreen } from '@/screens/safety/BlockedOwnersScreen';
 import { FlagEditorScreen } from '@/screens/safety/FlagEditorScreen';
+import { ModerationScreen } from '@/screens/staff/ModerationScreen';
+import { RulingEditorScreen } from '@/screens/staff/RulingEditorScreen';
+import { StaffActionsScreen } from '@/screens/staff/StaffActionsScreen';
+import { StaffScreen } from '@/screens/staff/StaffScreen';
+import { SuspendedOwnersScreen } from '@/screens/staff/SuspendedOwnersScreen';
 import { StaffTicketsScreen } from '@/screens/support/StaffTicketsScreen';
 import { SupportScreen } from '@/screens/support/SupportScreen';
 import { TicketReplyScreen } from '@/screens/support/TicketReplyScreen';
@@ -69,6 +74,10 @@ export function OwnerStack(): ReactNode {
       <Stack.Screen name="VenuePicker" component={VenuePickerScreen} />
       <Stack.Screen name="Partner" component={PartnerScreen} />
       <Stack.Screen name="OrganizerEvents" component={OrganizerEventsScreen} />
+      <Stack.Screen name="Staff" component={StaffScreen} />
+      <Stack.Screen name="Moderation" component={ModerationScreen} />
+      <Stack.Screen name="SuspendedOwners" component={SuspendedOwnersScreen} />
+      <Stack.Screen name="StaffActions" component={StaffActionsScreen} />
       <Stack.Group screenOptions={EDITOR}>
         <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
         <Stack.Screen name="SuggestEdit" component={SuggestEditScreen} />
@@ -82,6 +91,7 @@ export function OwnerStack(): ReactNode {
         <Stack.Screen name="TicketReply" component={TicketReplyScreen} />
         <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
         <Stack.Screen name="OfferEditor" component={OfferEditorScreen} />
+        <Stack.Screen name="RulingEditor" component={RulingEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

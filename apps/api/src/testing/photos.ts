@@ -6,10 +6,12 @@ export const TINY_PNG = Buffer.from(
   'base64',
 );
 
-export function upload(owner, bytes, name = 'photo.jpg') {
+export function formWith(bytes, name = 'photo.jpg') {
   const form = new FormData();
   form.append('file', new Blob([bytes]), name);
-  return owner.post('/media', form);
+  return form;
 }
+
+export const upload = (owner, bytes, name) => owner.post('/media', formWith(bytes, name));
 
 export const newPhoto = async (owner, bytes = TINY_PNG) => bodyOf(await upload(owner, bytes)).key;

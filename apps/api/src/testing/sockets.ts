@@ -5,7 +5,7 @@ import { WebSocket } from 'ws';
 /** An owner's socket, which records what it receives and closes when the test ends. */
 export async function openSocket(owner, serverUrl = process.env.TEST_SERVER_URL) {
   const socket = new WebSocket(`${serverUrl}/ws`, {
-    headers: { authorization: `Bearer ${owner.token}` },
+    headers: owner.token ? { authorization: `Bearer ${owner.token}` } : {},
   });
   const frames = [];
   socket.on('message', (bytes) => frames.push(JSON.parse(String(bytes))));

@@ -1,6 +1,7 @@
 import { safetyEndpoints, type OwnerCard } from '@wagabout/contract';
 import { takeRightWhile } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '@/hooks/account/use-account';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useSession } from '@/hooks/app/use-session';
 import { useStack } from '@/hooks/app/use-stack';
@@ -22,10 +23,11 @@ function flagTargetOf(owner: Owner, source: Source): Routes['FlagEditor'] {
     : { targetType: 'user', targetId: owner.id, conversationId: source.conversationId };
 }
 
-/** Returns a function that gives the Report and Block items of a ••• menu. */
+/** Returns a function that gives a ••• menu’s Report and Block, and Suspend for operator staff. */
 export function useSafetyActions(): (owner: Owner, source: Source) => MenuAction[] {
   const { t } = useTranslation();
   const stack = useStack();
+  const { role } = useAccount();
   const { queryClient } = useSession();
   const { confirm, toast } = useOverlays();
   const blockOwner = useWrite(safetyEndpoints.block);
@@ -48,6 +50,13 @@ export function useSafetyActions(): (owner: Owner, source: Source) => MenuAction
     toast(t('safety.block.done', { name }));
   }
 
+  const suspension = (owner: Owner): MenuAction => ({
+    label: t('staff.ruling.suspend', { name: owner.displayName }),
+    icon: 'person-remove-outline',
+    destructive: true,
+    run: () => stack.navigate('RulingEditor', { owner }),
+  });
+
   return (owner, source) => [
     {
       label: t('safety.menu.report'),
@@ -60,5 +69,6 @@ export function useSafetyActions(): (owner: Owner, source: Source) => MenuAction
       destructive: true,
       run: () => block(owner),
     },
+    ...(role === 'staff' ? [suspension(owner)] : []),
   ];
 }

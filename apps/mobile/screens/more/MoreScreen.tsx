@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxButton } from '@/components/chat/InboxButton';
 import { Avatar } from '@/components/photos/Avatar';
+import { StaffEntry } from '@/components/staff/WaitingRow';
 import { RowCard } from '@/components/ui/Card';
 import { DangerRow, Row } from '@/components/ui/Row';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
@@ -39,6 +40,7 @@ export function MoreScreen(): ReactNode {
             onPress={() => navigate('MyDogs')}
           />
         </RowCard>
+        {account.role !== 'owner' && <StaffEntry />}
         <RowCard>
           <Row icon="newspaper-outline" title={t('more.news')} onPress={() => navigate('News')} />
           <Row

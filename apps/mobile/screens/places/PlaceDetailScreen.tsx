@@ -4,6 +4,7 @@ import { EventsAtPlace } from '@/components/events/EventsAtPlace';
 import { PointMap } from '@/components/map/PointMap';
 import { PlaceFacts } from '@/components/places/PlaceFacts';
 import { PlaceHeading } from '@/components/places/PlaceHeading';
+import { RemovePlaceRow } from '@/components/staff/RemovePlaceRow';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
@@ -66,6 +67,7 @@ export function PlaceDetailScreen({ navigation, route }: ScreenProps<'PlaceDetai
             navigation.navigate('FlagEditor', { targetType: 'place', targetId: placeId })
           }
         />
+        <RemovePlaceRow place={place} />
         {place.sourceCredit ? (
           <Text variant="caption" color="muted" centered>
             {t('places.detail.credit', { credit: place.sourceCredit })}

@@ -16,4 +16,5 @@ export { pickers } from './pickers';
 export { reports } from './reports';
 export { safety } from './safety';
 export { signIn } from './sign-in';
+export { staff } from './staff';
 export { support } from './support';

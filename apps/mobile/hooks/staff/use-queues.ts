@@ -1,0 +1,86 @@
+import { moderationEndpoints, placeReviewEndpoints } from '@wagabout/contract';
+import type { FlaggedItem, PendingPlace, SuggestedEdit } from '@wagabout/contract';
+import { useTranslation } from 'react-i18next';
+import { useOverlays } from '@/hooks/app/use-overlays';
+import { PLACE_READS } from '@/hooks/places/place-reads';
+import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
+import { useRefresh, useWrite } from '@/hooks/server/use-write';
+
+type QueueOf<Item, Action extends string> = { queue: PagedRead<Item> } & Record<
+  Action,
+  (item: Item) => Promise<void>
+>;
+
+/** Pulling a queue to refresh also refreshes the counts above it. */
+function useWithCounts<Item>(queue: PagedRead<Item>): PagedRead<Item> {
+  const refreshReads = useRefresh();
+  function refresh(): Promise<unknown> {
+    refreshReads([moderationEndpoints.counts]);
+    return queue.refresh();
+  }
+  return { ...queue, refresh };
+}
+
+export function usePendingPlaces(): QueueOf<PendingPlace, 'verify'> {
+  const { t } = useTranslation();
+  const { toast } = useOverlays();
+  const queue = useWithCounts(usePagedRead(placeReviewEndpoints.pending, { query: {} }));
+  const verifyPlace = useWrite(placeReviewEndpoints.verify, PLACE_READS);
+
+  async function verify({ id, name }: PendingPlace): Promise<void> {
+    await verifyPlace({ params: { id } });
+    toast(t('staff.pending.verified', { name }));
+  }
+
+  return { queue, verify };
+}
+
+export function useSuggestedEdits(): QueueOf<SuggestedEdit, 'accept' | 'decline'> {
+  const { t } = useTranslation();
+  const { confirm, toast } = useOverlays();
+  const queue = useWithCounts(usePagedRead(placeReviewEndpoints.suggestedEdits, { query: {} }));
+  const acceptEdit = useWrite(placeReviewEndpoints.acceptEdit, PLACE_READS);
+  const declineEdit = useWrite(placeReviewEndpoints.declineEdit, PLACE_READS);
+
+  async function accept({ id, place }: SuggestedEdit): Promise<void> {
+    await acceptEdit({ params: { id } });
+    toast(t('staff.edits.accepted', { name: place.name }));
+  }
+
+  async function decline({ id, place }: SuggestedEdit): Promise<void> {
+    const confirmed = await confirm({
+      title: t('staff.edits.declineTitle'),
+      message: t('staff.edits.declineMessage', { name: place.name }),
+      confirmLabel: t('staff.edits.decline'),
+      destructive: true,
+    });
+    if (confirmed) await declineEdit({ params: { id } });
+  }
+
+  return { queue, accept, decline };
+}
+
+export function useFlaggedItems(): QueueOf<FlaggedItem, 'dismiss'> {
+  const { t } = useTranslation();
+  const { confirm } = useOverlays();
+  const queue = useWithCounts(usePagedRead(moderationEndpoints.flagged, { query: {} }));
+  const dismissFlags = useWrite(moderationEndpoints.dismiss, PLACE_READS);
+
+  async function dismiss({
+    targetType,
+    id,
+    title,
+    flagCount,
+    lastFlaggedAt,
+  }: FlaggedItem): Promise<void> {
+    const confirmed = await confirm({
+      title: t('staff.flagged.dismissTitle', { count: flagCount }),
+      message: t('staff.flagged.dismissMessage', { name: title }),
+      confirmLabel: t('staff.flagged.dismiss'),
+    });
+    if (!confirmed) return;
+    await dismissFlags({ params: { targetType, id }, body: { through: lastFlaggedAt } });
+  }
+
+  return { queue, dismiss };
+}
