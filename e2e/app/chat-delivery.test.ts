@@ -105,7 +105,7 @@ test('a live message does not hide those missed while the chat was closed', asyn
   await phone.setOnline(false);
   await newMessage(priya, chat, 'Missed');
   await phone.setOnline(true);
-  await waitFor(() => expect(phone.sockets.at(-1).readyState).toBe(WebSocket.OPEN));
+  await phone.untilConnected();
   await newMessage(priya, chat, 'Live');
 
   await tap('Live');

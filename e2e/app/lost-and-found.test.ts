@@ -99,8 +99,9 @@ test('a report needs a photo', async () => {
 });
 
 test('a new report appears while Alerts is open', async () => {
-  await openAlerts(await newOwner());
+  const phone = await openAlerts(await newOwner());
   await shown('No lost or found dogs nearby');
+  await phone.untilConnected();
 
   await reportByTess();
   await finishJobs();

@@ -59,7 +59,7 @@ test('a wag shows on the dog’s card as it arrives', async () => {
   const [sam, priya] = [await newOwner(), await neighbor(3, 'Pepper')];
   const phone = await openAppAs(sam);
   await shown('Golden Retriever');
-  await waitFor(() => expect(phone.sockets[0].readyState).toBe(WebSocket.OPEN));
+  await phone.untilConnected();
 
   await wag(priya, sam);
 

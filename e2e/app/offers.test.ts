@@ -6,7 +6,7 @@ import { openAppAs } from './support/phone';
 
 async function openStaffOffers(staff) {
   await openAppAs(staff);
-  await tapThrough('More', 'Staff', 'Offers');
+  await tapThrough('More', 'Staff', 'Manage offers');
 }
 
 test('an owner copies an offer’s code and opens its link', async () => {

@@ -37,8 +37,9 @@ test('sending offline says so and keeps the message', async () => {
 test('a reply appears while Support is open', async () => {
   const [owner, staff] = [await newOwner(), await newStaff()];
   const ticket = await newTicket(owner);
-  await openSupport(owner);
+  const phone = await openSupport(owner);
   await shown(ticket.message);
+  await phone.untilConnected();
 
   await staff.post(`/staff/tickets/${ticket.id}/reply`, { reply: 'Fixed now.' });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { TINY_PNG } from '@wagabout/api/testing/photos';
 import { AppState } from 'react-native';
 import { App } from '@/App';
@@ -60,6 +60,8 @@ export function newPhone(fields = {}) {
       await screen.unmount();
       await phone.launch();
     },
+    untilConnected: () =>
+      waitFor(() => expect(phone.sockets.at(-1).readyState).toBe(WebSocket.OPEN)),
     setOnline: (isOnline) => network.fire((phone.isOnline = isOnline)),
     openLink: link.fire,
     async leaveAndReturn() {
