@@ -13,6 +13,7 @@ function drawBanner(shown: Push): void {
     banner.remove();
     push.tap(shown);
   };
+  document.querySelector('.push-banner')?.remove();
   document.body.append(banner);
   setTimeout(() => banner.remove(), SHOWN_FOR_MS);
 }

@@ -62,12 +62,23 @@ test('an invite link outlasts sign-in, onboarding and the app being killed in ea
   expect(await shown(DESCRIPTION)).toBeOnTheScreen();
 });
 
-test('a link is followed once, and not again at the next start', async () => {
+test('a link that has been followed is not kept for the next start', async () => {
   const phone = await openAppAs(await newOwner(), { launchLink: (await newInvite()).link });
 
   await shown(DESCRIPTION);
 
   expect([...phone.stored.values()]).not.toContain(phone.launchLink);
+});
+
+test('an invite link outlasts a session that turns out to have ended', async () => {
+  const { link } = await newInvite();
+  const guest = await newOwner();
+  await guest.delete('/auth/session');
+  await newPhone({ token: guest.token, subject: guest.subject, launchLink: link }).launch();
+
+  await tap(SIGN_IN);
+
+  expect(await shown(DESCRIPTION)).toBeOnTheScreen();
 });
 
 test('a revoked invite link says so', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { chatWith, newChat, newMessage } from '@wagabout/api/testing/chat';
 import { finishJobs } from '@wagabout/api/testing/controls';
 import { unshownOf } from '@wagabout/api/testing/notifications';

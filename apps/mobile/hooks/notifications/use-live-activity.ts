@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '@/hooks/app/use-services';
 import { useFrame } from '@/hooks/server/use-frame';
 import { useRefresh } from '@/hooks/server/use-write';
+import { destinationSchema } from '@/lib/notifications/destination';
 
 const { activity, unreadCount } = notificationEndpoints;
 
@@ -17,6 +18,9 @@ export function useLiveActivity(): void {
   // The count alone, so that new rows keep their dots while the owner looks at them.
   useFrame('activity.read', () => refresh([unreadCount]));
 
-  const refreshActivity = useEffectEvent(() => refresh([activity, unreadCount]));
-  useEffect(() => push.onReceive(() => refreshActivity()), [push]);
+  const refreshActivity = useEffectEvent((data: unknown) => {
+    const isChat = destinationSchema.safeParse(data).data?.type === 'conversation';
+    if (!isChat) refresh([activity, unreadCount]);
+  });
+  useEffect(() => push.onReceive((data) => refreshActivity(data)), [push]);
 }

@@ -43,7 +43,7 @@ export const safety = {
     note: 'Details',
     notePlaceholder: 'Anything that would help our team',
     noteRequired: 'Tell us what’s wrong.',
-    isPrivate: 'Only our team sees your report. Nobody else learns who sent it.',
+    isPrivate: 'Only our team sees your report.',
     sharesMessages: 'The last {{count}} messages of this chat go to our team with your report.',
     send: 'Send report',
     sent: 'Thanks. Our team will take a look.',
