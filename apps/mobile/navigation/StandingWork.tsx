@@ -1,12 +1,12 @@
 import { useLocationSync } from '@/hooks/account/use-location-sync';
-import { useLiveEvents } from '@/hooks/events/use-live-events';
-import { useWagUpdates } from '@/hooks/dogs/use-wag-updates';
 import { useLiveChats } from '@/hooks/chat/use-live-chats';
-import { useSavedPlaces } from '@/hooks/places/use-saved-places';
+import { useWagUpdates } from '@/hooks/dogs/use-wag-updates';
+import { useLiveEvents } from '@/hooks/events/use-live-events';
 import { useArrivals } from '@/hooks/notifications/use-arrivals';
 import { useLiveActivity } from '@/hooks/notifications/use-live-activity';
 import { usePushDelivery } from '@/hooks/notifications/use-push-delivery';
 import { usePushRegistration } from '@/hooks/notifications/use-push-registration';
+import { useSavedPlaces } from '@/hooks/places/use-saved-places';
 import { useSocketConnection } from '@/hooks/server/use-socket-connection';
 
 /** What runs behind every screen once an owner is Home. A component, so it re-renders no tab. */
