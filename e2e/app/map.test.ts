@@ -18,7 +18,12 @@ test('an owner finds a fenced park by filter', async () => {
   await openMapWith(
     { name: 'Safe Run', amenities: ['fenced', 'off_leash_area'], policy: 'Close the gate.' },
     { name: 'Open Field', amenities: ['off_leash_area'], point: kmNorth(1) },
-    { name: 'Yard Bar', category: 'bar', amenities: ['fenced', 'off_leash_area'], point: kmNorth(-1) },
+    {
+      name: 'Yard Bar',
+      category: 'bar',
+      amenities: ['fenced', 'off_leash_area'],
+      point: kmNorth(-1),
+    },
   );
   await shown('Open Field · Park');
 
@@ -59,7 +64,10 @@ test('searching for a city takes the map there', async () => {
 });
 
 test('searching for a far place by name shows its card', async () => {
-  await openMapWith({ name: 'Mile High Run', policy: 'Bring boots.', point: DENVER }, { name: 'Oak' });
+  await openMapWith(
+    { name: 'Mile High Run', policy: 'Bring boots.', point: DENVER },
+    { name: 'Oak' },
+  );
 
   await type(SEARCH, 'mile hi');
   await shown('Mile High Run');
@@ -149,6 +157,17 @@ test('the map returns with the network', async () => {
   await phone.setOnline(false);
 
   await phone.setOnline(true);
+
+  expect(await shown('Oak · Park')).toBeOnTheScreen();
+});
+
+test('coming back to the tab shows a place that was added meanwhile', async () => {
+  await openMapWith();
+  await shown('No places here yet.');
+  await tap('More');
+  await newPlace(await newOwner(), { name: 'Oak' });
+
+  await tap('Map');
 
   expect(await shown('Oak · Park')).toBeOnTheScreen();
 });

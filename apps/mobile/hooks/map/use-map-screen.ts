@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { useIsOnline } from '@/hooks/app/use-is-online';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
+import { useSavedPlaces } from '@/hooks/places/use-saved-places';
 import { ZOOM } from '@/lib/map/camera';
 import { useOrigin } from './use-origin';
 import { usePlaceMap, type MapFilters, type PlaceMapState } from './use-place-map';
@@ -54,6 +55,8 @@ export function useMapScreen(): MapScreenState {
   const { center } = map.camera;
   const canShowMap = !tilesFailed && !map.places.error;
   const showsList = prefersList || search !== '' || !canShowMap;
+
+  useSavedPlaces({ keepFresh: true });
 
   // Tiles that failed for want of a network get another try when it is back.
   if (tilesFailed && !isOnline) setTilesFailed(false);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { placeSearchEndpoints } from '@wagabout/contract';
 import type { Bounds, Place, PlaceCluster, PlaceFilters, PlaceMap } from '@wagabout/contract';
 import { useState } from 'react';
@@ -42,7 +43,8 @@ export function usePlaceMap(filters: MapFilters): PlaceMapState {
   const places = useRead(
     placeSearchEndpoints.map,
     { query: { ...filters, bbox } },
-    { keepPrevious: true },
+    // A tab stays mounted, so this is what reloads it when the owner comes back.
+    { keepPrevious: true, enabled: useIsFocused() },
   );
 
   function jumpTo(target: Camera, placeId?: string): void {
