@@ -2,8 +2,9 @@ import { chatEndpoints } from '@wagabout/contract';
 import type { Area } from '../platform/area.ts';
 import { route } from '../platform/http/route.ts';
 import { getConversation, listConversations, openConversation } from './conversations.ts';
+import { messageBroadcast } from './delivery.ts';
 import { listMessages } from './history.ts';
-import { messageBroadcast, sendMessageAction } from './sending.ts';
+import { sendMessageAction } from './sending.ts';
 import { countUnread, markRead } from './unread.ts';
 
 export const chatArea: Area = {

@@ -1,5 +1,5 @@
-import type { MessageRange } from '@wagabout/contract';
-import { sql, type Selectable } from 'kysely';
+import type { Message, MessageRange } from '@wagabout/contract';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../platform/database/connection.ts';
 import type { Messages } from '../platform/database/tables.ts';
 import { noBlockBetween } from '../safety/block-rule.ts';
@@ -38,15 +38,20 @@ export function lockForSending(
 }
 
 /**
- * Stores the message, brings both Inboxes up to date and drops the notification of the sender's
- * previous one. False, with nothing changed, when its `clientId` is already stored.
+ * Stores and announces the message, updates both Inboxes and drops the notification of the
+ * sender's previous one. False, with nothing changed, when its `clientId` is already stored.
  */
-export async function appendMessage(db: Database, row: Omit<MessageRow, 'id'>): Promise<boolean> {
-  const { conversationId, seq, senderId, clientId, text, imageKey, createdAt } = row;
+export async function appendMessage(
+  db: Database,
+  message: Message,
+  announcement: RawBuilder<unknown>,
+): Promise<boolean> {
+  const { id, conversationId, seq, senderId, clientId, text, imageKey, createdAt } = message;
   const { numAffectedRows } = await sql`
     with stored as (
-      insert into messages (conversation_id, seq, sender_id, client_id, text, image_key, created_at)
-      values (${sql.join([conversationId, seq, senderId, clientId, text, imageKey, createdAt])})
+      insert into messages
+        (id, conversation_id, seq, sender_id, client_id, text, image_key, created_at)
+      values (${sql.join([id, conversationId, seq, senderId, clientId, text, imageKey, createdAt])})
       on conflict (sender_id, conversation_id, client_id) do nothing
       returning conversation_id, seq, sender_id, created_at
     ), inboxes as (
@@ -59,6 +64,7 @@ export async function appendMessage(db: Database, row: Omit<MessageRow, 'id'>): 
       where kind = 'message' and subject_id = conversation_id and actor_id = sender_id
     )
     update conversations set last_seq = seq from stored where id = conversation_id
+    returning ${announcement}
   `.execute(db);
   return numAffectedRows === 1n;
 }

@@ -65,6 +65,17 @@ test('2,000 emoji arrive live', async () => {
   expect(await receiving.waitFor('message.new')).toMatchObject([{ text }]);
 });
 
+test('a short message does not overtake a long one', async () => {
+  const { sam, priya, chat } = await newChat();
+  const [sending, receiving] = [await openSocket(sam), await openSocket(priya)];
+
+  for (const text of ['🐕'.repeat(2000), 'Hi']) {
+    sending.send('message.send', { conversationId: chat.id, text });
+  }
+
+  expect(await receiving.waitFor('message.new', 2)).toMatchObject([{ seq: 1 }, { seq: 2 }]);
+});
+
 test.each([
   ['blank text', { text: ' \n ' }, 'Write a message first.'],
   ['2,001 characters', { text: 'a'.repeat(2001) }, 'Use 2000 characters or fewer.'],

@@ -6,30 +6,15 @@ import { notify } from '../notifications/notify.ts';
 import { requireOwnPhotos } from '../photos/photos.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { Refusal, parseOrRefuse } from '../platform/errors.ts';
-import { publish, type Broadcast } from '../platform/sockets/broadcast.ts';
+import { publishing } from '../platform/sockets/broadcast.ts';
 import type { SocketAction } from '../platform/sockets/socket-action.ts';
 import { ownerUnavailable } from '../safety/block-rule.ts';
 import { getConversation } from './conversations.ts';
+import { messageBroadcast, newsOf } from './delivery.ts';
 import { appendMessage, lockForSending, selectMessage } from './message-queries.ts';
 import { toMessage } from './message-view.ts';
 
 const PREVIEW_LENGTH = 140;
-
-interface StoredMessage {
-  conversationId: string;
-  seq: number;
-  memberIds: string[];
-}
-
-export const messageBroadcast: Broadcast<StoredMessage> = {
-  name: 'message',
-  orderKey: ({ conversationId }) => conversationId,
-  async deliver({ db }, sockets, { memberIds, ...key }) {
-    if (!memberIds.some((userId) => sockets.has(userId))) return;
-    const row = await selectMessage(db, key);
-    if (row) sockets.send(memberIds, { type: 'message.new', data: toMessage(row) });
-  },
-};
 
 /** False when nothing was stored: the sender may not write here, or has sent this already. */
 function store(context: Context, senderId: string, outgoing: OutgoingMessage): Promise<boolean> {
@@ -41,11 +26,19 @@ function store(context: Context, senderId: string, outgoing: OutgoingMessage): P
     if (!turn) return false;
     if (imageKey) await requireOwnPhotos(db, senderId, [imageKey], 'imageKey');
 
-    const key = { conversationId, seq: turn.lastSeq + 1 };
-    const row = { ...key, senderId, clientId, text, imageKey, createdAt: clock.now() };
-    if (!(await appendMessage(db, row))) return false;
+    const message: Message = {
+      id: randomUUID(),
+      seq: turn.lastSeq + 1,
+      conversationId,
+      senderId,
+      text,
+      imageKey,
+      clientId,
+      createdAt: clock.now().toISOString(),
+    };
+    const news = newsOf(message, [senderId, turn.recipientId]);
+    if (!(await appendMessage(db, message, publishing(messageBroadcast, news)))) return false;
 
-    await publish(db, messageBroadcast, { ...key, memberIds: [senderId, turn.recipientId] });
     await notify(context, {
       to: [turn.recipientId],
       kind: 'message',

@@ -1,6 +1,6 @@
 import { SESSION_ENDED_CLOSE_CODE, type ServerFrame } from '@wagabout/contract';
 import { chunk } from 'es-toolkit';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../context.ts';
 import type { Database } from '../database/connection.ts';
 import type { OpenSockets } from './open-sockets.ts';
@@ -9,7 +9,7 @@ export const BROADCAST_CHANNEL = 'broadcasts';
 
 /**
  * News that every server process hears, and passes on to its own sockets.
- * PostgreSQL caps a payload at 8,000 bytes, so it carries ids and never an owner's text.
+ * PostgreSQL caps a payload at 8,000 bytes, so anything that may be long goes by its id.
  */
 export interface Broadcast<Payload> {
   name: string;
@@ -18,14 +18,21 @@ export interface Broadcast<Payload> {
   deliver(context: Context, sockets: OpenSockets, payload: Payload): void | Promise<void>;
 }
 
+/** An expression that publishes, for a statement that would rather not make a second trip. */
+export function publishing<Payload>(
+  { name }: Broadcast<Payload>,
+  payload: Payload,
+): RawBuilder<unknown> {
+  return sql`pg_notify(${BROADCAST_CHANNEL}, ${JSON.stringify({ name, payload })})`;
+}
+
 /** Inside a transaction, it is heard only once the transaction commits. */
 export async function publish<Payload>(
   db: Database,
-  { name }: Broadcast<Payload>,
+  broadcast: Broadcast<Payload>,
   payload: Payload,
 ): Promise<void> {
-  const message = JSON.stringify({ name, payload });
-  await sql`select pg_notify(${BROADCAST_CHANNEL}, ${message})`.execute(db);
+  await sql`select ${publishing(broadcast, payload)}`.execute(db);
 }
 
 const frameBroadcast: Broadcast<{ userIds: string[]; frame: ServerFrame }> = {
