@@ -13,3 +13,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* On a phone, a field of several lines grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { messagesOf, newMessage } from '@wagabout/api/testing/chat';
+import { messagesOf, newChat, newMessage } from '@wagabout/api/testing/chat';
 import { setServerTime } from '@wagabout/api/testing/controls';
 import { block } from '@wagabout/api/testing/safety';
 import {
@@ -12,6 +12,7 @@ import {
   send,
 } from './support/chat';
 import { expectGone, field, isShown, shown, tap, tapThrough, type } from './support/gestures';
+import { openAppAs } from './support/phone';
 
 const textsOf = async (owner, chat) => (await messagesOf(owner, chat)).map(({ text }) => text);
 
@@ -111,6 +112,35 @@ test('a live message does not hide those missed while the chat was closed', asyn
   await tap('Live');
 
   await expectBubbles(['Priya: Hi!', 'Priya: Missed', 'Priya: Live']);
+});
+
+test('a catch-up that failed is tried again when the next message arrives', async () => {
+  const { priya, chat, phone } = await inChat();
+  await phone.setOnline(false);
+  await newMessage(priya, chat, 'Missed');
+  globalThis.fetch = () => Promise.reject(new Error('Connection lost'));
+  await phone.setOnline(true);
+  await shown(/^Couldn’t refresh/);
+  globalThis.fetch = realFetch;
+
+  await newMessage(priya, chat, 'Live');
+
+  await expectBubbles(['Priya: Hi!', 'Priya: Missed', 'Priya: Live']);
+});
+
+test('a first message that failed keeps its chat in the sender’s Inbox', async () => {
+  const { sam } = await newChat();
+  const phone = await openAppAs(sam);
+  await tapThrough('Pepper', 'Message');
+  await shown('Say hello to Priya');
+  await expectGone('Connecting…');
+  loseSends(phone);
+  await send('Hello!');
+
+  await phone.restart();
+  await tap('Inbox');
+
+  expect(await shown('Not sent: Hello!')).toBeOnTheScreen();
 });
 
 test('the app is killed with unsent text, and it is in the composer on return', async () => {

@@ -1,10 +1,10 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import { markRead, messagesOf, newChat, newMessage, unreadOf } from '@wagabout/api/testing/chat';
-import { addHistory, markSuspended, setServerTime } from '@wagabout/api/testing/controls';
+import { markSuspended, setServerTime } from '@wagabout/api/testing/controls';
 import { newOwner } from '@wagabout/api/testing/owners';
 import { subDays } from 'date-fns/subDays';
-import { bubbles, expectBubbles, inChat, openPriyasChat, send } from './support/chat';
-import { isShown, shown, tap, tapThrough, type } from './support/gestures';
+import { expectBubbles, inChat, openPriyasChat, send } from './support/chat';
+import { isShown, shown, tap, tapThrough } from './support/gestures';
 import { openAppAs } from './support/phone';
 
 const expectInboxCount = (text) =>
@@ -109,20 +109,6 @@ test('a photo whose upload failed is sent by Retry, and opens full screen', asyn
   expect(await messagesOf(priya, chat)).toMatchObject([{}, { imageKey: expect.any(String) }]);
 });
 
-test('earlier messages load a page at a time, back to the first', async () => {
-  const { sam, priya, chat } = await newChat();
-  await addHistory(priya, chat, 60);
-  const phone = await openAppAs(sam);
-  await openPriyasChat();
-
-  await fireEvent.scroll(await shown('Priya: Message 60'), {
-    nativeEvent: { contentOffset: { x: 0, y: 0 } },
-  });
-
-  await waitFor(() => expect(phone.stored.get('offline-copy')).toContain('"Message 1"'));
-  expect(isShown('Load earlier messages')).toBe(false);
-});
-
 test('a chat with a suspended owner takes no reply', async () => {
   const { priya, phone } = await inChat();
 
@@ -141,30 +127,19 @@ test('blocking from the menu takes the chat out of Inbox', async () => {
   expect(await shown('No messages yet')).toBeOnTheScreen();
 });
 
-describe('in a chat of 5,000 messages, all missed while offline', () => {
-  async function inLongChat() {
-    const { sam, priya, chat, phone } = await inChat();
-    await phone.setOnline(false);
-    await addHistory(priya, chat, 4998);
-    await newMessage(priya, chat, 'Message 5000');
-    await phone.setOnline(true);
-    await waitFor(async () => expect(await unreadOf(sam)).toBe(0), { timeout: 50_000 });
-    await tapThrough('Back', 'Priya');
-    await shown('Priya: Message 5000');
-    return { priya, chat, phone };
-  }
+test('the header opens the dog’s profile', async () => {
+  await inChat();
 
-  test('neither typing nor a new message draws another bubble again', async () => {
-    const { priya, chat } = await inLongChat();
-    // Each render gives an element a new props object.
-    const drawn = bubbles().map((bubble) => ({ bubble, props: bubble.props }));
+  await tap('Pepper’s owner');
 
-    await type('Message', 'W');
-    await type('Message', 'Wow');
-    await newMessage(priya, chat, 'One more');
-    await shown('Priya: One more');
+  expect(await shown('Wag')).toBeOnTheScreen();
+});
 
-    expect(drawn.length).toBeGreaterThan(3);
-    expect(drawn.filter(({ bubble, props }) => bubble.props !== props)).toHaveLength(0);
-  });
+test('the menu starts a play date with the other owner invited', async () => {
+  await inChat();
+
+  await tapThrough('More actions', 'Invite to play date');
+
+  await shown('Title');
+  expect(await shown(/Priya/)).toBeOnTheScreen();
 });

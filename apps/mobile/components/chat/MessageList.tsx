@@ -1,11 +1,13 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { Conversation, Message } from '@wagabout/contract';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { NativeScrollEvent, ScrollViewProps } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Unloaded } from '@/components/ui/ReadStates';
+import { RoundButton } from '@/components/ui/RoundButton';
 import { useBottomBarSlack } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { TextButton } from '@/components/ui/TextButton';
@@ -27,6 +29,10 @@ function ChatScrollView(props: ScrollViewProps): ReactElement {
   return <KeyboardChatScrollView {...props} offset={useBottomBarSlack()} />;
 }
 
+function isAScreenFromEnd(scroll: NativeScrollEvent): boolean {
+  return scroll.contentSize.height - scroll.contentOffset.y > 2 * scroll.layoutMeasurement.height;
+}
+
 function Earlier({ history }: { history: History }): ReactNode {
   const { t } = useTranslation();
   if (history.isLoadingEarlier) return <Spinner />;
@@ -44,6 +50,7 @@ interface Props {
 export function MessageList({ conversation, history, unsent }: Props): ReactNode {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<Item>>(null);
+  const [isFarUp, setIsFarUp] = useState(false);
   const loadEarlier = usePress(history.loadEarlier);
   const messages = history.data ?? [];
   const items = [...messages, ...unsent];
@@ -83,29 +90,44 @@ export function MessageList({ conversation, history, unsent }: Props): ReactNode
     );
   }
   return (
-    <FlashList
-      ref={list}
-      data={items}
-      keyExtractor={(item) => ('status' in item ? item.clientId : item.id)}
-      getItemType={(item) => (item.text ? 'text' : 'photo')}
-      renderItem={renderItem}
-      renderScrollComponent={ChatScrollView}
-      maintainVisibleContentPosition={CHAT_SCROLLING}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <Earlier history={history} />
+    <View style={styles.frame}>
+      <FlashList
+        ref={list}
+        data={items}
+        keyExtractor={(item) => ('status' in item ? item.clientId : item.id)}
+        getItemType={(item) => (item.text ? 'text' : 'photo')}
+        renderItem={renderItem}
+        renderScrollComponent={ChatScrollView}
+        maintainVisibleContentPosition={CHAT_SCROLLING}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <Earlier history={history} />
+          </View>
+        }
+        onStartReached={loadEarlier.press}
+        onStartReachedThreshold={1}
+        onScroll={({ nativeEvent }) => setIsFarUp(isAScreenFromEnd(nativeEvent))}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {isFarUp && (
+        <View style={styles.toLatest}>
+          <RoundButton
+            icon="chevron-down"
+            label={t('chat.latest')}
+            floating
+            onPress={() => void list.current?.scrollToEnd()}
+          />
         </View>
-      }
-      onStartReached={loadEarlier.press}
-      onStartReachedThreshold={1}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  toLatest: { position: 'absolute', right: space.lg, bottom: space.md },
   // The same height with or without its button, so that the messages under it never shift.
   header: { minHeight: size.touch, justifyContent: 'center' },
   content: { paddingBottom: space.sm },

@@ -1,14 +1,29 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import { useQueries, type InfiniteData } from '@tanstack/react-query';
 import { chatEndpoints, type Conversation, type Page } from '@wagabout/contract';
 import { useSession } from '@/hooks/app/use-session';
-import { usePagedRead, useRead, type PagedRead, type Read } from '@/hooks/server/use-read';
+import { toQueryOptions, usePagedRead, useRead } from '@/hooks/server/use-read';
+import type { PagedRead, Read } from '@/hooks/server/use-read';
 import { isRefusal } from '@/lib/api/api-error';
 import { keyOf } from '@/lib/cache/query-keys';
+import { useUnfinishedIds } from './use-outbox';
 
 const WHOLE_INBOX = { query: {} };
 
+/** The server's list, under any chat whose first message has yet to leave this phone. */
 export function useConversations(): PagedRead<Conversation> {
-  return usePagedRead(chatEndpoints.list, WHOLE_INBOX, { keepOffline: true });
+  const { api } = useSession();
+  const inbox = usePagedRead(chatEndpoints.list, WHOLE_INBOX, { keepOffline: true });
+  const unlistedIds = useUnfinishedIds().filter((id) => inbox.data?.every((one) => one.id !== id));
+  const unlisted = useQueries({
+    queries: unlistedIds.map((id) => ({
+      ...toQueryOptions(keyOf(chatEndpoints.get, { params: { id } }), { keepOffline: true }),
+      queryFn: () => api.call(chatEndpoints.get, { params: { id } }),
+    })),
+  });
+  const unstarted = unlisted.flatMap(({ data, error }) =>
+    data && !data.lastMessage && !isRefusal(error) ? [data] : [],
+  );
+  return unstarted.length > 0 ? { ...inbox, data: [...unstarted, ...(inbox.data ?? [])] } : inbox;
 }
 
 /** Inbox's copy shows until the conversation's own has loaded, so a chat opens at once. */

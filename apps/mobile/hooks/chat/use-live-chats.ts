@@ -16,10 +16,14 @@ export function useLiveChats(): void {
   const outbox = useOutbox();
 
   useFrame('message.new', (message) => {
-    const { conversationId } = message;
-    const hasBeenOpened = queryClient.getQueryState(historyKey(conversationId)) !== undefined;
-    if (hasBeenOpened) addToHistory(conversationId, [message]);
     refresh(INBOX_READS);
+    const queryKey = historyKey(message.conversationId);
+    const history = queryClient.getQueryState(queryKey);
+    if (!history) return;
+
+    addToHistory(message.conversationId, [message]);
+    // Adding clears the error of a catch-up that failed, though its messages are still missing.
+    if (history.error) void queryClient.invalidateQueries({ queryKey });
   });
 
   useFrame('message.rejected', ({ clientId, message }) => {

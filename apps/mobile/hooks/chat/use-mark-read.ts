@@ -12,12 +12,14 @@ import { unbrokenRun } from '@/lib/chat/history';
 export function useMarkRead(id: string, messages: Message[] | undefined): void {
   const { api } = useSession();
   const { id: ownId } = useAccount();
-  const isLooking = [useIsFocused(), useIsInFront()].every(Boolean);
+  const isOnTop = useIsFocused();
+  const isLooking = useIsInFront() && isOnTop;
   const isConnected = useIsSocketOpen();
   const lastSeq = unbrokenRun(messages ?? []).findLast(({ senderId }) => senderId !== ownId)?.seq;
   const { mutate: markRead } = useMutation({
     mutationFn: (seq: number) =>
       api.call(chatEndpoints.markRead, { params: { id }, body: { seq } }),
+    retry: 2,
   });
 
   useEffect(() => {

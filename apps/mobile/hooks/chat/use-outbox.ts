@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit/array';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useSession } from '@/hooks/app/use-session';
@@ -19,5 +20,18 @@ export function useUnsentMessages(conversationId: string): UnsentMessage[] {
   return useStore(
     useSession().own(createUnsentStore),
     useShallow(({ messages }) => messages.filter((one) => one.conversationId === conversationId)),
+  );
+}
+
+/** The ids of the conversations that hold a draft or an unsent message. */
+export function useUnfinishedIds(): string[] {
+  return useStore(
+    useSession().own(createUnsentStore),
+    useShallow(({ drafts, messages }) =>
+      union(
+        Object.keys(drafts),
+        messages.map((one) => one.conversationId),
+      ),
+    ),
   );
 }

@@ -38,7 +38,7 @@ interface QueryOptions {
   placeholderData?: typeof keepPreviousData;
 }
 
-function toQueryOptions(
+export function toQueryOptions(
   queryKey: QueryKey,
   { enabled = true, keepOffline = false, keepPrevious = false }: ReadOptions,
 ): QueryOptions {

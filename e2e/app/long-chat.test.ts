@@ -1,0 +1,67 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { newChat, newMessage, unreadOf } from '@wagabout/api/testing/chat';
+import { addHistory } from '@wagabout/api/testing/controls';
+import { bubbles, inChat, openPriyasChat } from './support/chat';
+import { isShown, shown, tapThrough, type } from './support/gestures';
+import { openAppAs } from './support/phone';
+
+const expectKeptOffline = (phone, text) =>
+  waitFor(() => expect(phone.stored.get('offline-copy')).toContain(`"${text}"`));
+
+/** Sam's phone, once it has caught up with a chat that grew to this length while it was offline. */
+async function caughtUpWith(length) {
+  const { sam, priya, chat, phone } = await inChat();
+  await phone.setOnline(false);
+  await addHistory(priya, chat, length - 2);
+  await newMessage(priya, chat, 'The last');
+  await phone.setOnline(true);
+  // The phone marks a chat read only as far as it holds every message.
+  await waitFor(async () => expect(await unreadOf(sam)).toBe(0));
+  return { priya, chat, phone };
+}
+
+test('catching up fetches every missed page, and only the latest 100 are kept offline', async () => {
+  const { phone } = await caughtUpWith(300);
+
+  await expectKeptOffline(phone, 'Message 299');
+
+  expect(phone.stored.get('offline-copy')).toContain('"Message 201"');
+  expect(phone.stored.get('offline-copy')).not.toContain('"Message 200"');
+});
+
+test('scrolling to the top loads earlier messages, back to the first', async () => {
+  const { sam, priya, chat } = await newChat();
+  await addHistory(priya, chat, 60);
+  const phone = await openAppAs(sam);
+  await openPriyasChat();
+  await shown('Priya: Message 60');
+  const list = screen.container.queryAll(({ type }) => type === 'RCTScrollView').at(-1);
+
+  await fireEvent.scroll(list, {
+    nativeEvent: {
+      contentOffset: { y: 0 },
+      contentSize: { height: 5000 },
+      layoutMeasurement: { height: 900 },
+    },
+  });
+
+  await expectKeptOffline(phone, 'Message 1');
+  expect(isShown('Load earlier messages')).toBe(false);
+  expect(isShown('Go to the latest message')).toBe(true);
+});
+
+test('in a chat of 5,000, neither typing nor a new message draws another bubble again', async () => {
+  const { priya, chat } = await caughtUpWith(5000);
+  await tapThrough('Back', 'Priya');
+  await shown('Priya: The last');
+  // Each render gives an element a new props object.
+  const drawnBefore = new Set(bubbles().map(({ props }) => props));
+
+  await type('Message', 'Wow');
+  await newMessage(priya, chat, 'One more');
+  await shown('Priya: One more');
+
+  const drawnSince = bubbles().filter(({ props }) => !drawnBefore.has(props));
+  expect(drawnBefore.size).toBeGreaterThan(5);
+  expect(drawnSince.map(({ props }) => props['aria-label'])).toEqual(['Priya: One more']);
+});
