@@ -118,6 +118,15 @@ test('a neighbor opens a chat with the reporter', async () => {
   expect(await field('Message')).toBeOnTheScreen();
 });
 
+test('a neighbor flags a report', async () => {
+  await reportByTess();
+  await openAlerts(await newOwner());
+
+  await tapThrough(DESCRIPTION, 'Report alert', 'Spam or a scam', 'Send report');
+
+  expect(await shown('Thanks. Our team will take a look.')).toBeOnTheScreen();
+});
+
 test('across a block a report has its contact text and no chat button', async () => {
   const owner = await newOwner();
   await block(await reportByTess(), owner);

@@ -25,10 +25,13 @@ export async function lockOwnPhotos(
 }
 
 const isOnPublicRecord = sql<boolean>`(
-  exists (select from reports where photo_key = photos.key)
-  or exists (select from events where cover_key = photos.key)
+  exists (select from events where cover_key = photos.key)
   or exists (select from partners where logo_key = photos.key)
 )`;
+
+function isOnReport(condition: RawBuilder<unknown> = sql`true`): RawBuilder<boolean> {
+  return sql<boolean>`exists (select from reports where photo_key = photos.key and (${condition}))`;
+}
 
 function isOnDog(condition: RawBuilder<unknown> = sql`true`): RawBuilder<boolean> {
   return sql<boolean>`exists (
@@ -65,6 +68,7 @@ export async function isPhotoVisibleTo(
       eb.or([
         eb('uploaderId', '=', viewer.id),
         isOnDog(isStaff(viewer) ? sql`listed or ${dogIsFlagged}` : sql`listed`),
+        isOnReport(sql`status <> 'removed'`),
         isOnPublicRecord,
         isInMessage(isOperator(viewer) ? sql`${isMember} or ${messageIsFlagged}` : isMember),
       ]),
@@ -94,7 +98,7 @@ export async function deleteUnusedPhotos(
     .selectFrom('photos')
     .select('key')
     .where(among)
-    .where((eb) => eb.not(eb.or([isOnDog(), isOnPublicRecord, isInMessage()])))
+    .where((eb) => eb.not(eb.or([isOnDog(), isOnReport(), isOnPublicRecord, isInMessage()])))
     .forUpdate()
     .skipLocked();
   const rows = await db.deleteFrom('photos').where('key', 'in', unused).returning('key').execute();

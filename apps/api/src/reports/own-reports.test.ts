@@ -128,3 +128,12 @@ test('a report that staff took down is gone, and its reporter cannot bring it ba
   expect((await resolve(reporter, report)).status).toBe(404);
   expect((await reporter.get(`/reports/${report.id}`)).status).toBe(404);
 });
+
+test('the photo of a report that staff took down is no longer served', async () => {
+  const report = await newReport(await newOwner());
+  const neighbor = await newOwner();
+
+  await takeDownReport(server.context, report.id);
+
+  expect((await neighbor.get(`/media/${report.photoKey}`)).status).toBe(404);
+});

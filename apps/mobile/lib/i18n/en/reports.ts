@@ -17,7 +17,7 @@ export const reports = {
   copyContact: 'Tap to copy',
   contactCopied: 'Contact copied',
   message: 'Message {{name}}',
-  flag: 'Report this post',
+  flag: 'Report alert',
   renew: 'Renew',
   renewed: 'Renewed until {{date}}',
   resolve: {
