@@ -15,7 +15,9 @@ export function AnswerButtons({ event, rsvp }: Props): ReactNode {
   const { t } = useTranslation();
   const current = event.rsvp?.response;
   const responses = [current === 'waitlisted' ? current : 'going', 'maybe', 'no'] as const;
-  const highlighted = responses.find((response) => response === current) ?? 'going';
+  // An organizer's main action is in the bar below.
+  const suggested = event.canManage ? null : 'going';
+  const highlighted = responses.find((response) => response === current) ?? suggested;
 
   return (
     <ButtonRow>

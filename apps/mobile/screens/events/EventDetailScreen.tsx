@@ -2,6 +2,7 @@ import type { Event } from '@wagabout/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AboutEvent } from '@/components/events/AboutEvent';
 import { Announcements } from '@/components/events/Announcements';
 import { DogsComing } from '@/components/events/DogsComing';
 import { AnswerButtons, EventActionBar } from '@/components/events/EventActionBar';
@@ -17,16 +18,14 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { TextButton } from '@/components/ui/TextButton';
 import { TopBar } from '@/components/ui/TopBar';
 import { Wrap } from '@/components/ui/Wrap';
-import { useServices } from '@/hooks/app/use-services';
 import { useEvent } from '@/hooks/events/use-event';
 import { useEventMenu } from '@/hooks/events/use-event-menu';
 import { useEventSharing } from '@/hooks/events/use-event-sharing';
 import { useRsvp } from '@/hooks/events/use-rsvp';
 import type { Read } from '@/hooks/server/use-read';
-import { mayAttend, shortLink } from '@/lib/events/event-facts';
+import { mayAttend } from '@/lib/events/event-facts';
 import type { ScreenProps } from '@/lib/routes';
 
 const HERO_HEIGHT = 220;
@@ -38,12 +37,10 @@ function Hero({ event: { coverKey, point } }: { event: Event }): ReactNode {
 
 function EventDetail({ event, read }: { event: Event; read: Read<Event> }): ReactNode {
   const { t } = useTranslation();
-  const { links } = useServices();
   const rsvp = useRsvp(event);
   const sharing = useEventSharing(event);
   const openMenu = useEventMenu(event);
   const isScheduled = event.status === 'scheduled';
-  const { link } = event;
 
   return (
     <Screen>
@@ -63,16 +60,7 @@ function EventDetail({ event, read }: { event: Event; read: Read<Event> }): Reac
           <GuestsSummary event={event} />
         </RowCard>
         <Announcements event={event} />
-        {event.description ? <Text selectable>{event.description}</Text> : null}
-        {link ? (
-          <Wrap>
-            <TextButton
-              icon="open-outline"
-              label={shortLink(link)}
-              onPress={() => links.openInBrowser(link)}
-            />
-          </Wrap>
-        ) : null}
+        <AboutEvent event={event} />
         {isScheduled && mayAttend(event) && <DogsComing event={event} rsvp={rsvp} />}
         {isScheduled && event.official && event.canManage && (
           <Section title={t('events.rsvp.asGuest')}>

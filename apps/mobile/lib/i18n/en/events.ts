@@ -44,6 +44,7 @@ export const events = {
   },
   span: '{{from}} – {{to}}',
   detail: {
+    about: 'About',
     addToCalendar: 'Add to calendar',
     directions: 'Directions',
     host: 'Host',
