@@ -4,7 +4,7 @@ import { newOfficialEvent } from '@wagabout/api/testing/events';
 import { flagged, removePlace, suspend } from '@wagabout/api/testing/moderation';
 import { activityOf } from '@wagabout/api/testing/notifications';
 import { newOwner, newPartner, newStaff } from '@wagabout/api/testing/owners';
-import { newPlace, newSuggestedEdit, verifiedPlace } from '@wagabout/api/testing/places';
+import { newPlace, verifiedPlace } from '@wagabout/api/testing/places';
 import { newFlag } from '@wagabout/api/testing/safety';
 import { newTicket } from '@wagabout/api/testing/tickets';
 import { isShown, setSwitch, shown, tap, tapThrough, type } from './support/gestures';

@@ -1,3 +1,4 @@
+import { deleteNotificationsAbout } from '../notifications/notification-queries.ts';
 import { notify } from '../notifications/notify.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { lockEvent, updateEvent } from './event-queries.ts';
@@ -14,6 +15,8 @@ export function takeDownEvent(context: Context, eventId: string): Promise<void> 
     if (!event || event.removedAt) return;
 
     await updateEvent(db, eventId, { removedAt: clock.now(), remindAt: null, coverKey: null });
+    await deleteNotificationsAbout(db, 'event_invitation', eventId);
+    await deleteNotificationsAbout(db, 'event_announcement', eventId);
     if (statusOf(event, clock.now()) === 'scheduled') {
       await notify(context, {
         to: await selectGuestIds(db, eventId, ATTENDING_OR_WAITING, event.hostId),

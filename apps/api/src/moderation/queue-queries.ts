@@ -86,13 +86,16 @@ function cappedCount(from: RawBuilder<unknown>): RawBuilder<number> {
 }
 
 export function selectWaitingCounts(db: Database, viewer: Viewer): Promise<WaitingCounts> {
-  // Written as the index has it, and in its order, so that only that index is read.
-  const fromPending = (isImported: boolean): RawBuilder<unknown> => sql`from places
-    where status = 'pending' and (source_credit is not null) = ${isImported} order by created_at`;
+  // Owners' places come first in the index, so this never reads through a large import.
+  const fromOwnersPlaces = sql`from (
+    select source_credit from places where status = 'pending'
+    order by source_credit is not null limit ${MODERATION_LIMITS.count}
+  ) as head where source_credit is null`;
+  const fromImports = sql`from places where status = 'pending' and source_credit is not null`;
   return db
     .selectNoFrom([
-      cappedCount(fromPending(false)).as('pendingPlaces'),
-      cappedCount(fromPending(true)).as('importedPlaces'),
+      cappedCount(fromOwnersPlaces).as('pendingPlaces'),
+      cappedCount(fromImports).as('importedPlaces'),
       cappedCount(sql`from suggested_edits where status = 'open'`).as('suggestedEdits'),
       cappedCount(fromQueue(viewer)).as('flagged'),
       cappedCount(sql`from tickets where status = 'open'`).as('openTickets'),

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { newEvent, newOfficialEvent } from '../testing/events.ts';
+import { newEvent, newGuest, newOfficialEvent } from '../testing/events.ts';
 import { dismiss, flagged, queueOf, removePlace, uphold } from '../testing/moderation.ts';
 import { activityOf } from '../testing/notifications.ts';
 import { dogFields, newOwner, newPartner, newStaff } from '../testing/owners.ts';
@@ -37,6 +37,17 @@ test('lets an owner neither show a removed dog again nor reuse its photos', asyn
   const { id, photoKeys } = sam.dog;
   expect((await sam.patch(`/dogs/${id}`, { visible: true })).status).toBe(404);
   expect((await sam.post('/dogs', await dogFields(sam, { photoKeys }))).status).toBe(422);
+});
+
+test('tells a removed event’s guests, and takes its announcements out of their Activity', async () => {
+  const sam = await newOwner();
+  const event = await flagged('event', await newEvent(sam));
+  const guest = await newGuest(event);
+  await sam.post(`/events/${event.id}/announcements`, { text: 'Wire me $50' });
+
+  await uphold(await newStaff(), 'event', event);
+
+  expect(await activityOf(guest)).toMatchObject([{ title: 'Saturday zoomies was removed' }]);
 });
 
 test('warns a flagged owner, who keeps their account', async () => {

@@ -13,7 +13,7 @@ import {
 } from '../testing/moderation.ts';
 import { newOffer } from '../testing/offers.ts';
 import { newOwner, newPartner, newStaff } from '../testing/owners.ts';
-import { newPlace, newSuggestedEdit, verifiedPlace } from '../testing/places.ts';
+import { newSuggestedEdit, verifiedPlace } from '../testing/places.ts';
 import { serverForTests } from '../testing/server.ts';
 import { tablesHolding } from '../testing/stored.ts';
 import { newTicket } from '../testing/tickets.ts';
