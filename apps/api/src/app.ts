@@ -11,15 +11,23 @@ import { registerSocket } from './platform/sockets/register-socket.ts';
 
 const MAX_BODY_BYTES = 128 * 1024;
 
+/** As long as a phone gives a photo upload. */
+const REQUEST_TIMEOUT_MS = 120_000;
+const STALLED_CONNECTION_MS = 20_000;
+
 export async function buildApp(dependencies: Dependencies): Promise<FastifyInstance> {
   const app: FastifyInstance = Fastify({
     loggerInstance: dependencies.log,
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: STALLED_CONNECTION_MS,
     trustProxy: dependencies.settings.TRUSTED_PROXIES,
     frameworkErrors: replyWithError,
   });
+  app.decorateRequest('viewer');
   app.setErrorHandler(replyWithError);
-  app.setNotFoundHandler(() => {
+  app.setNotFoundHandler(async (request) => {
+    await dependencies.rateLimiter.count('signedOut', request.ip);
     throw notFound('There is nothing at this address.');
   });
   // A connection kept alive after its last reply would hold up a shutdown.

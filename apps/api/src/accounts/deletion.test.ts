@@ -139,7 +139,7 @@ test('a deletion that fails partway changes nothing', async () => {
   );
   onTestFinished(() => pool.query('drop table holds'));
 
-  expect((await host.delete('/me')).status).toBe(500);
+  expect((await host.delete('/me')).status).toBe(409);
 
   expect((await eventSeenBy(host, event)).status).toBe('scheduled');
 });

@@ -3,7 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { toPoint } from '../platform/database/geo.ts';
 import { invalid } from '../platform/errors.ts';
-import type { Job } from '../platform/jobs/job.ts';
+import { EVERY_MINUTE, type Job } from '../platform/jobs/job.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import { clearLastPointsBefore, updateUser, type UserRow } from './account-queries.ts';
 
@@ -35,7 +35,7 @@ export async function refreshPublicPoint({ db, clock }: Context, user: UserRow):
 
 export const lapseLastPointsJob: Job = {
   name: 'lapse-last-points',
-  schedule: '* * * * *',
+  schedule: EVERY_MINUTE,
   run: (context) =>
     inTransaction(context, async (context) => {
       const users = await clearLastPointsBefore(context.db, lastPointCutoff(context.clock.now()));

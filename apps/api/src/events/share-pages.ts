@@ -1,6 +1,6 @@
 import { idSchema, inviteCodeSchema } from '@wagabout/contract';
 import { renderNotice, renderPage } from '../pages/render-page.ts';
-import { fileNameOf } from '../photos/file-names.ts';
+import { readPhoto } from '../photos/photos.ts';
 import type { Context } from '../platform/context.ts';
 import type { FileReply } from '../platform/http/route.ts';
 import { eventNotFound } from './access.ts';
@@ -78,7 +78,7 @@ export async function getPublicCover(context: Context, id: string): Promise<File
   const { coverKey } = await findOfficialEvent(context, id);
   if (!coverKey) throw eventNotFound();
   return {
-    content: await context.media.read(fileNameOf(coverKey, 'full')),
+    content: await readPhoto(context, coverKey, 'full'),
     headers: { 'cache-control': 'public, max-age=3600' },
   };
 }

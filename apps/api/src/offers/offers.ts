@@ -92,7 +92,7 @@ export function addOffer(context: Context, viewer: Viewer, fields: OfferFields):
       createdBy: viewer.id,
     });
     await recordStaffAction(context, viewer, 'offer_added', { title: row.title });
-    await enqueue(db, announceOffersJob, {});
+    await enqueue(db, announceOffersJob);
     return toOffer(row, clock.now());
   });
 }

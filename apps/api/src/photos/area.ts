@@ -3,12 +3,12 @@ import type { Area } from '../platform/area.ts';
 import { route } from '../platform/http/route.ts';
 import { deleteUnusedPhotosJob, removePhotoFilesJob } from './cleanup.ts';
 import { getPhoto, uploadPhoto } from './photos.ts';
-import { readUpload } from './read-upload.ts';
+import { withUpload } from './upload-file.ts';
 
 export const photosArea: Area = {
   routes: [
-    route(photoEndpoints.upload, async ({ context, viewer, request }) =>
-      uploadPhoto(context, viewer, await readUpload(request)),
+    route(photoEndpoints.upload, ({ context, viewer, request }) =>
+      withUpload(request, (file) => uploadPhoto(context, viewer, file)),
     ),
     route(photoEndpoints.get, ({ context, viewer, params, query }) =>
       getPhoto(context, viewer, params.key, query.size),

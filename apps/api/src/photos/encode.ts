@@ -3,6 +3,9 @@ import pLimit from 'p-limit';
 import sharp, { type Metadata, type ResizeOptions } from 'sharp';
 import { invalid } from '../platform/errors.ts';
 
+/** The bytes, or the path of a file that holds them. */
+export type Upload = Buffer | string;
+
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_MEGAPIXELS = 50;
 const THUMB_PIXELS = 400;
@@ -26,16 +29,15 @@ function requireAcceptable({ format, compression, width, height }: Metadata): vo
 }
 
 /** sharp writes sRGB and leaves out all metadata unless told otherwise. */
-function toJpeg(bytes: Buffer, edge: number, fit: ResizeOptions['fit']): Promise<Buffer> {
-  return sharp(bytes, { autoOrient: true, failOn: 'error' })
+function toJpeg(photo: Upload, edge: number, fit: ResizeOptions['fit']): Promise<Buffer> {
+  return sharp(photo, { autoOrient: true, failOn: 'error' })
     .resize(edge, edge, { fit, withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 82 })
     .toBuffer();
 }
 
-export async function encodePhoto(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
-  if (upload.length === 0) refuseUnreadable();
+export async function encodePhoto(upload: Upload): Promise<Record<PhotoSize, Buffer>> {
   requireAcceptable(
     await sharp(upload, { limitInputPixels: false }).metadata().catch(refuseUnreadable),
   );

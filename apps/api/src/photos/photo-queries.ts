@@ -90,10 +90,7 @@ export function uploadedBefore(cutoff: Date): Expression<SqlBool> {
   return sql`created_at < ${cutoff}`;
 }
 
-export async function deleteUnusedPhotos(
-  db: Database,
-  among: Expression<SqlBool>,
-): Promise<string[]> {
+export async function discardUnusedPhotos(db: Database, among: Expression<SqlBool>): Promise<void> {
   const unused = db
     .selectFrom('photos')
     .select('key')
@@ -101,6 +98,21 @@ export async function deleteUnusedPhotos(
     .where((eb) => eb.not(eb.or([isOnDog(), isOnReport(), isOnPublicRecord, isInMessage()])))
     .forUpdate()
     .skipLocked();
-  const rows = await db.deleteFrom('photos').where('key', 'in', unused).returning('key').execute();
+  await db
+    .with('deleted', (db) => db.deleteFrom('photos').where('key', 'in', unused).returning('key'))
+    .insertInto('discardedPhotos')
+    .columns(['key'])
+    .expression((eb) => eb.selectFrom('deleted').select('key'))
+    .execute();
+}
+
+/** Takes keys off the list that no other process has taken. A rollback puts them back. */
+export async function takeDiscardedKeys(db: Database, count: number): Promise<string[]> {
+  const free = db.selectFrom('discardedPhotos').select('key').limit(count).forUpdate().skipLocked();
+  const rows = await db
+    .deleteFrom('discardedPhotos')
+    .where('key', 'in', free)
+    .returning('key')
+    .execute();
   return rows.map((row) => row.key);
 }

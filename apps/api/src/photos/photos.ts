@@ -5,14 +5,14 @@ import type { Database } from '../platform/database/connection.ts';
 import { invalid, notFound } from '../platform/errors.ts';
 import type { FileReply } from '../platform/http/route.ts';
 import type { Viewer } from '../platform/viewer.ts';
-import { encodePhoto } from './encode.ts';
+import { encodePhoto, type Upload } from './encode.ts';
 import { PHOTO_SIZES, fileNameOf } from './file-names.ts';
 import { insertPhoto, isPhotoVisibleTo, lockOwnPhotos } from './photo-queries.ts';
 
 export async function uploadPhoto(
   { db, clock, media }: Context,
   viewer: Viewer,
-  upload: Buffer,
+  upload: Upload,
 ): Promise<{ key: string }> {
   const encoded = await encodePhoto(upload);
   const key = randomUUID();
@@ -22,15 +22,30 @@ export async function uploadPhoto(
   return { key };
 }
 
+function refuseAsGone(): never {
+  throw notFound('This photo is gone.');
+}
+
+export async function readPhoto(
+  { media, log }: Context,
+  key: string,
+  size: PhotoSize,
+): Promise<Buffer> {
+  const content = await media.read(fileNameOf(key, size));
+  if (content) return content;
+  log.warn({ key }, 'a photo’s file is missing');
+  refuseAsGone();
+}
+
 export async function getPhoto(
-  { db, media }: Context,
+  context: Context,
   viewer: Viewer,
   key: string,
   size: PhotoSize,
 ): Promise<FileReply> {
-  if (!(await isPhotoVisibleTo(db, viewer, key))) throw notFound('This photo is gone.');
+  if (!(await isPhotoVisibleTo(context.db, viewer, key))) refuseAsGone();
   return {
-    content: await media.read(fileNameOf(key, size)),
+    content: await readPhoto(context, key, size),
     headers: { 'cache-control': 'private, max-age=31536000, immutable', vary: 'authorization' },
   };
 }

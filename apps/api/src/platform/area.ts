@@ -6,7 +6,7 @@ import type { SocketAction } from './sockets/socket-action.ts';
 /** Everything that one part of the product adds to the server. */
 export interface Area {
   routes: Route[];
-  jobs?: Job<never>[];
+  jobs?: Job[];
   broadcasts?: Broadcast<never>[];
   socketActions?: SocketAction[];
 }

@@ -19,6 +19,10 @@ export function signedOut(): Refusal {
   return new Refusal(401, { code: 'signed_out', message: 'Sign in to continue.' });
 }
 
+export function isSignedOut(error: unknown): boolean {
+  return error instanceof Refusal && error.status === 401;
+}
+
 export function forbidden(message: string, code = 'forbidden'): Refusal {
   return new Refusal(403, { code, message });
 }

@@ -3,7 +3,8 @@ import path from 'node:path';
 
 export interface MediaStore {
   save(name: string, bytes: Buffer): Promise<void>;
-  read(name: string): Promise<Buffer>;
+  /** Resolves to undefined when there is no such file. */
+  read(name: string): Promise<Buffer | undefined>;
   /** Does nothing when the file is already gone. */
   remove(name: string): Promise<void>;
 }
@@ -17,7 +18,11 @@ export function createDiskMediaStore(directory: string): MediaStore {
       await mkdir(path.dirname(pathOf(name)), { recursive: true });
       await writeFile(pathOf(name), bytes, { flush: true });
     },
-    read: (name) => readFile(pathOf(name)),
+    read: (name) =>
+      readFile(pathOf(name)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === 'ENOENT') return undefined;
+        throw error;
+      }),
     remove: (name) => rm(pathOf(name), { force: true }),
   };
 }

@@ -1,6 +1,6 @@
 import { notify } from '../notifications/notify.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
-import type { Job } from '../platform/jobs/job.ts';
+import { EVERY_MINUTE, type Job } from '../platform/jobs/job.ts';
 import { isInAlertRange, lockNextReportToAlert, type ReportToAlert } from './alert-queries.ts';
 import { updateReport } from './report-queries.ts';
 
@@ -33,9 +33,9 @@ async function sendNextAlert(context: Context): Promise<boolean> {
 }
 
 /** Each new report queues it. The schedule picks up an alert whose process died midway. */
-export const sendAlertsJob: Job<object> = {
+export const sendAlertsJob: Job = {
   name: 'send-alerts',
-  schedule: '* * * * *',
+  schedule: EVERY_MINUTE,
   async run(context) {
     let mayBeMore = true;
     while (mayBeMore) mayBeMore = await inTransaction(context, sendNextAlert);

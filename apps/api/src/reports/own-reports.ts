@@ -67,7 +67,7 @@ export function postReport(
       expiresAt: addHours(createdAt, LIFE_HOURS),
       createdAt,
     });
-    await enqueue(db, sendAlertsJob, {});
+    await enqueue(db, sendAlertsJob);
     return getReport(context, viewer, id);
   });
 }

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { lostAfterSilence } from './silence.ts';
 import type { DB } from './tables.ts';
 
 export type Database = Kysely<DB>;
@@ -11,18 +12,21 @@ export interface Connection {
 }
 
 const POOL_SIZE = 10;
-export const CONNECT_TIMEOUT_MS = 3000;
 
-export function connect(url: string): Connection {
+/** Shorter than any limit on silence, so that a resting connection is not taken for a lost one. */
+const IDLE_MS = 6000;
+
+/** With no `silenceMs`, a statement may take as long as it needs. */
+export function connect(url: string, silenceMs = 0): Connection {
   const types = new pg.TypeOverrides();
   // A calendar date has no time zone, and a Date would give it the server's.
   types.setTypeParser(pg.types.builtins.DATE, String);
   types.setTypeParser(pg.types.builtins.INT8, Number);
 
   const pool = new pg.Pool({
-    connectionString: url,
+    ...lostAfterSilence(url, silenceMs),
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_MS,
     // One high cost estimate would have PostgreSQL spend 500 ms compiling a 2 ms query.
     options: '-c jit=off',
     types,

@@ -1,5 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { Refusal, invalid, overLimit } from '../errors.ts';
+import { isDatabaseOutage, isLostRace } from '../database/failures.ts';
+import { Refusal, conflict, invalid, overLimit, serviceDown } from '../errors.ts';
 import type { Log } from '../log.ts';
 
 /** What to tell the caller about anything thrown. A fault is logged and its details withheld. */
@@ -11,6 +12,16 @@ export function toRefusal(error: unknown, log: Log): Refusal {
     return error.statusCode === 413
       ? overLimit('This request is too large.')
       : invalid({ body: error.message });
+  }
+
+  if (isDatabaseOutage(error)) {
+    log.warn({ err: error }, 'the database did not answer');
+    return serviceDown();
+  }
+
+  if (isLostRace(error)) {
+    log.warn({ err: error }, 'lost a race with another request');
+    return conflict('Something changed at the same moment. Try again.', 'changed');
   }
 
   log.error({ err: error }, 'unexpected error');

@@ -1,7 +1,8 @@
 import type { Endpoint } from '@wagabout/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { parseOrRefuse } from '../errors.ts';
-import { requireAccess } from '../viewer.ts';
+import type { Viewer } from '../viewer.ts';
+import { admit } from './admit.ts';
 import type { Host } from './host.ts';
 import type { FileReply, Route } from './route.ts';
 
@@ -27,21 +28,23 @@ function send(reply: FastifyReply, { response, status }: Endpoint, answer: unkno
   return reply.status(status ?? 200).send(response.parse(answer));
 }
 
-export function registerRoute({ app, context, authenticate }: Host, route: Route): void {
+export function registerRoute(host: Host, route: Route): void {
+  const { app, context } = host;
   const { endpoint } = route;
   app.route({
     method: endpoint.method,
     url: endpoint.path,
-    async handler(request, reply) {
+    // Before the body is read, so that a caller who is refused costs no memory.
+    async onRequest(request) {
       const viewer =
-        endpoint.access === 'public'
-          ? undefined
-          : await authenticate(context, request.headers.authorization);
-      if (viewer) requireAccess(viewer, endpoint.access);
+        endpoint.access === 'public' ? undefined : await admit(host, request, endpoint.access);
       if (endpoint.rateLimit) {
         await context.rateLimiter.count(endpoint.rateLimit, viewer?.id ?? request.ip);
       }
-
+      request.setDecorator('viewer', viewer);
+    },
+    async handler(request, reply) {
+      const viewer = request.getDecorator<Viewer | undefined>('viewer');
       const call = { ...parseRequest(endpoint, request), context, request, viewer };
       return send(reply, endpoint, await route.answer(call));
     },

@@ -2,21 +2,20 @@ import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import type { Database } from '../database/connection.ts';
 
-/** Background work. A job that fails is run again, so it must be safe to repeat. */
-export interface Job<Payload = void> {
+export const EVERY_MINUTE = '* * * * *';
+
+/**
+ * Background work. A job is handed nothing: it finds what is left to do in the tables, so each
+ * run also finishes what a failed or killed one left.
+ */
+export interface Job {
   name: string;
-  /** A cron pattern in UTC, for a job that runs by itself. */
-  schedule?: string;
-  run(context: Context, payload: Payload): Promise<void>;
+  /** A cron pattern in UTC. */
+  schedule: string;
+  run(context: Context): Promise<void>;
 }
 
-/** Inside a transaction, the job exists only if the transaction commits. */
-export async function enqueue<Payload extends object>(
-  db: Database,
-  job: Job<Payload>,
-  payload: Payload,
-): Promise<void> {
-  await sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)`.execute(
-    db,
-  );
+/** Runs a job ahead of its schedule. Inside a transaction, that is once the transaction commits. */
+export async function enqueue(db: Database, job: Job): Promise<void> {
+  await sql`select graphile_worker.add_job(${job.name})`.execute(db);
 }

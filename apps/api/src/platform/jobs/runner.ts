@@ -1,11 +1,30 @@
-import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
+import { EventEmitter, once } from 'node:events';
+import { millisecondsInDay } from 'date-fns/constants';
+import { delay, noop } from 'es-toolkit';
+import { Logger, parseCronItems, run } from 'graphile-worker';
+import type { CronItem, RunnerOptions, WorkerEvents } from 'graphile-worker';
 import type { Area } from '../area.ts';
+import { connect } from '../database/connection.ts';
+import { JOB_SILENCE_MS, keepAwake } from '../database/silence.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { EVERY_MINUTE, type Job } from './job.ts';
 
 const CONCURRENT_JOBS = 2;
+const RESTART_AFTER_MS = 1000;
+
+function jobsOf(areas: Area[]): Job[] {
+  return areas.flatMap((area) => area.jobs ?? []);
+}
+
+/** Runs that fell due while no server ran are made up, and the key folds them into one. */
+function toCronItem({ name, schedule }: Job): CronItem {
+  const options =
+    schedule === EVERY_MINUTE ? {} : { backfillPeriod: millisecondsInDay, jobKey: name };
+  return { task: name, match: schedule, options };
+}
 
 export function jobRunnerOptions(dependencies: Dependencies, areas: Area[]): RunnerOptions {
-  const jobs = areas.flatMap((area) => area.jobs ?? []);
+  const jobs = jobsOf(areas);
   return {
     pgPool: dependencies.pool,
     concurrency: CONCURRENT_JOBS,
@@ -13,16 +32,59 @@ export function jobRunnerOptions(dependencies: Dependencies, areas: Area[]): Run
     logger: new Logger(() => (level, message) => {
       dependencies.log[level === 'error' ? 'error' : 'debug'](message);
     }),
-    taskList: Object.fromEntries(
-      // `enqueue` typed each payload on its way into the queue.
-      jobs.map((job) => [job.name, (payload) => job.run(dependencies, payload as never)]),
-    ),
-    parsedCronItems: parseCronItems(
-      jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
-    ),
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, () => job.run(dependencies)])),
+    parsedCronItems: parseCronItems(jobs.map(toCronItem)),
   };
 }
 
-export function startJobRunner(dependencies: Dependencies, areas: Area[]): Promise<Runner> {
-  return run(jobRunnerOptions(dependencies, areas));
+/** Runs jobs until it is asked to stop, or the database is lost. */
+async function runJobs(
+  dependencies: Dependencies,
+  areas: Area[],
+  stopAsked: Promise<unknown>,
+): Promise<void> {
+  const events: WorkerEvents = new EventEmitter();
+  const lostDatabase = once(events, 'worker:getJob:error');
+  events.on('pool:listen:success', ({ client }) => {
+    events.once('pool:listen:release', keepAwake(client));
+  });
+
+  const runner = await run({
+    ...jobRunnerOptions(dependencies, areas),
+    events,
+    // Unless outcomes are batched, failing to record one is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  });
+  try {
+    for (const { name, schedule } of jobsOf(areas)) {
+      if (schedule === EVERY_MINUTE) await runner.addJob(name, {});
+    }
+    await Promise.race([stopAsked, lostDatabase, runner.promise]);
+  } finally {
+    // It rejects when the runner has stopped by itself.
+    await runner.stop().catch(noop);
+  }
+}
+
+/** Runs jobs, starting over after each loss of the database. Returns the way to stop. */
+export function startJobRunner(dependencies: Dependencies, areas: Area[]): () => Promise<void> {
+  const { db } = connect(dependencies.settings.DATABASE_URL, JOB_SILENCE_MS);
+  const stopping = new AbortController();
+  const stopAsked = once(stopping.signal, 'abort');
+
+  async function runUntilStopped(): Promise<void> {
+    while (!stopping.signal.aborted) {
+      await runJobs({ ...dependencies, db }, areas, stopAsked).catch((error: unknown) =>
+        dependencies.log.warn({ err: error }, 'jobs cannot run'),
+      );
+      await Promise.race([stopAsked, delay(RESTART_AFTER_MS)]);
+    }
+    await db.destroy();
+  }
+
+  const stopped = runUntilStopped();
+  return () => {
+    stopping.abort();
+    return stopped;
+  };
 }

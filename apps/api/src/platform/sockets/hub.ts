@@ -2,9 +2,7 @@ import type { Context } from '../context.ts';
 import type { Broadcast } from './broadcast.ts';
 import { createTurns } from './in-turn.ts';
 import { createListener, type Listener } from './listener.ts';
-import type { OpenSockets } from './open-sockets.ts';
-
-const TRY_AGAIN_CLOSE_CODE = 1013;
+import { TRY_AGAIN_CLOSE_CODE, type OpenSockets } from './open-sockets.ts';
 
 /** Passes each broadcast, from any process, to this process's sockets. */
 export function createHub(

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import pg from 'pg';
-import { CONNECT_TIMEOUT_MS } from '../database/connection.ts';
+import { REQUEST_SILENCE_MS, keepAwake, lostAfterSilence } from '../database/silence.ts';
 import { BROADCAST_CHANNEL } from './broadcast.ts';
 
 interface ListenerEvents {
@@ -11,36 +11,46 @@ interface ListenerEvents {
 export interface Listener {
   /** Resolves once broadcasts are being heard, connecting first if they are not. */
   listen(): Promise<void>;
+  isListening(): boolean;
   close(): Promise<void>;
 }
 
 /** A connection of its own that hears broadcasts. After a loss, the next `listen` remakes it. */
 export function createListener(url: string, { onMessage, onLost }: ListenerEvents): Listener {
-  let listening: Promise<pg.Client> | undefined;
+  let connection: Promise<pg.Client> | undefined;
+  let isListening = false;
 
   async function connect(): Promise<pg.Client> {
     const client = new pg.Client({
-      connectionString: url,
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      keepAlive: true,
+      ...lostAfterSilence(url, REQUEST_SILENCE_MS),
+      application_name: 'wagabout listener',
     });
     client.on('notification', ({ payload = '' }) => onMessage(payload));
     client.on('error', () => void client.end());
     client.once('end', () => {
-      listening = undefined;
+      connection = undefined;
+      isListening = false;
       onLost();
     });
-    await client.connect();
-    await client.query(`listen ${BROADCAST_CHANNEL}`);
+    try {
+      await client.connect();
+      await client.query(`listen ${BROADCAST_CHANNEL}`);
+    } catch (error) {
+      void client.end();
+      throw error;
+    }
+    isListening = true;
+    keepAwake(client);
     return client;
   }
 
   return {
     async listen() {
-      await (listening ??= connect());
+      await (connection ??= connect());
     },
+    isListening: () => isListening,
     async close() {
-      await listening?.then((client) => client.end(), noop);
+      await connection?.then((client) => client.end(), noop);
     },
   };
 }

@@ -74,7 +74,7 @@ test('a server that stops hearing broadcasts makes its phones reconnect, then he
 
   await sql`
     select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and query like 'listen %'
+    where datname = current_database() and application_name = 'wagabout listener'
   `.execute(db);
 
   expect(await before.closeCode).toBe(1013);

@@ -10,6 +10,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index photos_uploader on photos (uploader_id);
 
+    -- Deleted photos whose files are still to be removed.
+    create table discarded_photos (key uuid primary key);
+
     alter table partners add foreign key (logo_key) references photos;
   `.execute(db);
 }
