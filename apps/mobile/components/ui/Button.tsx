@@ -53,7 +53,7 @@ export function ButtonRow({ children }: { children: ReactNode[] }): ReactNode {
   return (
     <View style={styles.row}>
       {buttons.map((button, index) => (
-        <View key={index} style={[styles.cell, { minWidth: `${90 / buttons.length}%` }]}>
+        <View key={index} style={[styles.cell, { minWidth: `${78 / buttons.length}%` }]}>
           {button}
         </View>
       ))}
