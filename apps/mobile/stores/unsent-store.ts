@@ -30,7 +30,11 @@ export interface UnsentState {
 /** Nothing is on its way after a restart, and nothing is sent again by itself. */
 function restore(saved: UnsentState, current: UnsentState): UnsentState {
   const drafts = Object.entries(saved.drafts).map(([id, { text }]) => [id, { text }]);
-  const failed = saved.messages.map((message) => ({ ...message, status: 'failed' as const }));
+  const failed = saved.messages.map((message): UnsentMessage => ({
+    ...message,
+    status: 'failed',
+    problem: undefined,
+  }));
   return {
     drafts: { ...Object.fromEntries(drafts), ...current.drafts },
     messages: [...failed, ...current.messages],

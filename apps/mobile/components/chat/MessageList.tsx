@@ -64,14 +64,7 @@ export function MessageList({ conversation, history, unsent }: Props): ReactNode
 
   function renderItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     if ('status' in item) return <UnsentRow message={item} />;
-    return (
-      <MessageRow
-        conversation={conversation}
-        message={item}
-        previous={messages[index - 1]}
-        next={messages[index + 1]}
-      />
-    );
+    return <MessageRow conversation={conversation} message={item} next={messages[index + 1]} />;
   }
 
   if (items.length === 0) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/account/use-account';
-import { dayOver, nameOf, timeUnder } from '@/lib/chat/wording';
+import { dayOf, nameOf, timeUnder } from '@/lib/chat/wording';
 import { space } from '@/theme/tokens';
 import { PhotoBubble } from './PhotoBubble';
 import { TextBubble } from './TextBubble';
@@ -47,25 +47,29 @@ function Bubble({ conversation, message: { text, imageKey }, isMine }: BubblePro
   );
 }
 
+function DayDivider({ over }: { over: Message }): ReactNode {
+  return (
+    <Text role="heading" variant="caption" color="muted" centered style={styles.day}>
+      {dayOf(over)}
+    </Text>
+  );
+}
+
 interface Props extends Omit<BubbleProps, 'isMine'> {
-  previous: Message | undefined;
   next: Message | undefined;
 }
 
+/** It draws the next message's divider, so that no row changes height when earlier ones load. */
 export const MessageRow = memo(function MessageRow(props: Props): ReactNode {
-  const { conversation, message, previous, next } = props;
+  const { conversation, message, next } = props;
   const isMine = message.senderId === useAccount().id;
-  const day = dayOver(message, previous);
   return (
     <View>
-      {day ? (
-        <Text role="heading" variant="caption" color="muted" centered style={styles.day}>
-          {day}
-        </Text>
-      ) : null}
+      {message.seq === 1 && <DayDivider over={message} />}
       <Side isMine={isMine} caption={timeUnder(message, next, isMine)}>
         <Bubble conversation={conversation} message={message} isMine={isMine} />
       </Side>
+      {next && !isSameDay(message.createdAt, next.createdAt) && <DayDivider over={next} />}
     </View>
   );
 });

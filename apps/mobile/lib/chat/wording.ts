@@ -1,6 +1,5 @@
 import type { Conversation, Message } from '@wagabout/contract';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { isSameDay } from 'date-fns/isSameDay';
 import { isToday } from 'date-fns/isToday';
 import { t } from 'i18next';
 import { formatStamp, formatTime, joinDetails } from '@/lib/format';
@@ -11,9 +10,7 @@ export function nameOf({ otherOwner }: Conversation): string {
   return otherOwner?.displayName ?? t('chat.deletedUser');
 }
 
-/** The day that goes over a message, when it is that day's first. */
-export function dayOver({ createdAt }: Message, previous: Message | undefined): string | null {
-  if (previous && isSameDay(previous.createdAt, createdAt)) return null;
+export function dayOf({ createdAt }: Message): string {
   return isToday(createdAt) ? t('chat.today') : formatStamp(createdAt);
 }
 
