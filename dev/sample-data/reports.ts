@@ -44,6 +44,6 @@ export async function addReports(context: Context): Promise<void> {
       dogId: fields.type === 'lost' ? ownDog?.id : null,
       lastSeenAt: then.clock.now().toISOString(),
     });
-    await sendAlertsJob.run(then, {});
+    await sendAlertsJob.run(then);
   }
 }
