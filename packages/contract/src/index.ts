@@ -23,6 +23,7 @@ export * from './pages.ts';
 export * from './partners.ts';
 export * from './photos.ts';
 export * from './place-duplicates.ts';
+export * from './place-keywords.ts';
 export * from './place-review.ts';
 export * from './place-search.ts';
 export * from './places.ts';

@@ -1,12 +1,8 @@
-import Fuse from 'fuse.js';
 import { distanceKm } from './geo.ts';
 import type { Place } from './places.ts';
-import { wordsOf } from './words.ts';
+import { isSpelledAlike, wordsOf } from './words.ts';
 
 export const DUPLICATE_RADIUS_KM = 0.05;
-
-/** Fuse's score is about the share of letters that differ. */
-const SPELLING_TOLERANCE = 0.2;
 
 /** These say what kind of place it is, and nothing of which one. */
 const GENERIC_WORDS = new Set(
@@ -25,14 +21,6 @@ type Spot = Pick<Place, 'name' | 'category' | 'point'>;
 
 function distinctiveWords(name: string): string[] {
   return wordsOf(name.replace(GENERIC_DOG, '')).filter((word) => !GENERIC_WORDS.has(word));
-}
-
-function isSpelledAlike(one: string, other: string): boolean {
-  const [shorter, longer] = one.length <= other.length ? [one, other] : [other, one];
-  // Looking for the longer in the shorter makes every missing letter count.
-  const options = { threshold: SPELLING_TOLERANCE, ignoreLocation: true, includeScore: true };
-  const [match] = new Fuse([shorter], options).search(longer);
-  return (match?.score ?? 1) <= SPELLING_TOLERANCE;
 }
 
 function isAmong(words: string[], others: string[]): boolean {

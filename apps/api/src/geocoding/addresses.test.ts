@@ -29,6 +29,10 @@ test.each([
   '500 E 5th St 75203',
   '500 E 5th St, Apt 4B, Dallas, TX 75203-1234, USA',
   '500 E 5th St #12 Dallas',
+  '500 E 5th St, 4th Floor, Dallas',
+  '500 E 5th St Bldg 2 Fl 4 Dallas',
+  '500 E5th St Dallas',
+  'Joe’s Café, 500 E 5th St, Dallas, TX',
 ])('finds the door in %j', async (typed) => {
   expect(await bestFor(typed)).toEqual({
     label: '500 E 5th St, Dallas, TX 75203',

@@ -7,7 +7,8 @@ import { loadGazetteer } from './gazetteer.ts';
 import { findPostcodes } from './postcodes.ts';
 import { addressWordsOf } from './spellings.ts';
 import { readTypedAddress } from './street-address.ts';
-import { rankTowns, toTownResult, townsIn } from './towns.ts';
+import { townsIn } from './town-match.ts';
+import { rankTowns, toTownResult } from './towns.ts';
 
 const MAX_RESULTS = 8;
 

@@ -23,6 +23,7 @@ const ORDINALS = `
 const TENS = wordsOf('twenty thirty forty fifty sixty seventy eighty ninety');
 
 const DOTTED_INITIALS = /\b([a-z])\.([a-z])\b/gi;
+const DIRECTION_AGAINST_NUMBER = /\b([nsew])(?=\d+(st|nd|rd|th)\b)/gi;
 
 /** The ending may be unfinished, as in "26t". */
 const ORDINAL_ENDING = /(?<=^\d+)(st?|nd?|rd?|th?)$/;
@@ -56,10 +57,11 @@ export function keywordOf(streetWords: string[]): string {
   return streetWords.find((word) => !DIRECTION_WORDS.has(word)) ?? streetWords.at(-1) ?? '';
 }
 
-/** Like `wordsOf`, but "N.W." is the one word "nw", and "Twenty-Sixth" is "26". */
+/** Like `wordsOf`, but "N.W." is one word, "W26th" is two, and "Twenty-Sixth" is "26". */
 export function addressWordsOf(text: string): string[] {
   const words: string[] = [];
-  for (const word of wordsOf(text.replace(DOTTED_INITIALS, '$1$2'))) {
+  const spaced = text.replace(DOTTED_INITIALS, '$1$2').replace(DIRECTION_AGAINST_NUMBER, '$1 ');
+  for (const word of wordsOf(spaced)) {
     const tens = TENS.indexOf(words.at(-1) ?? '');
     const unit = standardWord(word);
     if (tens >= 0 && /^\d$/.test(unit)) words.splice(-1, 1, `${tens + 2}${unit}`);

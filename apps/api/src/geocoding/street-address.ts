@@ -2,8 +2,12 @@ import type { Point } from '@wagabout/contract';
 
 const COUNTRY = /[\s,]+(u\.?s\.?(a\.?)?|united states( of america)?)$/i;
 const POSTCODE = /(?<=^|[\s,])(\d{5})(?:[-\s]?\d{4}|-\d{0,3})?[\s,.]*$|^(\d{3,4})$/;
+const FLOOR = /\b\d+(st|nd|rd|th) (floor|fl)\b\.?|\bfl\.? \d{1,2}\b/gi;
 const UNIT =
-  /(\b(apt|apartment|suite|ste|unit|floor|room)\b[.\s#]*|#\s*)([a-z]?-?\d[\w-]*|[a-z])\b/gi;
+  /(\b(apt|apartment|suite|ste|unit|floor|room|rm|bldg|building)\b[.\s#]*|#\s*)([a-z]?-?\d[\w-]*|[a-z])\b/gi;
+
+/** An address that is copied from a maps app begins with the name of what stands there. */
+const VENUE_NAME = /^(\D[^,]*)?, ?(?=\d[\w-]* [^,]*[a-z])/i;
 
 /** Such as 12, 12B, 37-12, 12 1/2, or Wisconsin's W156N11500. */
 const HOUSE_NUMBER = /^([a-z]?\d[a-z\d-]*(?: \d\/\d)?)[\s,.]+(.+)$/i;
@@ -27,10 +31,18 @@ export interface TypedAddress {
 }
 
 export function readTypedAddress(text: string): TypedAddress {
-  const line = text.replace(/\s+/g, ' ').replace(COUNTRY, '').replace(UNIT, '').trim();
+  const line = text
+    .replace(/\s+/g, ' ')
+    .replace(COUNTRY, '')
+    .replace(FLOOR, '')
+    .replace(UNIT, '')
+    .trim();
   const [, whole, unfinished] = POSTCODE.exec(line) ?? [];
   const beforePostcode = line.replace(POSTCODE, '');
-  const [, number = '', rest = beforePostcode] = HOUSE_NUMBER.exec(beforePostcode) ?? [];
+  const [, number = '', rest = beforePostcode] =
+    HOUSE_NUMBER.exec(beforePostcode) ??
+    HOUSE_NUMBER.exec(beforePostcode.replace(VENUE_NAME, '')) ??
+    [];
   return { number: number.toUpperCase(), rest, postcode: whole ?? unfinished ?? '' };
 }
 

@@ -29,6 +29,18 @@ test.each([
   ['San Juan, PR 00901', 'San Juan, PR'],
   ['Terlingua', 'Terlingua, TX'],
   ['Zilker Park, Austin, TX', 'Austin, TX'],
+  ['Zilker Park Austin', 'Austin, TX'],
+  ['downtown Denver', 'Denver, CO'],
+  ['Main Street Marfa Texas', 'Marfa, TX'],
+  ['12 Oak St, Mountain View', 'Mountain View, CA'],
+  ['4 Elm St South Bend', 'South Bend, IN'],
+  ['Miami, Fla.', 'Miami, FL'],
+  ['Charleston W.Va.', 'Charleston, WV'],
+  ['NY, NY', 'New York, NY'],
+  ['Austin, TX 787', 'Austin, TX'],
+  ['San Fransisco', 'San Francisco, CA'],
+  ['Albuquerqe NM', 'Albuquerque, NM'],
+  ['Hawaii', 'Honolulu, HI'],
 ])('finds the town in %j', async (typed, label) => {
   const [best] = await lookUp(await signIn(), typed);
 

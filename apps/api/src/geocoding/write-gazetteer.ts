@@ -62,7 +62,9 @@ const gazetteer: Gazetteer = {
   towns: uniqBy([...readCities(), ...postalTowns], (town) => `${town.key} ${town.state}`),
   postcodes,
   stateNames: new Map([
-    ...getStates().map(({ code, name }) => [code, name] as const),
+    ...getStates()
+      .filter(({ code }) => code)
+      .map(({ code, name }) => [code, name] as const),
     ...TERRITORIES,
   ]),
   addresses: rrad.addresses.map(({ address1, city = '', state, postalCode, coordinates }) => ({

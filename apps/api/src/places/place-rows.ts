@@ -1,4 +1,4 @@
-import type { Amenity, Place, PlaceFields } from '@wagabout/contract';
+import { searchableName, type Amenity, type Place, type PlaceFields } from '@wagabout/contract';
 import type { Insertable } from 'kysely';
 import { loadGazetteer } from '../geocoding/gazetteer.ts';
 import { toSearchWords } from '../geocoding/search-words.ts';
@@ -34,7 +34,7 @@ export async function toPlaceColumns({
     address,
     policy,
     amenities,
-    nameWords: toSearchWords(name),
+    nameWords: toSearchWords(searchableName({ name, category, amenities })),
     addressWords: toSearchWords(
       town ? `${address} ${spellOut(gazetteer, town.name, town.state)}` : address,
     ),

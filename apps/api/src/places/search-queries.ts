@@ -1,4 +1,4 @@
-import type { Bounds, PlaceFilters, Point } from '@wagabout/contract';
+import { searchTerms, type Bounds, type PlaceFilters, type Point } from '@wagabout/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { toSearchQuery } from '../geocoding/search-words.ts';
 import type { Database } from '../platform/database/connection.ts';
@@ -20,13 +20,14 @@ interface Ring {
 }
 
 function matchingPlaces(db: Database, { category, amenity, q }: PlaceFilters): PlacesQuery {
+  const terms = searchTerms(q);
   return db
     .selectFrom('places')
     .where('listed', '=', true)
     .$if(category.length > 0, (query) => query.where(isAnyOf('category', category)))
     .$if(amenity.length > 0, (query) => query.where(sql<boolean>`amenities @> ${amenity}`))
-    .$if(q !== '', (query) =>
-      query.where(sql<boolean>`(name_words || address_words) @@ ${toSearchQuery(q)}`),
+    .$if(terms !== '', (query) =>
+      query.where(sql<boolean>`(name_words || address_words) @@ ${toSearchQuery(terms)}`),
     );
 }
 

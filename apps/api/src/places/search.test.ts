@@ -106,6 +106,20 @@ test.each(['joes cafe', 'CAF', '86 Rainey Street', 'rainey stre', 'Austin, Texas
   },
 );
 
+test.each([
+  ['dog parks', 'Genesee'],
+  ['Dog-friendly hotels in Austin', 'Hound & Hare'],
+  ['hotels near me', 'Hound & Hare'],
+  ['the hound and hare', 'Hound & Hare'],
+])('takes %j to mean %s', async (q, name) => {
+  const owner = await newOwner();
+  await newPlace(owner, { name: 'Genesee', amenities: ['off_leash_area'] });
+  await newPlace(owner, { name: 'Rose Garden' });
+  await newPlace(owner, { name: 'Hound & Hare', category: 'hotel' });
+
+  expect(names(await nearestPlaces(owner, { q }))).toEqual([name]);
+});
+
 test.each(['%', "' | !x:*", '\\'])('takes %j as text that matches nothing', async (q) => {
   const owner = await newOwner();
   await newPlace(owner);

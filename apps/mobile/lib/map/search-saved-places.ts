@@ -1,12 +1,12 @@
-import { distanceKm, wordsOf } from '@wagabout/contract';
+import { distanceKm, searchTerms, searchableName, wordsOf } from '@wagabout/contract';
 import type { NearPlace, Place, PlaceFilters, Point } from '@wagabout/contract';
 
 function matches(place: Place, { category, amenity, q }: PlaceFilters): boolean {
-  const words = wordsOf(`${place.name} ${place.address}`);
+  const words = wordsOf(`${searchableName(place)} ${place.address}`);
   return (
     (category.length === 0 || category.includes(place.category)) &&
     amenity.every((wanted) => place.amenities.includes(wanted)) &&
-    wordsOf(q).every((typed) => words.some((word) => word.startsWith(typed)))
+    wordsOf(searchTerms(q)).every((typed) => words.some((word) => word.startsWith(typed)))
   );
 }
 

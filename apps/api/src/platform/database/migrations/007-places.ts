@@ -18,7 +18,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       amenities text[] not null default '{}' check (amenities <@ array[
         'water_bowls', 'treats', 'indoor_allowed', 'patio', 'off_leash_area', 'fenced', 'waste_bags'
       ]),
-      -- The name's words in standard spelling, and likewise the address with its town.
+      -- The name and kind in standard spelling, and likewise the address with its town.
       name_words tsvector not null default '',
       address_words tsvector not null default '',
       status place_status not null default 'pending',
