@@ -1,4 +1,5 @@
 import type { Conversation, Message } from '@wagabout/contract';
+import { isSameDay } from 'date-fns/isSameDay';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
