@@ -10,11 +10,11 @@ export function databaseUrl(name: string): string {
   return url.href;
 }
 
-async function administer(statement: string): Promise<void> {
+export async function administer<Row extends object>(statement: string): Promise<Row[]> {
   const client = new pg.Client(databaseUrl('postgres'));
   try {
     await client.connect();
-    await client.query(statement);
+    return (await client.query<Row>(statement)).rows;
   } finally {
     await client.end();
   }
