@@ -79,3 +79,17 @@ test('fails on a download that was cut short', async () => {
 
   await expect(run('a.csv.gz', cutShort)).rejects.toThrow('unexpected end of file');
 });
+
+test('reads a file that was saved as UTF-16', async () => {
+  await run('a.csv', Buffer.from(`\uFEFF${csvOf('-97.74,30.27,1,Cañada Rd')}`, 'utf16le'));
+
+  const [best] = await lookUp(await signIn(), '1 Canada Rd');
+
+  expect(best.label).toBe('1 Cañada Rd, Austin, TX');
+});
+
+test('names the cause when a row’s letters are not Unicode', async () => {
+  const { skipped } = await run('a.csv', Buffer.from(csvOf('-97.74,30.27,1,Cañada Rd'), 'latin1'));
+
+  expect([...skipped.keys()]).toEqual(['unreadable letters; save the file as UTF-8']);
+});

@@ -7,6 +7,7 @@ import { positionOf } from './position.ts';
 import { readRecords } from './read-records.ts';
 import { runImport, type ImportReport, type OnProgress } from './run-import.ts';
 import { Skip, type SourceRecord } from './source-record.ts';
+import { streamedFile } from './text-file.ts';
 
 const BATCH_SIZE = 500;
 const MAX_ADDRESS_LENGTH = 200;
@@ -49,7 +50,7 @@ export function importAddresses(
   onProgress?: OnProgress,
 ): Promise<ImportReport> {
   return runImport(
-    readRecords(file, REQUIRED_COLUMNS),
+    readRecords(streamedFile(file), REQUIRED_COLUMNS),
     { batchSize: BATCH_SIZE, read: readAddress, save: (batch) => insertAddresses(db, batch) },
     onProgress,
   );

@@ -1,11 +1,11 @@
-import type { PlaceCategory, Point } from '@wagabout/contract';
-import { sql, type Insertable } from 'kysely';
+import type { PlaceCategory, PlaceFields, Point } from '@wagabout/contract';
+import { sql } from 'kysely';
 import { PLACE_POINT } from '../places/place-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
 import { isWithinKm } from '../platform/database/geo.ts';
-import type { PlaceImports } from '../platform/database/tables.ts';
 
 export interface KnownPlaceRow extends Point {
+  id: string;
   name: string;
   category: PlaceCategory;
   reachKm: number;
@@ -28,12 +28,12 @@ export function selectKnownPlaces(
     .selectFrom('placeImports as imports')
     .innerJoin('places', 'places.id', 'imports.placeId')
     .select(['imports.name', 'imports.category', 'imports.lat', 'imports.lng', 'reachKm'])
-    .select(['amenities', 'sourceCredit'])
+    .select(['id', 'amenities', 'sourceCredit'])
     .where(isWithinKm({ lat: 'imports.lat', lng: 'imports.lng' }, center, km));
   return db
     .selectFrom('places')
     .select(['name', 'category', 'lat', 'lng', sql<number>`0`.as('reachKm')])
-    .select(['amenities', 'sourceCredit'])
+    .select(['id', 'amenities', 'sourceCredit'])
     .where(isWithinKm(PLACE_POINT, center, km))
     .unionAll(asImported)
     .execute();
@@ -41,7 +41,12 @@ export function selectKnownPlaces(
 
 export async function insertPlaceImport(
   db: Database,
-  row: Insertable<PlaceImports>,
+  placeId: string,
+  { name, category, point, reachKm }: PlaceFields & { reachKm: number },
 ): Promise<void> {
-  await db.insertInto('placeImports').values(row).execute();
+  await db
+    .insertInto('placeImports')
+    .values({ placeId, name, category, ...point, reachKm })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }

@@ -35,15 +35,20 @@ function isSameDogRun(place: ImportedPlace, known: KnownPlaceRow): boolean {
   return (
     gapKm(place, known) <= DUPLICATE_RADIUS_KM &&
     known.sourceCredit !== place.sourceCredit &&
-    [place, known].every(({ amenities }) => amenities?.includes('off_leash_area'))
+    [place, known].every(
+      ({ category, amenities }) => category === 'park' && amenities?.includes('off_leash_area'),
+    )
   );
 }
 
-export async function isKnownPlace(db: Database, place: ImportedPlace): Promise<boolean> {
+export async function findKnownPlace(
+  db: Database,
+  place: ImportedPlace,
+): Promise<KnownPlaceRow | undefined> {
   const rows = await selectKnownPlaces(db, place.point, SEARCH_RADIUS_KM);
   const spots = rows.map((row) => ({ ...row, point: row }));
   return (
-    findDuplicate(place, spots) !== undefined ||
-    rows.some((row) => isSameOutline(place, row) || isSameDogRun(place, row))
+    findDuplicate(place, spots) ??
+    rows.find((row) => isSameOutline(place, row) || isSameDogRun(place, row))
   );
 }

@@ -2,9 +2,9 @@ import { pipeline } from 'node:stream';
 import { parse, type Info } from 'csv-parse';
 import { noop, zipObject } from 'es-toolkit';
 import { missingColumns, type Columns } from './columns.ts';
-import { openFile } from './open-file.ts';
 import { missingPositionColumns } from './position.ts';
 import type { SourceRecord } from './source-record.ts';
+import type { TextFile } from './text-file.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
@@ -21,12 +21,11 @@ interface Header {
 }
 
 function readRows(
-  file: string,
+  file: TextFile,
   delimiter: string,
   to?: number,
 ): AsyncIterable<{ record: string[]; info: Info }> {
   const parser = parse({
-    bom: true,
     delimiter,
     to,
     info: true,
@@ -36,10 +35,10 @@ function readRows(
     relax_quotes: true,
     skip_records_with_empty_values: true,
   });
-  return pipeline(openFile(file), parser, noop);
+  return pipeline(file.open(), parser, noop);
 }
 
-async function findHeader(file: string, required: Columns): Promise<Header> {
+async function findHeader(file: TextFile, required: Columns): Promise<Header> {
   const missingFrom = (names: string[]): string[] => [
     ...missingColumns(required, names),
     ...missingPositionColumns(names),
@@ -55,7 +54,7 @@ async function findHeader(file: string, required: Columns): Promise<Header> {
   throw new Error(`The file has no column for: ${fewestMissing.join(', ')}.`);
 }
 
-export async function* readCsv(file: string, required: Columns): AsyncGenerator<SourceRecord> {
+export async function* readCsv(file: TextFile, required: Columns): AsyncGenerator<SourceRecord> {
   const { names, delimiter, line } = await findHeader(file, required);
   for await (const { record, info } of readRows(file, delimiter)) {
     if (info.lines <= line) continue;

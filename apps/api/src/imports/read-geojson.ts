@@ -2,8 +2,8 @@ import { createInterface } from 'node:readline';
 import { json } from 'node:stream/consumers';
 import { attempt, mapValues } from 'es-toolkit';
 import { z } from 'zod';
-import { openFile } from './open-file.ts';
 import type { SourceRecord } from './source-record.ts';
+import type { TextFile } from './text-file.ts';
 
 const featureSchema = z.object({
   type: z.literal('Feature'),
@@ -21,14 +21,14 @@ function toRecord(value: unknown, where: string): SourceRecord {
   return { where, values, geometry: feature.geometry };
 }
 
-async function* readLines(file: string): AsyncGenerator<SourceRecord> {
-  const input = openFile(file);
+async function* readLines(file: TextFile): AsyncGenerator<SourceRecord> {
+  const input = file.open();
   let lineNumber = 0;
   try {
     for await (const line of createInterface({ input, crlfDelay: Infinity })) {
       lineNumber += 1;
       if (line.trim() === '') continue;
-      const [, value] = attempt((): unknown => JSON.parse(line.trim()));
+      const [, value] = attempt((): unknown => JSON.parse(line));
       yield toRecord(value, `line ${lineNumber}`);
     }
   } finally {
@@ -37,14 +37,14 @@ async function* readLines(file: string): AsyncGenerator<SourceRecord> {
 }
 
 /** OpenAddresses names its line files .geojson too, so there the first line has to tell. */
-async function hasOneFeatureALine(file: string): Promise<boolean> {
-  if (/(jsonl|ndjson)(\.gz)?$/i.test(file)) return true;
+async function hasOneFeatureALine(file: TextFile): Promise<boolean> {
+  if (/(jsonl|ndjson)(\.gz)?$/i.test(file.name)) return true;
   for await (const first of readLines(file)) return first.fault === undefined;
   return false;
 }
 
-async function readCollection(file: string): Promise<SourceRecord[]> {
-  const document = await json(openFile(file)).catch((error: Error) => {
+async function readCollection(file: TextFile): Promise<SourceRecord[]> {
+  const document = await json(file.open()).catch((error: Error) => {
     throw new Error(`The file can’t be read as JSON: ${error.message}`);
   });
   const { data: collection } = collectionSchema.safeParse(document);
@@ -52,6 +52,6 @@ async function readCollection(file: string): Promise<SourceRecord[]> {
   return collection.features.map((feature, index) => toRecord(feature, `feature ${index + 1}`));
 }
 
-export async function* readGeoJson(file: string): AsyncGenerator<SourceRecord> {
+export async function* readGeoJson(file: TextFile): AsyncGenerator<SourceRecord> {
   yield* (await hasOneFeatureALine(file)) ? readLines(file) : await readCollection(file);
 }

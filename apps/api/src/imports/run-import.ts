@@ -1,11 +1,16 @@
-import { Skip, type SourceRecord } from './source-record.ts';
+import { Skip, type LeaveOut, type SourceRecord } from './source-record.ts';
+
+/** How often each thing happened, and where it first did. */
+export type Tally = Map<string, { count: number; firstAt: string }>;
 
 export interface ImportReport {
   read: number;
   added: number;
   alreadyThere: number;
-  /** By reason, with where the first one is. */
-  skipped: Map<string, { count: number; firstAt: string }>;
+  /** Whole records, by reason. */
+  skipped: Tally;
+  /** Parts of records. */
+  leftOut: Tally;
 }
 
 /** Called after each batch, the last time with the final counts. */
@@ -14,9 +19,14 @@ export type OnProgress = (report: ImportReport) => void;
 interface Importer<Item> {
   batchSize: number;
   /** Throws a `Skip` to leave the record out. */
-  read(record: SourceRecord): Item;
+  read(record: SourceRecord, leaveOut: LeaveOut): Item;
   /** Resolves to how many were new. */
   save(batch: Item[]): Promise<number>;
+}
+
+function addTo(tally: Tally, what: string, { where }: SourceRecord): void {
+  const { count = 0, firstAt = where } = tally.get(what) ?? {};
+  tally.set(what, { count: count + 1, firstAt });
 }
 
 /** Holds one batch at a time. Each is saved as it fills, so a stopped import can be run again. */
@@ -25,7 +35,13 @@ export async function runImport<Item>(
   importer: Importer<Item>,
   onProgress?: OnProgress,
 ): Promise<ImportReport> {
-  const report: ImportReport = { read: 0, added: 0, alreadyThere: 0, skipped: new Map() };
+  const report: ImportReport = {
+    read: 0,
+    added: 0,
+    alreadyThere: 0,
+    skipped: new Map(),
+    leftOut: new Map(),
+  };
   let batch: Item[] = [];
 
   async function saveBatch(): Promise<void> {
@@ -40,11 +56,10 @@ export async function runImport<Item>(
     report.read += 1;
     try {
       if (record.fault) throw new Skip(record.fault);
-      batch.push(importer.read(record));
+      batch.push(importer.read(record, (what) => addTo(report.leftOut, what, record)));
     } catch (error) {
       if (!(error instanceof Skip)) throw error;
-      const { count = 0, firstAt = record.where } = report.skipped.get(error.message) ?? {};
-      report.skipped.set(error.message, { count: count + 1, firstAt });
+      addTo(report.skipped, error.message, record);
     }
     if (batch.length === importer.batchSize) await saveBatch();
   }

@@ -12,3 +12,6 @@ export interface SourceRecord {
 
 /** Leaves one record out. The message is the reason, under which the report counts it. */
 export class Skip extends Error {}
+
+/** Reports a part of a record that could not be used, while the rest of it is. */
+export type LeaveOut = (what: string) => void;

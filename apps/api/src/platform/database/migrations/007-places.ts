@@ -48,7 +48,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       reach_km float8 not null
     );
     create index place_imports_point on place_imports (lat, lng);
-    create index place_imports_place on place_imports (place_id);
+    create unique index place_imports_place on place_imports (place_id, lat, lng);
 
     create table place_confirmations (
       place_id uuid not null references places on delete cascade,
