@@ -1,8 +1,12 @@
+import { subDays } from 'date-fns/subDays';
 import type { Context } from '../platform/context.ts';
 import type { Job } from '../platform/jobs/job.ts';
 import { downloadFeed } from './download-feed.ts';
-import { insertNewArticles } from './news-queries.ts';
+import { deleteArticlesUnlistedSince, storeArticles } from './news-queries.ts';
 import { readArticles } from './read-articles.ts';
+
+/** Counted from when a feed last carried the article, or it would only be collected again. */
+const DAYS_KEPT = 90;
 
 interface FeedOutcome {
   url: string;
@@ -19,11 +23,12 @@ export async function collectNews(
   for (const url of feedUrls) {
     try {
       const articles = readArticles(await downloadFeed(url), url, clock.now());
-      outcomes.push({ url, added: await insertNewArticles(db, articles) });
+      outcomes.push({ url, added: await storeArticles(db, articles, clock.now()) });
     } catch (error) {
       outcomes.push({ url, added: 0, problem: String(error) });
     }
   }
+  await deleteArticlesUnlistedSince(db, subDays(clock.now(), DAYS_KEPT));
   return outcomes;
 }
 

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { allItems } from '../testing/client.ts';
+import { setServerTime } from '../testing/controls.ts';
+import { hoursFromNow } from '../testing/events.ts';
 import { collectFrom, rssFeed, rssItem, whileServing } from '../testing/feeds.ts';
 import { signIn } from '../testing/owners.ts';
 import { serverForTests } from '../testing/server.ts';
@@ -28,11 +30,41 @@ test('lists articles from RSS and Atom feeds, newest first', async () => {
   ]);
 });
 
-test('an article is stored once, across runs, feeds and tracking tags', async () => {
-  const tracked = rssItem({ link: 'https://bark.example/leash?utm_source=rss&amp;utm_medium=rss' });
-  await collectFrom(rssFeed([rssItem(), rssItem()]));
+const dated = (day) => `<pubDate>${day} Mar 2025 09:00 GMT</pubDate>`;
 
-  expect(await newsFrom(rssFeed(), rssFeed([tracked]))).toHaveLength(1);
+test.each([
+  ['unchanged', {}],
+  [
+    'retitled, with tracking tags',
+    { title: 'Walking', link: 'https://bark.example/leash?utm_source=rss&amp;fbclid=1' },
+  ],
+  ['under another link', { title: 'Loose-Leash Walking', link: 'https://relay.example/?id=7' }],
+])('an article that comes again %s is listed once', async (_how, again) => {
+  await collectFrom(rssFeed([rssItem({ more: dated(1) })]));
+
+  expect(await newsFrom(rssFeed([rssItem({ more: dated(1), ...again })]))).toHaveLength(1);
+});
+
+test('an article that one feed carries twice is listed once', async () => {
+  expect(await newsFrom(rssFeed([rssItem(), rssItem()]))).toHaveLength(1);
+});
+
+test('a column that reuses its headline is listed each time', async () => {
+  const issues = [1, 8].map((day) =>
+    rssItem({ title: 'Dog of the week', link: `https://bark.example/${day}`, more: dated(day) }),
+  );
+
+  expect(await newsFrom(rssFeed(issues))).toHaveLength(2);
+});
+
+test.each([
+  [89, 2],
+  [91, 1],
+])('%i days after one of two articles left its feed, %i are listed', async (days, count) => {
+  await collectFrom(rssFeed(), ATOM_FEED);
+  await setServerTime(hoursFromNow(days * 24));
+
+  expect(await newsFrom(rssFeed())).toHaveLength(count);
 });
 
 test.each([
@@ -77,6 +109,7 @@ test.each([
     'https://bark.example/a.jpg',
   ],
   ['<enclosure url="https://bark.example/b.jpg" type="image/jpeg"/>', 'https://bark.example/b.jpg'],
+  ['<enclosure url="http://bark.example/c.jpg" type="image/jpeg"/>', 'https://bark.example/c.jpg'],
   ['<enclosure url="file:///c.jpg" type="image/jpeg"/>', null],
 ])('the picture of %s is %s', async (more, imageUrl) => {
   expect((await articleFrom({ more })).imageUrl).toBe(imageUrl);

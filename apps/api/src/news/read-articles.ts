@@ -4,7 +4,7 @@ import { compile } from 'html-to-text';
 import type { Article } from './news-queries.ts';
 
 const LIMITS = { articles: 200, text: 300, link: 2000 };
-const TRACKING_PARAMETER = /^utm_/;
+const TRACKING_PARAMETER = /^(utm_.*|fbclid|gclid|mc_cid|mc_eid)$/i;
 
 const htmlToText = compile({
   wordwrap: false,
@@ -30,6 +30,13 @@ function toWebLink(link: string | null | undefined, feedUrl: string): string | n
   return url.href.length <= LIMITS.link ? url.href : null;
 }
 
+/** Phones refuse plain http pictures, so ask for https, unless the feed itself came that way. */
+function toPictureLink(link: string | undefined, feedUrl: string): string | null {
+  const url = toWebLink(link, feedUrl);
+  if (!url || new URL(url).origin === new URL(feedUrl).origin) return url;
+  return url.replace(/^http:/, 'https:');
+}
+
 /** A future date would pin an article to the top, and 1970 is how some feeds say that they have none. */
 function toSensibleDate(date: Date | null, now: Date): Date {
   return date && date.getUTCFullYear() > 1970 && date <= now ? date : now;
@@ -46,6 +53,6 @@ export function readArticles(xml: string, feedUrl: string, now: Date): Article[]
     if (!title || !url) return [];
 
     const publishedAt = toSensibleDate(item.published ?? item.updated, now);
-    return { title, source, url, imageUrl: toWebLink(item.image?.url, feedUrl), publishedAt };
+    return { title, source, url, imageUrl: toPictureLink(item.image?.url, feedUrl), publishedAt };
   });
 }
