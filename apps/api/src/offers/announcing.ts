@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
+import { deleteNotificationsAbout } from '../notifications/notification-queries.ts';
 import { notify } from '../notifications/notify.ts';
-import { inTransaction } from '../platform/context.ts';
+import { inTransaction, type Context } from '../platform/context.ts';
 import { EVERY_MINUTE, type Job } from '../platform/jobs/job.ts';
-import { markOffersAnnounced } from './offer-queries.ts';
+import { markOffersAnnounced, updateOffer } from './offer-queries.ts';
 
 /** `notify` leaves out those who have not turned offers on. */
 const EVERY_OWNER = sql<boolean>`true`;
@@ -25,3 +26,9 @@ export const announceOffersJob: Job = {
       }
     }),
 };
+
+/** Takes an offer out of Activity. It is announced afresh if it starts again. */
+export async function withdrawAnnouncement({ db }: Context, offerId: string): Promise<void> {
+  await deleteNotificationsAbout(db, 'offer', offerId);
+  await updateOffer(db, offerId, { announced: false });
+}

@@ -117,6 +117,30 @@ test('owners are told once when an offer starts, even if it is edited', async ()
   expect(await activityOf(subscriber)).toHaveLength(1);
 });
 
+async function postponedOffer() {
+  const staff = await newStaff();
+  const offer = await newOffer(staff);
+  await finishJobs();
+  return (await edit(staff, offer, { title: 'Spring sale', startsAt: hoursFromNow(24) })).body;
+}
+
+test('a postponed offer leaves Activity', async () => {
+  const subscriber = await newSubscriber();
+
+  await postponedOffer();
+
+  expect(await activityOf(subscriber)).toEqual([]);
+});
+
+test('owners are told of a postponed offer at its new start', async () => {
+  const subscriber = await newSubscriber();
+
+  await setServerTime((await postponedOffer()).startsAt);
+  await runJob('announce-offers');
+
+  expect(await activityOf(subscriber)).toMatchObject([{ title: 'Spring sale' }]);
+});
+
 test('a deleted offer leaves the list and Activity', async () => {
   const [staff, subscriber] = [await newStaff(), await newSubscriber()];
   const { id } = await newOffer(staff);

@@ -2,13 +2,12 @@ import type { Offer, OfferFields, Page, PageQuery } from '@wagabout/contract';
 import { isAfter } from 'date-fns/isAfter';
 import { invariant } from 'es-toolkit';
 import { recordStaffAction } from '../moderation/staff-actions.ts';
-import { deleteNotificationsAbout } from '../notifications/notification-queries.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { toPage } from '../platform/database/paging.ts';
 import { forbidden, invalid, notFound } from '../platform/errors.ts';
 import { enqueue } from '../platform/jobs/job.ts';
 import type { Viewer } from '../platform/viewer.ts';
-import { announceOffersJob } from './announcing.ts';
+import { announceOffersJob, withdrawAnnouncement } from './announcing.ts';
 import {
   deleteOffer,
   insertOffer,
@@ -108,6 +107,7 @@ export function editOffer(
     const edited = { startsAt, endsAt, ...changes };
     requireEndAfterStart(edited);
 
+    if (isAfter(edited.startsAt, context.clock.now())) await withdrawAnnouncement(context, id);
     const row = await updateOffer(context.db, id, edited);
     await recordStaffAction(context, viewer, 'offer_edited', { title: row.title });
     return toOffer(row, context.clock.now());
@@ -117,8 +117,8 @@ export function editOffer(
 export function removeOffer(context: Context, viewer: Viewer, id: string): Promise<void> {
   return inTransaction(context, async (context) => {
     const { title } = await lockManagedOffer(context, viewer, id);
+    await withdrawAnnouncement(context, id);
     await deleteOffer(context.db, id);
-    await deleteNotificationsAbout(context.db, 'offer', id);
     await recordStaffAction(context, viewer, 'offer_deleted', { title });
   });
 }

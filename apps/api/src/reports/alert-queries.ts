@@ -31,3 +31,12 @@ export function isInAlertRange(point: Point, now: Date): RawBuilder<boolean> {
   const last = isWithinKm({ lat: 'users.lastLat', lng: 'users.lastLng' }, point, ALERT_RADIUS_KM);
   return sql<boolean>`(${home} or (${last} and users.last_point_at > ${lastPointCutoff(now)}))`;
 }
+
+export async function deleteExpiredAlerts(db: Database, now: Date): Promise<void> {
+  await db
+    .deleteFrom('notifications')
+    .using('reports')
+    .whereRef('reports.id', '=', 'notifications.subjectId')
+    .where('reports.expiresAt', '<=', now)
+    .execute();
+}

@@ -93,7 +93,7 @@ test('an alert whose job died midway goes out at the next scheduled run', async 
   const neighbor = await newOwner();
   await newReport(await newOwner());
   const dying = inTransaction(server.context, async (context) => {
-    await sendAlertsJob.run(context, {});
+    await sendAlertsJob.run(context);
     throw new Error('Power cut');
   });
   await expect(dying).rejects.toThrow('Power cut');
@@ -131,4 +131,26 @@ test('taking a report down withdraws its alert', async () => {
   await takeDownReport(server.context, id);
 
   expect(await alertsOf(neighbor)).toEqual([]);
+});
+
+test('resolving a report withdraws its alert', async () => {
+  const [reporter, neighbor] = [await newOwner(), await newOwner()];
+  const { id } = await newReport(reporter);
+  await finishJobs();
+
+  await reporter.post(`/reports/${id}/resolve`);
+
+  expect(await alertsOf(neighbor)).toEqual([]);
+});
+
+test('an alert is withdrawn when its report expires, and stays when it was renewed', async () => {
+  const [reporter, neighbor] = [await newOwner(), await newOwner()];
+  const [lapsing, renewed] = [await newReport(reporter), await newReport(reporter)];
+  await finishJobs();
+  await reporter.post(`/reports/${renewed.id}/renew`);
+
+  await setServerTime(lapsing.expiresAt);
+  await runJob('withdraw-expired-alerts');
+
+  expect(await activityOf(neighbor)).toMatchObject([{ subject: { id: renewed.id } }]);
 });

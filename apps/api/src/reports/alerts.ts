@@ -1,7 +1,12 @@
 import { notify } from '../notifications/notify.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { EVERY_MINUTE, type Job } from '../platform/jobs/job.ts';
-import { isInAlertRange, lockNextReportToAlert, type ReportToAlert } from './alert-queries.ts';
+import {
+  deleteExpiredAlerts,
+  isInAlertRange,
+  lockNextReportToAlert,
+  type ReportToAlert,
+} from './alert-queries.ts';
 import { updateReport } from './report-queries.ts';
 
 function titleOf({ type, dogName }: ReportToAlert): string {
@@ -40,4 +45,11 @@ export const sendAlertsJob: Job = {
     let mayBeMore = true;
     while (mayBeMore) mayBeMore = await inTransaction(context, sendNextAlert);
   },
+};
+
+/** An alert carries the reporter's contact, which others may see only while the report is open. */
+export const withdrawExpiredAlertsJob: Job = {
+  name: 'withdraw-expired-alerts',
+  schedule: '20 9 * * *',
+  run: ({ db, clock }) => deleteExpiredAlerts(db, clock.now()),
 };

@@ -1,7 +1,7 @@
 import { reportEndpoints } from '@wagabout/contract';
 import type { Area } from '../platform/area.ts';
 import { route } from '../platform/http/route.ts';
-import { sendAlertsJob } from './alerts.ts';
+import { sendAlertsJob, withdrawExpiredAlertsJob } from './alerts.ts';
 import { postReport, renewReport, resolveReport } from './own-reports.ts';
 import { getReport, listNearbyReports, listOwnReports } from './report-view.ts';
 
@@ -22,5 +22,5 @@ export const reportsArea: Area = {
       renewReport(context, viewer, params.id),
     ),
   ],
-  jobs: [sendAlertsJob],
+  jobs: [sendAlertsJob, withdrawExpiredAlertsJob],
 };

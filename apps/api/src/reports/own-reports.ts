@@ -4,6 +4,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { max } from 'date-fns/max';
 import { lockUser } from '../accounts/account-queries.ts';
 import { selectDogsOf } from '../dogs/dog-queries.ts';
+import { deleteNotificationsAbout } from '../notifications/notification-queries.ts';
 import { requireOwnPhotos } from '../photos/photos.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { conflict, forbidden, invalid, overLimit } from '../platform/errors.ts';
@@ -90,9 +91,11 @@ function changeOwnReport(
 }
 
 export function resolveReport(context: Context, viewer: Viewer, id: string): Promise<Report> {
-  return changeOwnReport(context, viewer, id, ({ db }) =>
-    updateReport(db, id, { status: 'resolved' }),
-  );
+  return changeOwnReport(context, viewer, id, async ({ db }) => {
+    await updateReport(db, id, { status: 'resolved' });
+    // Or a phone that was switched off would still raise the alarm for a dog that is home.
+    await deleteNotificationsAbout(db, 'alert', id);
+  });
 }
 
 export function renewReport(context: Context, viewer: Viewer, id: string): Promise<Report> {

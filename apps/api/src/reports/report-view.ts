@@ -14,7 +14,7 @@ import {
 } from './report-view-queries.ts';
 
 export function reportNotFound(): Refusal {
-  return notFound('This report isn’t on Wagabout any more.');
+  return notFound('This report isn’t on Wagabout anymore.');
 }
 
 function statusOf({ status, expiresAt }: ReportRow, now: Date): Report['status'] {
