@@ -5,8 +5,10 @@ const DOGS = ['Shih Tzu', 'Shitzu', 'Cocker Spaniel', 'Cockapoo', 'bassett', 'Bo
 const PEOPLE = ['Dick', 'Dickson', 'Cummings', 'Hancock', 'Annalise', 'Anusha', 'Fagan', 'Fukuda'];
 const PLACES = ['Scunthorpe', 'Toppenish', 'Dick’s Drive-In', 'Van Dyke Park', 'Suite 455'];
 const TITLES = ['Cocktail hour', 'Kung Fu pups', 'Pussy Willow walk'];
+const SPELLINGS = ['Shih-Tzu', 'Shit-zu', 'Cock-a-poo', 'Cocker Spaniel mix'];
+const LANDMARKS = ['Gato Negro', 'Dick Nichols Park', 'Dickies Arena', 'Dyke Marsh'];
 
-test.each([...DOGS, ...PEOPLE, ...PLACES, ...TITLES])('lets “%s” through', (name) => {
+test.each([...DOGS, ...PEOPLE, ...PLACES, ...TITLES, ...SPELLINGS, ...LANDMARKS])('lets “%s” through', (name) => {
   expect(() => requireDecentWords({ name })).not.toThrow();
 });
 

@@ -4,8 +4,8 @@ import type { MatchPayload } from 'obscenity';
 import { invalid } from '../platform/errors.ts';
 
 /** Breeds, people and places whose whole name is on the list of obscenities. */
-const REAL_WORDS = /^(bich|cockers?|cummings?|cumm?ins?|dicks?|dicky|felch|fu|hooker|scat)$/;
-const REAL_PHRASES = ['pussy willow', 'shit zu', 'shit tzu', 'van dyke'];
+const REAL_WORDS = /^(bich|cockers?|cumm?ing?s?|dick(s|y|ies)?|fagin|felch|fu|hooker|negros?|scat)$/;
+const REAL_PHRASES = ['cock a poo', 'cock & bull', 'dyke marsh', 'pussy cat', 'pussy willow', 'shit tzu', 'shit zu', 'van dyke'];
 
 /** An obscenity stays one with these around it. Among other letters it is chance: Scunthorpe. */
 const STARTS = /^(bull|dip|dog|dumb|horse|jack|mother)?$/i;
@@ -32,7 +32,8 @@ function isMeant(text: string, { startIndex, endIndex }: MatchPayload): boolean 
 
 /** For the names and titles that strangers see. Takes each text under its field's name. */
 export function requireDecentWords(fields: Record<string, string | undefined>): void {
-  for (const [field, text = ''] of Object.entries(fields)) {
+  for (const [field, typed = ''] of Object.entries(fields)) {
+    const text = typed.replaceAll('-', ' ');
     if (matcher.getAllMatches(text).some((match) => isMeant(text, match))) {
       throw invalid({ [field]: 'Other owners see this, so please choose kinder words.' });
     }
