@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { expect, test } from 'vitest';
 import { runJob, setServerTime } from '../testing/controls.ts';
-import { newOwner } from '../testing/owners.ts';
+import { newDog, newOwner, signIn } from '../testing/owners.ts';
 import { AUSTIN, kmNorth } from '../testing/points.ts';
 import { serverForTests } from '../testing/server.ts';
 
@@ -31,6 +31,16 @@ test('clearing the last point makes home the origin again', async () => {
 
   expect(await accountOf(owner)).toMatchObject({ origin: AUSTIN, lastPoint: null });
   expect(await distanceTo(owner)).toBe(0.5);
+});
+
+test('an owner with no home is nowhere once their last point is cleared', async () => {
+  const owner = await signIn();
+  await owner.put('/me/location', kmNorth(8));
+  const dog = await newDog(owner);
+
+  await owner.delete('/me/location');
+
+  expect(await distanceTo({ dog })).toBeNull();
 });
 
 test('a last point just under 7 days old is still the origin', async () => {

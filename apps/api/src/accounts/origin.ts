@@ -26,9 +26,7 @@ export function requireOrigin(viewer: Viewer): Point {
 
 export async function refreshPublicPoint({ db, clock }: Context, user: UserRow): Promise<void> {
   const origin = originOf(user, clock.now());
-  if (!origin) return;
-
-  const { lat, lng } = publicPointOf(origin);
+  const { lat, lng } = origin ? publicPointOf(origin) : { lat: null, lng: null };
   if (lat === user.publicLat && lng === user.publicLng) return;
   await updateUser(db, user.id, { publicLat: lat, publicLng: lng });
 }
