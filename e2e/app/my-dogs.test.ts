@@ -1,6 +1,6 @@
 import { allItems } from '@wagabout/api/testing/client';
 import { newOwner } from '@wagabout/api/testing/owners';
-import { addPhoto, expectGone, field, shown, tap, tapThrough, type } from './support/gestures';
+import { addPhoto, expectGone, field, isShown, setSwitch, shown, tap, tapThrough, type } from './support/gestures';
 import { openAppAs } from './support/phone';
 
 async function openEditor(owner, entry) {
@@ -54,6 +54,39 @@ test('a failed upload can be retried', async () => {
 
   await shown('My dogs');
   expect((await allItems(owner, '/me/dogs'))[0].photoKeys).toHaveLength(2);
+});
+
+test('a photo that the server refuses is explained, and offers no retry', async () => {
+  const phone = await openEditor(await newOwner(), 'Golden Retriever');
+  const refusal = { code: 'invalid', message: 'Choose a photo of 5 MB or less.' };
+  phone.services.photos.upload.mockResolvedValueOnce({ status: 422, body: JSON.stringify(refusal) });
+
+  await addPhoto();
+
+  await shown(refusal.message);
+  expect(isShown('Retry upload')).toBe(false);
+  await tap('Remove photo');
+  await expectGone(refusal.message);
+});
+
+test('any photo can be made the main one', async () => {
+  const owner = await newOwner();
+  await openEditor(owner, 'Golden Retriever');
+  await addPhoto();
+
+  await tapThrough('Photo 2', 'Make this the main photo', 'Save');
+
+  await expectGone('Save');
+  expect((await allItems(owner, '/me/dogs'))[0].photoKeys[1]).toBe(owner.dog.photoKeys[0]);
+});
+
+test('a hidden dog is marked in the list', async () => {
+  await openEditor(await newOwner(), 'Golden Retriever');
+
+  await setSwitch('Show in Nearby', false);
+  await tap('Save');
+
+  expect(await shown('Hidden')).toBeOnTheScreen();
 });
 
 test('closing a changed form asks first', async () => {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
 import { Spinner } from '@/components/ui/Spinner';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -48,6 +49,11 @@ export function PhotoTile({ slot, index, photos }: Props): ReactNode {
         ) : (
           <Photo photoKey={slot.id} style={styles.fill} />
         )}
+        {index === 0 && photos.slots.length > 1 && (
+          <View style={styles.badge}>
+            <Pill label={t('photos.first')} />
+          </View>
+        )}
         {slot.key === null && slot.problem === null && (
           <View style={scrim}>
             <Spinner color="onScrim" />
@@ -57,7 +63,15 @@ export function PhotoTile({ slot, index, photos }: Props): ReactNode {
           </View>
         )}
       </Tappable>
-      {slot.problem !== null && (
+      {slot.isUnusable && (
+        <Tappable onPress={() => photos.remove(slot)} style={scrim}>
+          <Icon name="trash-outline" color="onScrim" />
+          <Text variant="captionStrong" color="onScrim" centered>
+            {t('photos.remove')}
+          </Text>
+        </Tappable>
+      )}
+      {slot.problem !== null && !slot.isUnusable && (
         <>
           <Tappable onPress={() => photos.retry(slot)} style={scrim}>
             <Icon name="refresh" color="onScrim" />
@@ -107,6 +121,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   centered: { alignItems: 'center', justifyContent: 'center', gap: space.xs },
   dashed: { borderWidth: 2, borderStyle: 'dashed' },
+  badge: { position: 'absolute', left: space.xs, bottom: space.xs },
   corner: {
     position: 'absolute',
     top: 0,

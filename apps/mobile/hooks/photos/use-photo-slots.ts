@@ -1,6 +1,7 @@
+import { without } from 'es-toolkit/array';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSession } from '@/hooks/app/use-session';
-import { messageOf } from '@/lib/api/api-error';
+import { isInvalid, messageOf } from '@/lib/api/api-error';
 import { usePhotoPicker } from './use-photo-picker';
 
 export interface PhotoSlot {
@@ -11,6 +12,8 @@ export interface PhotoSlot {
   key: string | null;
   progress: number;
   problem: string | null;
+  /** The server will not take this file, so sending it again is no use. */
+  isUnusable?: boolean;
 }
 
 export interface PhotoSlots {
@@ -33,7 +36,8 @@ export function usePhotoSlots(
   const { api } = useSession();
   const pickPhotos = usePhotoPicker();
   const [slots, setSlots] = useState<PhotoSlot[]>(() =>
-    keys.map((key) => ({ id: key, isLocal: false, key, progress: 1, problem: null })),
+    // A draft may have been kept in the middle of an upload.
+    without(keys, NOT_UPLOADED).map((key) => ({ id: key, isLocal: false, key, progress: 1, problem: null })),
   );
 
   const tellForm = useEffectEvent((slotKeys: string[]) => {
@@ -49,7 +53,7 @@ export function usePhotoSlots(
       .uploadPhoto(uri, (progress) => change({ progress }))
       .then(
         (key) => change({ key }),
-        (error: unknown) => change({ problem: messageOf(error) }),
+        (error: unknown) => change({ problem: messageOf(error), isUnusable: isInvalid(error) }),
       );
   }
 

@@ -25,6 +25,11 @@ export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status !== null && error.status < 500;
 }
 
+/** What was sent is itself at fault. */
+export function isInvalid(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'invalid';
+}
+
 export function messageOf(error: unknown): string {
   return error instanceof ApiError ? error.message : t('common.errors.unexpected');
 }
