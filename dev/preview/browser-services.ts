@@ -8,7 +8,7 @@ import { connectivity, openSocket } from './network';
 import { photos } from './photos';
 import { push } from './push';
 import { sharing } from './sharing';
-import { storage, tokenStorage } from './storage';
+import { oldTokenStorage, storage, tokenStorage } from './storage';
 
 const serverUrl = String(process.env.EXPO_PUBLIC_SERVER_URL);
 
@@ -31,4 +31,5 @@ export const browserServices: Services = {
   }),
   storage,
   tokenStorage,
+  oldTokenStorage,
 };

@@ -10,8 +10,15 @@ export const storage: KeyValueStorage = {
   clear: async () => sessionStorage.clear(),
 };
 
-export const tokenStorage: TokenStorage = {
-  read: () => storage.getItem(TOKEN_KEY),
-  save: (token) => storage.setItem(TOKEN_KEY, token),
-  clear: () => storage.removeItem(TOKEN_KEY),
-};
+function tokenStorageIn(area: Storage): TokenStorage {
+  return {
+    read: async () => area.getItem(TOKEN_KEY),
+    save: async (token) => area.setItem(TOKEN_KEY, token),
+    clear: async () => area.removeItem(TOKEN_KEY),
+  };
+}
+
+export const tokenStorage = tokenStorageIn(sessionStorage);
+
+/** Signing out empties session storage, which this has to outlast. */
+export const oldTokenStorage = tokenStorageIn(localStorage);

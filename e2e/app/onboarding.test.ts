@@ -80,13 +80,24 @@ test('going on while offline says so and keeps what was typed', async () => {
   expect(await field('Display name')).toHaveDisplayValue('Alex');
 });
 
-test('quitting halfway resumes at the dog', async () => {
+test('quitting in the first step keeps what was typed there', async () => {
+  const phone = await signInOnNewPhone();
+  await fillInProfile();
+
+  await phone.restart();
+  await tap(NEXT);
+
+  expect(await shown('Add your dog')).toBeOnTheScreen();
+});
+
+test('quitting halfway through the dog resumes there', async () => {
   const phone = await signInOnNewPhone();
   await saveProfile();
+  await type('Name', 'Pepper');
 
   await phone.restart();
 
-  expect(await shown('Add your dog')).toBeOnTheScreen();
+  expect(await field('Name')).toHaveDisplayValue('Pepper');
 });
 
 test('a partner reaches Home without a dog', async () => {

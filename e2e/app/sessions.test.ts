@@ -3,7 +3,7 @@ import { markSuspended } from '@wagabout/api/testing/controls';
 import { neighbor } from '@wagabout/api/testing/nearby';
 import { newOwner } from '@wagabout/api/testing/owners';
 import { expectStored, storedOn } from './support/account';
-import { isShown, setSwitch, shown, tap, tapThrough } from './support/gestures';
+import { field, isShown, setSwitch, shown, tap, tapThrough, type } from './support/gestures';
 import { SIGN_IN, signInOnNewPhone } from './support/onboarding';
 import { newPhone, openAppAs } from './support/phone';
 
@@ -68,6 +68,45 @@ test('the next account on a phone sees nothing of the last', async () => {
 
   expect(isShown(/Biscuit/)).toBe(false);
   expect(storedOn(phone)).not.toContain('Biscuit');
+});
+
+const expectRevoked = (owner) =>
+  waitFor(async () => expect((await owner.get('/me')).status).toBe(401));
+
+test('signing out ends the session on the server', async () => {
+  const owner = await newOwner();
+  await openAppAs(owner);
+
+  await tapThrough('More', 'Sign out', 'Sign out');
+
+  await expectRevoked(owner);
+});
+
+test('a sign-out made offline reaches the server later, even after a restart', async () => {
+  const owner = await newOwner();
+  const phone = await openAppAs(owner, { isOnline: false });
+  await tapThrough('Sign out', 'Sign out');
+  await shown(SIGN_IN);
+
+  await phone.restart();
+  await phone.setOnline(true);
+
+  await expectRevoked(owner);
+  await waitFor(() => expect(phone.oldToken).toBeNull());
+});
+
+test('the next account on a phone gets none of the last one’s drafts', async () => {
+  const phone = await signInOnNewPhone();
+  await type('Display name', 'Alex');
+  await tapThrough('More actions', 'Sign out');
+  await shown('Sign out of Wagabout?');
+  await tap('Sign out');
+
+  phone.subject = 'priya';
+  await tap(SIGN_IN);
+
+  expect(await field('Display name')).toHaveDisplayValue('');
+  expect(storedOn(phone)).not.toContain('Alex');
 });
 
 test('an owner whose account cannot load can still sign out', async () => {

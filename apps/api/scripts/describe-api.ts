@@ -13,6 +13,7 @@ function describeEndpoint(endpoint: Endpoint, shapes: ShapeWriter): string {
   const facts = [
     `Access: \`${access}\`.`,
     rateLimit && `Rate limit: \`${rateLimit}\`.`,
+    endpoint.idempotent && 'Takes a UUID in `Idempotency-Key`, and repeats its first reply to it.',
     `Answers ${response ? (endpoint.status ?? 200) : 204}.`,
     isFile && `The reply is \`${response.contentType}\`.`,
   ];

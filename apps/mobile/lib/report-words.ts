@@ -8,7 +8,7 @@ export function describeDog({ breed, sex, size }: NonNullable<Report['dog']>): s
     sex: t(`myDogs.sex.${sex}`).toLowerCase(),
     size: t(`myDogs.size.${size}`).toLowerCase(),
   };
-  return t('reports.dogDetails', { breed, ...traits });
+  return t('reports.dogDetails', { breed: breed || t('reports.unknownBreed'), ...traits });
 }
 
 /** "Last seen 40 minutes ago" */

@@ -1,6 +1,7 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Overlays } from '@/components/ui/overlays/Overlays';
+import { useRevokeOldToken } from '@/hooks/account/use-revoke-old-token';
 import { useDeviceSignals } from '@/hooks/app/use-device-signals';
 import { useSessionState } from '@/hooks/app/use-session';
 import { useIncomingLinks } from '@/hooks/notifications/use-incoming-links';
@@ -25,6 +26,7 @@ export function SessionGate(): ReactNode {
   const { session, restore } = useSessionState();
   useDeviceSignals();
   useIncomingLinks();
+  useRevokeOldToken();
   useEffect(() => void restore(), [restore]);
 
   if (session === undefined) return null;

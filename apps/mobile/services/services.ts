@@ -25,6 +25,8 @@ export interface Services {
   signInProvider: SignInProvider;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
+  /** Holds a signed-out token until the server has revoked it. */
+  oldTokenStorage: TokenStorage;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { keyOf } from '@/lib/cache/query-keys';
 import { openSession, type Session } from '@/lib/session';
 import type { Services } from '@/services/services';
+import { createDraftStore } from './draft-store';
 
 const PENDING_LINK_KEY = 'pending-link';
 
@@ -16,12 +17,14 @@ export interface SessionState {
   restore(): Promise<void>;
   begin(token: string, account: Account): Promise<void>;
   end(): Promise<void>;
+  /** Ends a session that the server still honors, setting its token aside to be revoked. */
+  signOut(): Promise<void>;
 }
 
 export const SessionStoreContext = createContext<StoreApi<SessionState> | null>(null);
 
 export function createSessionStore(services: Services): StoreApi<SessionState> {
-  const { tokenStorage, storage, photos, push } = services;
+  const { tokenStorage, oldTokenStorage, storage, photos, push } = services;
 
   return createStore((set, get) => {
     const open = (token: string): Session => openSession(services, token, () => void get().end());
@@ -48,7 +51,9 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       async restore() {
         const token = await tokenStorage.read().catch(() => null);
         const keptLink = await storage.getItem(PENDING_LINK_KEY).catch(() => null);
-        set({ session: token ? open(token) : null, pendingLink: get().pendingLink ?? keptLink });
+        const session = token ? open(token) : null;
+        await session?.own(createDraftStore).persist.rehydrate();
+        set({ session, pendingLink: get().pendingLink ?? keptLink });
       },
       async begin(token, account) {
         // Again here, in case the app was killed halfway through the last sign-out.
@@ -62,6 +67,11 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
         get().session?.close();
         set({ session: null });
         await emptyPhone();
+      },
+      async signOut() {
+        const token = await tokenStorage.read();
+        if (token) await oldTokenStorage.save(token);
+        await get().end();
       },
     };
   });

@@ -17,6 +17,12 @@ function createSignal() {
   };
 }
 
+const tokenStorageIn = (phone, field) => ({
+  read: async () => phone[field],
+  save: async (token) => (phone[field] = token),
+  clear: async () => (phone[field] = null),
+});
+
 async function uploadTinyPhoto({ url, headers }) {
   const body = new FormData();
   body.append('file', new Blob([TINY_PNG]), 'photo.jpg');
@@ -35,6 +41,7 @@ export function newPhone(fields = {}) {
     /** Who signs in at the provider. Null cancels. */
     subject: randomUUID(),
     token: null,
+    oldToken: null,
     stored: new Map(),
     isOnline: true,
     locationPermission: 'granted',
@@ -130,11 +137,8 @@ export function newPhone(fields = {}) {
       removeItem: async (key) => void phone.stored.delete(key),
       clear: async () => phone.stored.clear(),
     },
-    tokenStorage: {
-      read: async () => phone.token,
-      save: async (token) => (phone.token = token),
-      clear: async () => (phone.token = null),
-    },
+    tokenStorage: tokenStorageIn(phone, 'token'),
+    oldTokenStorage: tokenStorageIn(phone, 'oldToken'),
   };
   return phone;
 }

@@ -12,7 +12,7 @@ export const dogEnergySchema = z.enum(['low', 'medium', 'high'], 'Choose an ener
 
 export const dogFieldsSchema = z.object({
   name: required(line(DOG_LIMITS.name), 'Enter your dog’s name.'),
-  breed: required(line(DOG_LIMITS.breed), 'Enter a breed, or choose Mixed breed.'),
+  breed: line(DOG_LIMITS.breed).optional(),
   birthDate: dateSchema.nullish(),
   sex: dogSexSchema,
   size: dogSizeSchema,
@@ -58,6 +58,7 @@ export const dogEndpoints = {
     body: dogFieldsSchema,
     response: dogSchema,
     status: 201,
+    idempotent: true,
   },
   update: {
     summary: 'Changes the fields that are sent.',

@@ -24,7 +24,11 @@ export interface Endpoint {
   /** Left out when the reply is an empty 204. */
   response?: z.ZodType | FileResponse;
   status?: 201;
+  /** Takes a UUID in `IDEMPOTENCY_HEADER`, so that a request whose reply was lost can be repeated. */
+  idempotent?: true;
 }
+
+export const IDEMPOTENCY_HEADER = 'idempotency-key';
 
 export type Endpoints = Record<string, Endpoint>;
 

@@ -111,5 +111,6 @@ export const announcementEndpoints = {
     body: announcementFieldsSchema,
     response: announcementSchema,
     status: 201,
+    idempotent: true,
   },
 } satisfies Endpoints;

@@ -136,6 +136,7 @@ export const eventEndpoints = {
     body: eventFieldsSchema,
     response: eventSchema,
     status: 201,
+    idempotent: true,
   },
   update: {
     summary: 'Changes the fields that are sent. `inviteeIds` invites more, and removes nobody.',
@@ -167,6 +168,7 @@ export const eventEndpoints = {
     body: eventChangesSchema,
     response: eventSchema,
     status: 201,
+    idempotent: true,
   },
   calendar: {
     summary: 'Gives the event as a calendar file, whose UID stays the same through edits.',

@@ -61,6 +61,7 @@ export const offerEndpoints = {
     body: offerFieldsSchema,
     response: offerSchema,
     status: 201,
+    idempotent: true,
   },
   update: {
     summary: 'Changes the fields that are sent. For the partner’s own staff, and Wagabout’s.',

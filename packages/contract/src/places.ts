@@ -74,6 +74,7 @@ export const placeEndpoints = {
     body: placeFieldsSchema,
     response: placeDetailSchema,
     status: 201,
+    idempotent: true,
   },
   get: {
     summary: 'Gives a place, and what the caller may do with it.',
@@ -111,6 +112,7 @@ export const placeEndpoints = {
     body: suggestedEditFieldsSchema,
     response: z.object({ id: idSchema }),
     status: 201,
+    idempotent: true,
   },
   sharePage: {
     summary: 'The web page that a shared place opens, which leads on to the app.',

@@ -72,6 +72,7 @@ export const reportEndpoints = {
     body: reportFieldsSchema,
     response: reportSchema,
     status: 201,
+    idempotent: true,
   },
   get: { ...oneReport, summary: 'Gives a report.', method: 'GET', path: '/reports/:id' },
   resolve: {

@@ -51,6 +51,7 @@ export const ticketEndpoints = {
     body: ticketFieldsSchema,
     response: ticketSchema,
     status: 201,
+    idempotent: true,
   },
   mine: {
     summary: 'Lists the caller’s tickets with their replies, newest first.',

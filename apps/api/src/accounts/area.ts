@@ -1,6 +1,7 @@
 import { accountEndpoints } from '@wagabout/contract';
 import type { Area } from '../platform/area.ts';
 import { route } from '../platform/http/route.ts';
+import { deleteOldReceiptsJob } from '../platform/idempotency/answer-once.ts';
 import { getAccount, setLastPoint, updateAccount } from './accounts.ts';
 import { deleteAccount } from './deletion.ts';
 import { lapseLastPointsJob } from './origin.ts';
@@ -22,5 +23,5 @@ export const accountsArea: Area = {
       setLastPoint(context, viewer, null),
     ),
   ],
-  jobs: [lapseLastPointsJob, endIdleSessionsJob],
+  jobs: [lapseLastPointsJob, endIdleSessionsJob, deleteOldReceiptsJob],
 };

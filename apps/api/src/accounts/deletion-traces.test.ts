@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { chatWith, newMessage } from '../testing/chat.ts';
 import { bodyOf } from '../testing/client.ts';
@@ -45,6 +46,8 @@ async function askForHelp(leaver, friend, staff) {
   await newFlag(friend, 'report', report, { reason: 'Quixote is home' });
   const ticket = await newTicket(leaver, { message: 'This is Zebulon.' });
   bodyOf(await staff.post(`/staff/tickets/${ticket.id}/reply`, { reply: 'Thanks, Zebulon.' }));
+  const thanks = { category: 'feedback', message: 'Quixote says thanks.' };
+  bodyOf(await leaver.post('/tickets', thanks, { 'idempotency-key': randomUUID() }));
 }
 
 async function getInTrouble(leaver, _friend, staff) {

@@ -18,6 +18,12 @@ test('returns the dog that was added', async () => {
   });
 });
 
+test.each(['', undefined])('takes a dog whose breed is %j', async (breed) => {
+  const reply = await addDog(await newOwner(), { breed });
+
+  expect(reply).toMatchObject({ status: 201, body: { breed: '' } });
+});
+
 test.each([
   ['name', '   '],
   ['name', 'x'.repeat(31)],

@@ -7,13 +7,14 @@ async function read(response) {
 
 /** Calls the test server over HTTP. Each call resolves to `{ status, body, headers }`. */
 export function clientFor(token, serverUrl) {
-  const call = (method) => async (path, body) => {
+  const call = (method) => async (path, body, headers) => {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch((serverUrl ?? process.env.TEST_SERVER_URL) + path, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
         ...(isJson && { 'content-type': 'application/json' }),
+        ...headers,
       },
       body: isJson ? JSON.stringify(body) : body,
     });

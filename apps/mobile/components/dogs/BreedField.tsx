@@ -12,7 +12,7 @@ export function BreedField({ control }: { control: Control<DogFields> }): ReactN
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'breed' });
   const [wasFocused, setWasFocused] = useState(false);
-  const suggestions = wasFocused ? suggestBreeds(field.value) : [];
+  const suggestions = wasFocused ? suggestBreeds(field.value ?? '') : [];
 
   return (
     <View>

@@ -22,6 +22,7 @@ export function useProfileEditor(onSaved?: () => void): Editor<ProfileFields> {
   return useEditor({
     schema: profileFieldsSchema,
     defaults: { displayName, homeCity: homeCity ?? '', homePoint: homePoint ?? undefined },
+    draftName: 'profile',
     async save(fields) {
       const body = { ...fields, homePoint: await homePointFor(fields.homePoint) };
       setAccount(await update({ body }));

@@ -42,7 +42,7 @@ export function useHistory(id: string): History {
 
   /** Resolves to whether more lie beyond the page. */
   async function fetchPage(query: MessageRange, signal?: AbortSignal): Promise<boolean> {
-    const page = await api.call(chatEndpoints.messages, { params: { id }, query }, signal);
+    const page = await api.call(chatEndpoints.messages, { params: { id }, query }, { signal });
     addToHistory(id, page.items);
     return page.nextCursor !== null;
   }

@@ -1,6 +1,7 @@
 import { accountEndpoints, dogEndpoints, dogFieldsSchema } from '@wagabout/contract';
 import type { Dog, DogFields } from '@wagabout/contract';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '@/hooks/account/use-account';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { useWrite } from '@/hooks/server/use-write';
@@ -17,6 +18,7 @@ interface DogEditor extends Editor<DogFields> {
 export function useDogEditor(dog: Dog | undefined, onSaved?: () => void): DogEditor {
   const { t } = useTranslation();
   const { confirm } = useOverlays();
+  const isOnboarding = useAccount().onboardingStep !== 'done';
   const createDog = useWrite(dogEndpoints.create, [...OUTDATED, accountEndpoints.get]);
   const updateDog = useWrite(dogEndpoints.update, OUTDATED);
   const removeDog = useWrite(dogEndpoints.remove, OUTDATED);
@@ -24,6 +26,7 @@ export function useDogEditor(dog: Dog | undefined, onSaved?: () => void): DogEdi
   const editor = useEditor({
     schema: dogFieldsSchema,
     defaults: dog ?? NEW_DOG,
+    draftName: `dog:${dog?.id ?? (isOnboarding ? 'first' : 'new')}`,
     save: (body) => (dog ? updateDog({ params: { id: dog.id }, body }) : createDog({ body })),
     onSaved,
   });

@@ -23,6 +23,11 @@ export interface EventEditor extends Editor<EventDraft, EventFields> {
   keepLength(from: WallClock, to: WallClock): void;
 }
 
+/** Each way into the editor has its own draft, so a play date never opens on another's guests. */
+function draftNameOf({ event, copyOf, invitee, placeId, official }: EventEditorParams): string {
+  return ['event', event?.id, copyOf?.id, invitee?.id, placeId, official].join(':');
+}
+
 export function useEventEditor(params: EventEditorParams): EventEditor {
   const { event, copyOf, placeId, picked } = params;
   const stack = useStack();
@@ -36,6 +41,7 @@ export function useEventEditor(params: EventEditorParams): EventEditor {
   const editor = useEditor({
     schema: eventDraftSchema(account.timeZone, event),
     defaults: useFirstDraft(params),
+    draftName: draftNameOf(params),
     save(body): Promise<Event> {
       if (event) return update({ params: { id: event.id }, body });
       return copyOf ? hostAgain({ params: { id: copyOf.id }, body }) : create({ body });

@@ -1,15 +1,19 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/hooks/app/use-overlays';
 
 /** Asks before ✕ or the back button throws changes away. Returns how to stop asking. */
-export function useDiscardGuard(hasChanges: boolean): () => void {
+export function useDiscardGuard(hasChanges: boolean, onLeave: () => void): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirm } = useOverlays();
   const isLifted = useRef(false);
 
+  useEffect(
+    () => (hasChanges ? undefined : navigation.addListener('beforeRemove', onLeave)),
+    [hasChanges, navigation, onLeave],
+  );
   usePreventRemove(hasChanges, async ({ data }) => {
     const mayLeave =
       isLifted.current ||
@@ -20,7 +24,9 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
         cancelLabel: t('common.discard.cancel'),
         destructive: true,
       }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (!mayLeave) return;
+    onLeave();
+    navigation.dispatch(data.action);
   });
 
   return () => {

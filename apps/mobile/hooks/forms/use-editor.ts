@@ -1,17 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import type { DefaultValues, FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
+import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
 import { ApiError, messageOf } from '@/lib/api/api-error';
 import { useDiscardGuard } from './use-discard-guard';
+import { useDraft } from './use-draft';
 
 interface EditorOptions<Values extends FieldValues, Parsed, Saved> {
   schema: z.ZodType<Parsed, Values>;
   defaults: DefaultValues<NoInfer<Values>>;
+  /** Keeps unsaved changes on the phone under this name, in case the app is closed. */
+  draftName?: string;
   save(fields: Parsed): Promise<Saved>;
   /** Goes back unless told otherwise. */
   onSaved?(saved: Saved): void;
@@ -33,22 +37,35 @@ export interface Editor<Values extends FieldValues, Parsed = Values> extends Edi
 export function useEditor<Values extends FieldValues, Parsed, Saved>({
   schema,
   defaults,
+  draftName,
   save,
   onSaved,
 }: EditorOptions<Values, Parsed, Saved>): Editor<Values, Parsed> {
   const { t } = useTranslation();
   const stack = useStack();
+  const { toast } = useOverlays();
+  const draft = useDraft(draftName, defaults);
   const form = useForm<Values, unknown, Parsed>({
     resolver: zodResolver(schema),
-    defaultValues: defaults,
+    defaultValues: { ...defaults, ...draft.restored },
   });
   const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
-  const liftGuard = useDiscardGuard(isDirty);
+  const liftGuard = useDiscardGuard(isDirty || draft.restored !== undefined, draft.drop);
   const [failure, setFailure] = useState<string | null>(null);
   const hasMarkedFields = isSubmitted && Object.keys(errors).length > 0;
   const problem = failure ?? (hasMarkedFields ? t('common.errors.fields') : null);
 
+  const startDraft = useEffectEvent(() => {
+    if (draft.restored) toast(t('common.draftRestored'));
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) => draft.keep(values),
+    });
+  });
+  useEffect(() => startDraft(), []);
+
   function finish(saved: Saved): void {
+    draft.drop();
     liftGuard();
     if (onSaved) onSaved(saved);
     else stack.goBack();
@@ -69,6 +86,7 @@ export function useEditor<Values extends FieldValues, Parsed, Saved>({
   }
 
   function leave(): void {
+    draft.drop();
     liftGuard();
     stack.goBack();
   }

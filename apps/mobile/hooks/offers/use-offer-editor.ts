@@ -21,6 +21,7 @@ export function useOfferEditor(offer: Offer | undefined): OfferEditor {
   const editor = useEditor({
     schema: offerFormSchema,
     defaults: toOfferForm(offer),
+    draftName: `offer:${offer?.id ?? 'new'}`,
     save: (body) =>
       offer ? updateOffer({ params: { id: offer.id }, body }) : createOffer({ body }),
   });

@@ -33,6 +33,7 @@ export function usePlaceEditor(place: Place | undefined): PlaceEditor {
   const editor = useEditor({
     schema: placeFieldsSchema,
     defaults: place ?? NEW_PLACE,
+    draftName: `place:${place?.id ?? 'new'}`,
     save: (body) =>
       place ? updatePlace({ params: { id: place.id }, body }) : createPlace({ body }),
     onSaved: place ? undefined : showAdded,

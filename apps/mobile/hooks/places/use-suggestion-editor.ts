@@ -17,6 +17,7 @@ export function useSuggestionEditor({ id, policy, amenities }: Place): Editor<Su
   return useEditor({
     schema: suggestedEditFieldsSchema,
     defaults: { policy, amenities },
+    draftName: `suggestion:${id}`,
     async save(body) {
       await suggest({ params: { id }, body });
       toast(t('places.suggestion.sent'));

@@ -34,6 +34,7 @@ export function useReportEditor(): ReportEditor {
   const editor = useEditor({
     schema: reportFormSchema,
     defaults: blankReportForm(here),
+    draftName: 'report',
     save: (body) => postReport({ body }),
     onSaved: ({ id }) => stack.replace('ReportDetail', { reportId: id }),
   });

@@ -79,7 +79,7 @@ export function useRead<E extends Endpoint>(
   const { api } = useSession();
   const query = useQuery({
     ...toQueryOptions(keyOf(endpoint, request), options),
-    queryFn: ({ signal }) => api.call(endpoint, request, signal),
+    queryFn: ({ signal }) => api.call(endpoint, request, { signal }),
   });
   return toRead(query, useIsOnline());
 }
@@ -99,7 +99,7 @@ export function usePagedRead<E extends Endpoint>(
     ...toQueryOptions(keyOf(endpoint, request), options),
     queryFn: async ({ pageParam: cursor, signal }) => {
       const page = { ...request, query: { ...request.query, cursor } };
-      return (await api.call(endpoint, page, signal)) as Page<ItemOf<E>>;
+      return (await api.call(endpoint, page, { signal })) as Page<ItemOf<E>>;
     },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,

@@ -1,5 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { Endpoint, RequestOf, ResponseOf } from '@wagabout/contract';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useSession } from '@/hooks/app/use-session';
 import { isRefusal } from '@/lib/api/api-error';
 import { keyOf } from '@/lib/cache/query-keys';
@@ -25,11 +27,16 @@ export function useWrite<E extends Endpoint>(
 ): (request: RequestOf<E>) => Promise<ResponseOf<E>> {
   const { api } = useSession();
   const refresh = useRefresh();
+  // Kept until the server answers, so that saving again after a lost reply adds nothing twice.
+  const [idempotencyKey, setIdempotencyKey] = useState(() => randomUUID());
+
   const { mutateAsync } = useMutation({
-    mutationFn: (request: RequestOf<E>) => api.call(endpoint, request),
-    // A refusal, such as "Event is full", also shows that the screen was behind.
-    onSettled: (_answer, error) => {
-      if (!error || isRefusal(error)) refresh(outdates);
+    mutationFn: (request: RequestOf<E>) =>
+      api.call(endpoint, request, endpoint.idempotent && { idempotencyKey }),
+    onSettled(_answer, error) {
+      if (!error || isRefusal(error)) setIdempotencyKey(randomUUID());
+      // A refusal shows that the screen was behind, and a write with no reply may have landed.
+      refresh(outdates);
     },
   });
   return mutateAsync;

@@ -7,6 +7,7 @@ export function useTicketForm(onSent: () => void): Editor<TicketFields> {
   return useEditor({
     schema: ticketFieldsSchema,
     defaults: { category: 'feedback', message: '' },
+    draftName: 'ticket',
     save: (body) => openTicket({ body }),
     onSaved: onSent,
   });

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { errorBodySchema, photoEndpoints } from '@wagabout/contract';
+import { IDEMPOTENCY_HEADER, errorBodySchema, photoEndpoints } from '@wagabout/contract';
 import type { Endpoint, PhotoSize, RequestOf, ResponseOf } from '@wagabout/contract';
 import { attempt } from 'es-toolkit/util';
 import type { Services } from '@/services/services';
@@ -9,11 +9,16 @@ import { ApiError, connectionError } from './api-error';
 const CALL_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
+interface CallOptions {
+  signal?: AbortSignal;
+  idempotencyKey?: string;
+}
+
 export interface ApiClient {
   call<E extends Endpoint>(
     endpoint: E,
     request: RequestOf<E>,
-    signal?: AbortSignal,
+    options?: CallOptions,
   ): Promise<ResponseOf<E>>;
   download<E extends Endpoint>(
     endpoint: E,
@@ -70,11 +75,15 @@ export function createApiClient(
   async function send(
     endpoint: Endpoint,
     request: AnyRequest,
-    signal: AbortSignal,
+    { signal, idempotencyKey }: CallOptions,
   ): Promise<Response> {
     const response = await fetch(serverUrl + pathOf(endpoint, request), {
       method: endpoint.method,
-      headers: endpoint.body ? { ...headers, 'Content-Type': 'application/json' } : headers,
+      headers: {
+        ...headers,
+        ...(endpoint.body && { 'Content-Type': 'application/json' }),
+        ...(idempotencyKey && { [IDEMPOTENCY_HEADER]: idempotencyKey }),
+      },
       body: endpoint.body && JSON.stringify(request.body),
       signal,
     });
@@ -82,11 +91,11 @@ export function createApiClient(
   }
 
   return {
-    call: (endpoint, request, cancelSignal) =>
+    call: (endpoint, request, { signal: cancelSignal, idempotencyKey } = {}) =>
       overNetwork(
         CALL_TIMEOUT_MS,
         async (signal) => {
-          const response = await send(endpoint, request, signal);
+          const response = await send(endpoint, request, { signal, idempotencyKey });
           return endpoint.response && JSON.parse(await response.text());
         },
         cancelSignal,
@@ -94,7 +103,7 @@ export function createApiClient(
 
     download: (endpoint, request) =>
       overNetwork(CALL_TIMEOUT_MS, async (signal) => {
-        const response = await send(endpoint, request, signal);
+        const response = await send(endpoint, request, { signal });
         return new Uint8Array(await response.arrayBuffer());
       }),
 

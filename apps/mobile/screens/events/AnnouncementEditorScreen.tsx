@@ -15,6 +15,7 @@ export function AnnouncementEditorScreen({ route }: ScreenProps<'AnnouncementEdi
   const editor = useEditor({
     schema: announcementFieldsSchema,
     defaults: { text: '' },
+    draftName: `announcement:${route.params.eventId}`,
     save: (body) => announce({ params: { id: route.params.eventId }, body }),
   });
 

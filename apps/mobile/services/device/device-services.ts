@@ -9,7 +9,7 @@ import { photos } from './photos';
 import { push } from './push';
 import { sharing } from './sharing';
 import { createSignInProvider } from './sign-in';
-import { storage, tokenStorage } from './storage';
+import { createTokenStorage, storage } from './storage';
 
 export function createDeviceServices(): Services {
   const settings = readBuildSettings();
@@ -26,6 +26,7 @@ export function createDeviceServices(): Services {
     sharing,
     signInProvider: createSignInProvider(settings),
     storage,
-    tokenStorage,
+    tokenStorage: createTokenStorage('session-token'),
+    oldTokenStorage: createTokenStorage('old-session-token'),
   };
 }

@@ -1,6 +1,8 @@
 import type { Endpoint } from '@wagabout/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../context.ts';
 import { parseOrRefuse } from '../errors.ts';
+import { answerOnce } from '../idempotency/answer-once.ts';
 import type { Viewer } from '../viewer.ts';
 import { admit } from './admit.ts';
 import type { Host } from './host.ts';
@@ -45,8 +47,13 @@ export function registerRoute(host: Host, route: Route): void {
     },
     async handler(request, reply) {
       const viewer = request.getDecorator<Viewer | undefined>('viewer');
-      const call = { ...parseRequest(endpoint, request), context, request, viewer };
-      return send(reply, endpoint, await route.answer(call));
+      const call = { ...parseRequest(endpoint, request), request, viewer };
+      const answerIn = (context: Context): unknown => route.answer({ ...call, context });
+      const answer =
+        endpoint.idempotent && viewer
+          ? await answerOnce(context, viewer, request, answerIn)
+          : await answerIn(context);
+      return send(reply, endpoint, answer);
     },
   });
 }

@@ -31,6 +31,7 @@ export const common = {
     offline: 'You’re offline. Last updated {{when}}.',
     failed: 'Couldn’t refresh. Last updated {{when}}.',
   },
+  draftRestored: 'Picked up where you left off',
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered won’t be saved.',

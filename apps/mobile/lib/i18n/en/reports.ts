@@ -10,6 +10,7 @@ export const reports = {
   status: { expired: 'Expired', resolved: 'Resolved' },
   seen: { lost: 'Last seen {{ago}}', found: 'Seen {{ago}}' },
   expiry: { open: 'Expires {{date}}', expired: 'Expired {{date}}' },
+  unknownBreed: 'Breed unknown',
   dogDetails: '{{breed}}, {{sex}}, {{size}}.',
   away: '{{distance}} away',
   reportedBy: 'Reported by {{name}}',

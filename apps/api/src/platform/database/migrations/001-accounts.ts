@@ -54,5 +54,14 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       last_used_at timestamptz(3) not null
     );
     create index sessions_user on sessions (user_id);
+
+    create table receipts (
+      user_id uuid not null references users on delete cascade,
+      key uuid not null,
+      request_hash text not null,
+      reply jsonb,
+      created_at timestamptz(3) not null,
+      primary key (user_id, key)
+    );
   `.execute(db);
 }

@@ -10,7 +10,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       id uuid primary key default gen_random_uuid(),
       owner_id uuid not null references users on delete cascade,
       name text not null check (char_length(name) between 1 and 480),
-      breed text not null check (char_length(breed) between 1 and 960),
+      breed text not null default '' check (char_length(breed) <= 960),
       birth_date date,
       sex dog_sex not null,
       size dog_size not null,

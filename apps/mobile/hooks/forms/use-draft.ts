@@ -1,0 +1,38 @@
+import { pickBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
+import { useRef, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useSession } from '@/hooks/app/use-session';
+import { createDraftStore } from '@/stores/draft-store';
+
+interface Draft {
+  /** The changes that the form held when the app last closed. */
+  restored: FieldValues | undefined;
+  keep(values: FieldValues): void;
+  /** For good: the form may still report its values while it closes. */
+  drop(): void;
+}
+
+/** Keeps only the changed fields, so that an old draft does not undo a newer edit of the rest. */
+export function useDraft(name: string | undefined, defaults: FieldValues): Draft {
+  const store = useSession().own(createDraftStore);
+  const [restored] = useState(() => (name ? store.getState()[name] : undefined));
+  const [untouched] = useState(defaults);
+  const isDropped = useRef(false);
+
+  function write(changes: FieldValues | undefined): void {
+    if (name && !isDropped.current) store.setState({ [name]: changes });
+  }
+
+  return {
+    restored,
+    keep(values) {
+      const changes = pickBy(values, (value, field) => !isEqual(value, untouched[field]));
+      write(Object.keys(changes).length > 0 ? changes : undefined);
+    },
+    drop() {
+      write(undefined);
+      isDropped.current = true;
+    },
+  };
+}
