@@ -5,6 +5,7 @@ import { newOwner } from '../testing/owners.ts';
 import { block, unblock } from '../testing/safety.ts';
 import { serverForTests } from '../testing/server.ts';
 import { openSocket } from '../testing/sockets.ts';
+import { sendMessage } from './sending.ts';
 
 const server = serverForTests();
 
@@ -14,7 +15,6 @@ const deleteAccount = ({ id }) =>
 test.each([
   ['the sender has blocked the other', ({ sam, priya }) => block(sam, priya)],
   ['the sender has been blocked', ({ sam, priya }) => block(priya, sam)],
-  ['the sender is suspended', ({ sam }) => markSuspended(sam)],
   ['the other is suspended', ({ priya }) => markSuspended(priya)],
   ['the other has deleted their account', ({ priya }) => deleteAccount(priya)],
 ])('a socket already open cannot send once %s', async (_name, change) => {
@@ -27,6 +27,16 @@ test.each([
   expect(await socket.waitFor('message.rejected')).toEqual([
     { clientId: null, code: 'unavailable', message: 'This owner isn’t available.' },
   ]);
+});
+
+// Called directly, since over a socket the refusal would race with the server's closing of it.
+test('a send that comes in before a suspended owner’s socket closes is refused', async () => {
+  const { sam, chat } = await newChat();
+  await markSuspended(sam);
+
+  const sending = sendMessage(server.context, sam.id, { conversationId: chat.id, text: 'Hello?' });
+
+  await expect(sending).rejects.toMatchObject({ body: { code: 'unavailable' } });
 });
 
 test('a retry of what was stored before a block still learns that it was sent', async () => {
