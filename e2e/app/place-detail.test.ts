@@ -1,8 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 import { allItems } from '@wagabout/api/testing/client';
+import { addParksAt } from '@wagabout/api/testing/controls';
 import { newOwner, newStaff } from '@wagabout/api/testing/owners';
 import { newPlace, verifiedPlace } from '@wagabout/api/testing/places';
-import { kmNorth } from '@wagabout/api/testing/points';
+import { AUSTIN, kmNorth } from '@wagabout/api/testing/points';
+import { newFlag } from '@wagabout/api/testing/safety';
 import { field, isShown, shown, tap, tapThrough, type } from './support/gestures';
 import { openMapAs } from './support/map';
 import { openAppAs } from './support/phone';
@@ -60,6 +62,39 @@ test('Directions opens the phone’s maps app', async () => {
   await waitFor(() =>
     expect(phone.opened).toEqual(['https://maps.apple.com/?daddr=30.2672,-97.7431']),
   );
+});
+
+test('Directions opens the maps app with no network too', async () => {
+  const { phone } = await openOwnPlace();
+  await phone.setOnline(false);
+
+  await tap('Directions');
+
+  await waitFor(() => expect(phone.opened).toEqual([expect.stringContaining('30.2672,-97.7431')]));
+});
+
+test('an imported place credits its source', async () => {
+  await addParksAt([AUSTIN], 'City of Austin');
+
+  await openDetail(await newOwner(), { name: 'Dog park' });
+
+  expect(await shown('Source: City of Austin')).toBeOnTheScreen();
+});
+
+test.each([
+  [
+    'staff that it is hidden',
+    newStaff,
+    'Owners reported this place, so it’s off the map until staff decide.',
+  ],
+  ['an owner that it is gone', newOwner, 'This place isn’t on the map any more.'],
+])('a place with three flags tells %s', async (_, newViewer, words) => {
+  const place = await newPlace(await newOwner());
+  for (let flags = 0; flags < 3; flags++) await newFlag(await newOwner(), 'place', place);
+
+  await openAppAs(await newViewer(), { launchLink: `wagabout://p/${place.id}` });
+
+  expect(await shown(words)).toBeOnTheScreen();
 });
 
 test('Share sends the name and the link', async () => {

@@ -6,7 +6,7 @@ import { useArrivals } from '@/hooks/notifications/use-arrivals';
 import { useLiveActivity } from '@/hooks/notifications/use-live-activity';
 import { usePushDelivery } from '@/hooks/notifications/use-push-delivery';
 import { usePushRegistration } from '@/hooks/notifications/use-push-registration';
-import { useSavedPlaces } from '@/hooks/places/use-saved-places';
+import { usePlacesAroundOwner } from '@/hooks/places/use-saved-places';
 import { useSocketConnection } from '@/hooks/server/use-socket-connection';
 
 /** What runs behind every screen once an owner is Home. A component, so it re-renders no tab. */
@@ -14,7 +14,7 @@ export function StandingWork(): null {
   useLocationSync();
   useSocketConnection();
   useLiveChats();
-  useSavedPlaces({ keepFresh: true });
+  usePlacesAroundOwner({ keepFresh: true });
   useLiveEvents();
   useWagUpdates();
   useArrivals();

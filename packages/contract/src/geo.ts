@@ -77,3 +77,7 @@ export function publicPointOf(point: Point): Point {
 export function roundOwnerDistance(km: number): number {
   return Math.max(DISTANCE_STEP_KM, Math.round(km / DISTANCE_STEP_KM) * DISTANCE_STEP_KM);
 }
+
+export function isInside({ lat, lng }: Point, { west, south, east, north }: Bounds): boolean {
+  return west <= lng && lng <= east && south <= lat && lat <= north;
+}

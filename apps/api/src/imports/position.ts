@@ -1,6 +1,6 @@
 import { centerOfMass } from '@turf/center-of-mass';
 import { coordAll } from '@turf/meta';
-import { distanceKm, pointSchema, type Bounds, type Point } from '@wagabout/contract';
+import { distanceKm, isInside, pointSchema, type Bounds, type Point } from '@wagabout/contract';
 import { wktToGeoJSON } from 'betterknown';
 import { attempt } from 'es-toolkit';
 import { fieldReader, missingColumns } from './columns.ts';
@@ -29,10 +29,8 @@ const UNITED_STATES: Record<string, Bounds> = {
   samoa: { west: -172, south: -15, east: -168, north: -11 },
 };
 
-function isInUnitedStates({ lat, lng }: Point): boolean {
-  return Object.values(UNITED_STATES).some(
-    ({ west, south, east, north }) => west <= lng && lng <= east && south <= lat && lat <= north,
-  );
+function isInUnitedStates(point: Point): boolean {
+  return Object.values(UNITED_STATES).some((box) => isInside(point, box));
 }
 
 /** A spreadsheet may write a decimal comma, a true minus sign or a degree sign. */

@@ -1,4 +1,4 @@
-import { compassPointSchema, distanceKm, toRadians } from '@wagabout/contract';
+import { compassPointSchema, distanceKm, mapsLinksTo, toRadians } from '@wagabout/contract';
 import type { Destination, Directions, Point } from '@wagabout/contract';
 import { requireOrigin } from '../accounts/origin.ts';
 import type { Viewer } from '../platform/viewer.ts';
@@ -13,15 +13,6 @@ function headingTo(from: Point, to: Point): Directions['heading'] {
   );
   const points = compassPointSchema.options;
   return points.at(Math.round((bearing / (2 * Math.PI)) * points.length)) ?? 'N';
-}
-
-function mapsLinksTo({ lat, lng }: Point, name: string): Directions['links'] {
-  // Android reads the label from between parentheses, so it can hold none of its own.
-  const label = encodeURIComponent(name.replace(/[()]/g, ''));
-  return {
-    ios: `https://maps.apple.com/?daddr=${lat},${lng}`,
-    android: `geo:${lat},${lng}?q=${lat},${lng}(${label})`,
-  };
 }
 
 export function getDirections(viewer: Viewer, { name, ...point }: Destination): Directions {

@@ -1,21 +1,14 @@
 import { range, sumBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { addParksAt } from '../testing/controls.ts';
 import { newOwner } from '../testing/owners.ts';
 import { mapOf, nearestPlaces, newPlace } from '../testing/places.ts';
 import { AUSTIN, kmNorth } from '../testing/points.ts';
 import { serverForTests } from '../testing/server.ts';
 
-const server = serverForTests();
+serverForTests();
 
 const names = (places) => places.map((place) => place.name);
-
-const addParksAt = (points) =>
-  server.context.db
-    .insertInto('places')
-    .values(
-      points.map((point) => ({ ...point, name: 'Park', category: 'park', createdAt: new Date() })),
-    )
-    .execute();
 
 test('leaves out the places beyond the box', async () => {
   const owner = await newOwner();

@@ -41,6 +41,13 @@ export function addControlRoutes(app, context) {
       collectNewsJob.run({ ...context, settings: { ...context.settings, NEWS_FEEDS: feeds } }),
 
     fillConversation: (filling) => fillConversation(context.db, filling),
+    addParks({ points, sourceCredit }) {
+      const park = { name: 'Dog park', category: 'park', sourceCredit, createdAt: new Date() };
+      return context.db
+        .insertInto('places')
+        .values(points.map((point) => ({ ...park, ...point })))
+        .execute();
+    },
     grantRole: ({ userId, role, partnerName }) => grantRole(context, userId, role, partnerName),
     suspend: ({ userId, reason }) => updateUser(context.db, userId, { suspensionReason: reason }),
   };

@@ -26,3 +26,6 @@ export const collectNews = (feeds) => control('collectNews', { feeds });
 /** Adds more messages than the rate limit would let through, and tells no socket of them. */
 export const addHistory = (sender, conversation, count) =>
   control('fillConversation', { conversationId: conversation.id, senderId: sender.id, count });
+
+/** Adds a "Dog park" at each point, more than the rate limit would let through. */
+export const addParksAt = (points, sourceCredit) => control('addParks', { points, sourceCredit });

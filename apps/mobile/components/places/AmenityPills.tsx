@@ -2,6 +2,7 @@ import { amenitySchema, type Amenity } from '@wagabout/contract';
 import { xor } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native-gesture-handler';
 import { Chip } from '@/components/ui/Chip';
 import { Pill } from '@/components/ui/Pill';
 import { Wrap } from '@/components/ui/Wrap';
@@ -17,14 +18,27 @@ const ICONS: Record<Amenity, IconName> = {
   waste_bags: 'trash-outline',
 };
 
-export function AmenityPills({ amenities }: { amenities: Amenity[] }): ReactNode {
+interface PillsProps {
+  amenities: Amenity[];
+  /** They scroll sideways, for where height is short. */
+  oneLine?: boolean;
+}
+
+export function AmenityPills({ amenities, oneLine }: PillsProps): ReactNode {
   const { t } = useTranslation();
-  return (
+  const pills = (
     <Wrap>
       {amenities.map((amenity) => (
         <Pill key={amenity} icon={ICONS[amenity]} label={t(`places.amenity.${amenity}`)} />
       ))}
     </Wrap>
+  );
+  if (!oneLine) return pills;
+  // React Native's own ScrollView loses its drag to a bottom sheet on Android.
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      {pills}
+    </ScrollView>
   );
 }
 

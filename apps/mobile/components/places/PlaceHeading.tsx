@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Wrap } from '@/components/ui/Wrap';
-import { useOrigin } from '@/hooks/map/use-origin';
+import { useWhereabouts } from '@/hooks/map/use-origin';
 import { useRead } from '@/hooks/server/use-read';
 import { formatKm, joinDetails } from '@/lib/format';
 import { PlaceStatusPill } from './PlaceStatusPill';
@@ -13,7 +13,7 @@ import { PlaceStatusPill } from './PlaceStatusPill';
 export function PlaceHeading({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   const { name, category, address, point, status } = place;
-  const distance = formatKm(distanceKm(useOrigin(), point));
+  const distance = formatKm(distanceKm(useWhereabouts(), point));
   const heading = useRead(directionsEndpoints.get, { query: { ...point, name } }).data?.heading;
 
   return (

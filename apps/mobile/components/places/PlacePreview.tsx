@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Wrap } from '@/components/ui/Wrap';
 import { useStack } from '@/hooks/app/use-stack';
 import { useDirections } from '@/hooks/map/use-directions';
-import { useOrigin } from '@/hooks/map/use-origin';
+import { useWhereabouts } from '@/hooks/map/use-origin';
 import { formatKm, joinDetails } from '@/lib/format';
 import { space } from '@/theme/tokens';
 import { AmenityPills } from './AmenityPills';
@@ -17,7 +17,7 @@ export function PlacePreview({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   const stack = useStack();
   const openDirections = useDirections();
-  const km = distanceKm(useOrigin(), place.point);
+  const km = distanceKm(useWhereabouts(), place.point);
 
   return (
     <View style={styles.card}>
@@ -35,7 +35,7 @@ export function PlacePreview({ place }: { place: Place }): ReactNode {
       <Text variant="secondary" color={place.policy ? 'text' : 'muted'} numberOfLines={2}>
         {place.policy || t('places.noPolicy')}
       </Text>
-      {place.amenities.length > 0 && <AmenityPills amenities={place.amenities} />}
+      {place.amenities.length > 0 && <AmenityPills amenities={place.amenities} oneLine />}
       <ButtonRow>
         <Button
           label={t('places.details')}

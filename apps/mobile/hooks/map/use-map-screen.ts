@@ -5,9 +5,9 @@ import { Keyboard } from 'react-native';
 import { useIsOnline } from '@/hooks/app/use-is-online';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
-import { useSavedPlaces } from '@/hooks/places/use-saved-places';
+import { usePlacesAroundOwner } from '@/hooks/places/use-saved-places';
 import { ZOOM } from '@/lib/map/camera';
-import { useOrigin } from './use-origin';
+import { useWhereabouts } from './use-origin';
 import { usePlaceMap, type MapFilters, type PlaceMapState } from './use-place-map';
 
 export const NO_FILTERS: MapFilters = { category: [], amenity: [] };
@@ -28,6 +28,8 @@ interface MapScreenState {
   filters: MapFilters;
   search: string;
   anchor: ListAnchor;
+  /** The map, and with it the list, has been moved away from the owner. */
+  isAway: boolean;
   canShowMap: boolean;
   showsList: boolean;
   setFilters(filters: MapFilters): void;
@@ -45,7 +47,7 @@ export function useMapScreen(): MapScreenState {
   const stack = useStack();
   const { toast } = useOverlays();
   const isOnline = useIsOnline();
-  const origin = useOrigin();
+  const here = useWhereabouts();
   const [filters, setFilters] = useState(NO_FILTERS);
   const [search, setSearch] = useState('');
   const [area, setArea] = useState<GeocodeResult>();
@@ -53,24 +55,22 @@ export function useMapScreen(): MapScreenState {
   const [tilesFailed, setTilesFailed] = useState(false);
   const map = usePlaceMap(filters);
   const { center } = map.camera;
+  const isAway = distanceKm(center, here) >= SAME_AREA_KM;
   const canShowMap = !tilesFailed && !map.places.error;
   const showsList = prefersList || search !== '' || !canShowMap;
 
-  useSavedPlaces({ keepFresh: true });
+  usePlacesAroundOwner({ keepFresh: true });
 
   // Tiles that failed for want of a network get another try when it is back.
   if (tilesFailed && !isOnline) setTilesFailed(false);
 
   function anchor(): ListAnchor {
-    const nearYou = { point: origin, heading: t('map.list.nearYou') };
-    // The places saved for offline are those around the owner.
-    if (!isOnline) return nearYou;
     if (area && distanceKm(center, area.point) < SAME_AREA_KM) {
       return { point: area.point, heading: t('map.list.nearArea', { area: area.label }) };
     }
-    return distanceKm(center, origin) < SAME_AREA_KM
-      ? nearYou
-      : { point: center, heading: t('map.list.nearCenter') };
+    return isAway
+      ? { point: center, heading: t('map.list.nearCenter') }
+      : { point: here, heading: t('map.list.nearYou') };
   }
 
   function endSearch(): void {
@@ -83,6 +83,7 @@ export function useMapScreen(): MapScreenState {
     filters,
     search,
     anchor: anchor(),
+    isAway,
     canShowMap,
     showsList,
     setFilters(chosen) {

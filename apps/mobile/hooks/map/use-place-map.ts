@@ -1,13 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { placeSearchEndpoints } from '@wagabout/contract';
+import { isInside, placeSearchEndpoints } from '@wagabout/contract';
 import type { Bounds, Place, PlaceCluster, PlaceFilters, PlaceMap } from '@wagabout/contract';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useLocation } from '@/hooks/account/use-location';
+import { useSaveBrowsedPlaces } from '@/hooks/places/use-saved-places';
 import { useRead, type Read } from '@/hooks/server/use-read';
 import { ZOOM, boundsOf, cameraAround, clampZoom } from '@/lib/map/camera';
+import { matchesFilters } from '@/lib/map/saved-places';
 import { ZOOM_RANGE, type Camera } from '@/services/map';
-import { useOrigin } from './use-origin';
+import { useWhereabouts } from './use-origin';
 
 export type MapFilters = Omit<PlaceFilters, 'q'>;
 
@@ -28,11 +30,11 @@ export interface PlaceMapState {
 
 /** Where the map looks, the places there, and which of them is selected. */
 export function usePlaceMap(filters: MapFilters): PlaceMapState {
-  const origin = useOrigin();
-  const { position, locate } = useLocation();
+  const here = useWhereabouts();
+  const { locate } = useLocation();
   const size = useWindowDimensions();
   const [camera, setCamera] = useState<Camera>({
-    center: position ?? origin,
+    center: here,
     zoom: ZOOM.neighborhood,
   });
   const [selection, setSelection] = useState<{ placeId?: string; cluster?: PlaceCluster }>({});
@@ -45,6 +47,14 @@ export function usePlaceMap(filters: MapFilters): PlaceMapState {
     { query: { ...filters, bbox } },
     // A tab stays mounted, so this is what reloads it when the owner comes back.
     { keepPrevious: true, enabled: useIsFocused() },
+  );
+  const hasEveryPlace = places.data?.clusters.length === 0;
+  useSaveBrowsedPlaces(
+    { ...places, data: places.data?.items },
+    (place) =>
+      hasEveryPlace &&
+      isInside(place.point, bounds) &&
+      matchesFilters(place, { ...filters, q: '' }),
   );
 
   function jumpTo(target: Camera, placeId?: string): void {
@@ -71,7 +81,7 @@ export function usePlaceMap(filters: MapFilters): PlaceMapState {
     },
     deselect: () => setSelection({}),
     async recenter() {
-      jumpTo({ center: position ?? origin, zoom: ZOOM.neighborhood });
+      jumpTo({ center: here, zoom: ZOOM.neighborhood });
       const fix = await locate();
       if (fix) setCamera({ center: fix, zoom: ZOOM.neighborhood });
     },

@@ -2,21 +2,20 @@ import { placeSearchEndpoints } from '@wagabout/contract';
 import type { NearPlace, PlaceFilters, Point } from '@wagabout/contract';
 import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
 import { isRefusal } from '@/lib/api/api-error';
-import { searchSavedPlaces } from '@/lib/map/search-saved-places';
-import { useSavedPlaces } from './use-saved-places';
+import { searchSavedPlaces } from '@/lib/map/saved-places';
+import { useSaveBrowsedPlaces, useSavedPlaces } from './use-saved-places';
 
 /** Places by distance: from the server, or from the saved ones while it cannot be reached. */
 export function usePlaceList(from: Point, filters: PlaceFilters): PagedRead<NearPlace> {
-  const saved = useSavedPlaces({ keepFresh: false });
+  const saved = useSavedPlaces();
   const live = usePagedRead(
     placeSearchEndpoints.nearest,
     { query: { ...from, ...filters } },
     { keepPrevious: true },
   );
+  useSaveBrowsedPlaces(live);
   if (!live.error || isRefusal(live.error) || !saved.data) return live;
-  return {
-    ...live,
-    data: searchSavedPlaces(saved.data, from, filters),
-    updatedAt: saved.updatedAt,
-  };
+
+  const data = searchSavedPlaces(saved.data, from, filters);
+  return { ...live, data, hasMore: false, updatedAt: data[0]?.savedAt ?? saved.updatedAt };
 }

@@ -9,9 +9,7 @@ export type ShownPlace = Place & Partial<PlaceDetail>;
 /** A place from the server, or from the saved ones while it cannot be reached. */
 export function usePlace(id: string): Read<ShownPlace> {
   const live = useRead(placeEndpoints.get, { params: { id } }, { keepOffline: true });
-  const saved = useSavedPlaces({ keepFresh: false });
-  const savedPlace = saved.data?.find((place) => place.id === id);
-  if (!live.error || isRefusal(live.error) || !savedPlace || live.updatedAt > saved.updatedAt)
-    return live;
-  return { ...live, data: savedPlace, updatedAt: saved.updatedAt };
+  const saved = useSavedPlaces().data?.find((place) => place.id === id);
+  if (!live.error || isRefusal(live.error) || !saved || live.updatedAt > saved.savedAt) return live;
+  return { ...live, data: { ...live.data, ...saved }, updatedAt: saved.savedAt };
 }

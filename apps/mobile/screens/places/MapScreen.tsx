@@ -61,7 +61,7 @@ export function MapScreen(): ReactNode {
         />
       )}
       <View style={[styles.buttons, { bottom: bottomInset + space.lg }]}>
-        {!showsList && (
+        {(!showsList || screen.isAway) && (
           <RoundButton icon="locate" label={t('map.recenter')} floating onPress={map.recenter} />
         )}
         <RoundButton
