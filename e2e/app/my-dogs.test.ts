@@ -22,6 +22,21 @@ test('an owner adds a second dog and sees it listed', async () => {
   expect((await allItems(owner, '/me/dogs'))[1]).toMatchObject({ size: 'small', energy: 'high' });
 });
 
+test.each([
+  ['by year, month and day is saved', 'Tuesday, March 14', '2023-03-14'],
+  ['without a day is the first of its month', 'Close', '2023-03-01'],
+])('a birth date picked %s', async (_how, lastTap, birthDate) => {
+  const owner = await newOwner();
+  await openEditor(owner, 'Golden Retriever');
+
+  await tapThrough('Birth date', '2023', 'March 2023');
+  await shown('Next month');
+  await tapThrough(lastTap, 'Save');
+
+  await shown('Add a dog');
+  expect(await allItems(owner, '/me/dogs')).toMatchObject([{ birthDate }]);
+});
+
 test('a blank name is explained under its field', async () => {
   await openEditor(await newOwner(), 'Golden Retriever');
 

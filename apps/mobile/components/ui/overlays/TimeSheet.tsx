@@ -1,14 +1,11 @@
 import { range } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { formatClockTime } from '@/lib/clock-format';
-import { space } from '@/theme/tokens';
 import { Button } from '../Button';
-import { RowCard } from '../Card';
-import { Section } from '../Section';
 import { Segments } from '../Segments';
 import { PickerCell } from './PickerCell';
+import { PickerGrid } from './PickerGrid';
 import { Sheet } from './Sheet';
 
 const HALF_STARTS = { am: 0, pm: 12 };
@@ -16,22 +13,6 @@ const HOURS = range(12);
 const MINUTES = range(0, 60, 5);
 
 const twoDigits = (number: number): string => String(number).padStart(2, '0');
-
-function Grid({ title, cells }: { title: string; cells: ReactNode[] }): ReactNode {
-  return (
-    <Section title={title}>
-      <RowCard>
-        <View style={styles.grid}>
-          {cells.map((cell, index) => (
-            <View key={index} style={styles.cell}>
-              {cell}
-            </View>
-          ))}
-        </View>
-      </RowCard>
-    </Section>
-  );
-}
 
 interface Props {
   title: string;
@@ -63,7 +44,7 @@ export function TimeSheet({ title, value, onPick, onClose }: Props): ReactNode {
         value={half}
         onChange={(option) => setHour(HALF_STARTS[option] + dialHour)}
       />
-      <Grid
+      <PickerGrid
         title={t('pickers.hour')}
         cells={HOURS.map((option) => (
           <PickerCell
@@ -75,7 +56,7 @@ export function TimeSheet({ title, value, onPick, onClose }: Props): ReactNode {
           />
         ))}
       />
-      <Grid
+      <PickerGrid
         title={t('pickers.minute')}
         cells={MINUTES.map((option) => (
           <PickerCell
@@ -91,8 +72,3 @@ export function TimeSheet({ title, value, onPick, onClose }: Props): ReactNode {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs },
-  cell: { width: '16.66%' },
-});

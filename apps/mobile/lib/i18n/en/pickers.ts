@@ -1,6 +1,8 @@
 export const pickers = {
   dateOf: '{{label}} on {{value}}',
   timeOf: '{{label}} at {{value}}',
+  year: 'Year',
+  month: 'Month',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   am: 'AM',
