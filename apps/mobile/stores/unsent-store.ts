@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { MAX_STORED_BYTES, takeWhatFits } from '@/lib/cache/storage-limit';
 import type { Session } from '@/lib/session';
 
 /** Text or a photo that the server has not confirmed. */
@@ -41,12 +42,21 @@ function restore(saved: UnsentState, current: UnsentState): UnsentState {
   };
 }
 
+/** One enormous paste stays in memory only, or no draft at all could be read back. */
+function partToSave({ drafts, messages }: UnsentState): UnsentState {
+  return {
+    drafts: Object.fromEntries(takeWhatFits(Object.entries(drafts), MAX_STORED_BYTES / 2)),
+    messages: takeWhatFits(messages, MAX_STORED_BYTES / 2),
+  };
+}
+
 /** Drafts and bubbles are saved as one value, so text moving between them is always in one. */
 export function createUnsentStore({ storage }: Session): StoreApi<UnsentState> {
   return createStore<UnsentState>()(
     persist((): UnsentState => ({ drafts: {}, messages: [] }), {
       name: 'unsent-chat',
       storage: createJSONStorage(() => storage),
+      partialize: partToSave,
       merge: (saved, current) => (saved ? restore(saved as UnsentState, current) : current),
     }),
   );

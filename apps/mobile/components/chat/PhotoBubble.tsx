@@ -20,7 +20,7 @@ export const PhotoBubble = memo(function PhotoBubble({ photoKey, senderName }: P
       aria-label={t('chat.said', { name: senderName, text: t('chat.photo') })}
       onPress={() => stack.navigate('PhotoViewer', { photoKey })}
     >
-      <Photo photoKey={photoKey} size="full" style={styles.photo} />
+      <Photo photoKey={photoKey} style={styles.photo} />
     </Tappable>
   );
 });

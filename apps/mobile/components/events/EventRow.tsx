@@ -51,9 +51,7 @@ export function EventRow({ event, listedAt, featured, pills }: Props): ReactNode
 
   return (
     <Tappable onPress={open}>
-      {featured && event.coverKey ? (
-        <Photo photoKey={event.coverKey} size="full" style={styles.cover} />
-      ) : null}
+      {featured && event.coverKey ? <Photo photoKey={event.coverKey} style={styles.cover} /> : null}
       <View style={styles.row}>
         <DateTile event={event} />
         <View style={styles.words}>

@@ -7,11 +7,9 @@ import type {
 import { accountEndpoints } from '@wagabout/contract';
 import { isRefusal } from '@/lib/api/api-error';
 import type { KeyValueStorage } from '@/services/storage';
+import { MAX_STORED_BYTES, takeWhatFits } from './storage-limit';
 
 const STORAGE_KEY = 'offline-copy';
-
-/** Android cannot read back a stored value of more than about 2 MB. */
-const MAX_BYTES = 1_500_000;
 const MAX_PAGES = 3;
 
 /** Raise it when a cached reply changes shape, and phones will drop their old copy. */
@@ -43,14 +41,8 @@ function priorityOf({ queryKey, state }: StoredQuery): number {
 
 function serializeWithinLimit(client: PersistedClient): string {
   const candidates = client.clientState.queries.map(toStoredForm);
-  const queries: StoredQuery[] = [];
-  let bytesLeft = MAX_BYTES;
-  for (const query of candidates.sort((a, b) => priorityOf(b) - priorityOf(a))) {
-    const bytes = new TextEncoder().encode(JSON.stringify(query)).length;
-    if (bytes > bytesLeft) continue;
-    queries.push(query);
-    bytesLeft -= bytes;
-  }
+  candidates.sort((a, b) => priorityOf(b) - priorityOf(a));
+  const queries = takeWhatFits(candidates, MAX_STORED_BYTES);
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
