@@ -32,11 +32,14 @@ const IMPORT_ZONES = [
 
 const MISSING_FROM_HERMES = [
   { property: 'toSorted' },
-  { object: 'Intl', property: 'Segmenter' },
-  { object: 'Intl', property: 'PluralRules' },
-  { object: 'Intl', property: 'RelativeTimeFormat' },
-  { object: 'Intl', property: 'ListFormat' },
-  { object: 'crypto', property: 'randomUUID' },
+  { property: 'formatRange' },
+  { property: 'getOrInsert' },
+  { property: 'toBase64' },
+  { property: 'fromBase64' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'Temporal' },
+  { object: 'crypto' },
 ].map((entry) => ({ ...entry, message: 'Hermes, the phone’s engine, does not have this.' }));
 
 export default defineConfig([

@@ -9,6 +9,7 @@ import { SessionGate } from '@/navigation/SessionGate';
 import { CrashScreen } from '@/screens/app/CrashScreen';
 import { ServicesContext, type Services } from '@/services/services';
 import { SessionStoreContext, createSessionStore } from '@/stores/session-store';
+import { usePalette } from '@/theme/palette';
 
 interface Props {
   services: Services;
@@ -25,9 +26,11 @@ function SessionRoot({ services }: Props): ReactNode {
 }
 
 export function App({ services }: Props): ReactNode {
+  // The splash lifts at the first frame, which is before the stored session has been read.
+  const backgroundColor = usePalette().floor;
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
         <SafeAreaProvider>
           <KeyboardProvider>
             <StatusBar style="auto" />

@@ -1,13 +1,7 @@
 import appConfig from './app.config';
+import { setBuildSettings } from './testing/build-settings';
 
-beforeEach(() => {
-  Object.assign(process.env, {
-    SERVER_URL: 'https://wagabout.example',
-    OIDC_ISSUER: 'https://provider.example',
-    OIDC_CLIENT_ID: 'wagabout',
-    MAPBOX_TOKEN: 'pk.example',
-  });
-});
+beforeEach(() => setBuildSettings());
 
 test.each(['SERVER_URL', 'OIDC_ISSUER', 'OIDC_CLIENT_ID', 'MAPBOX_TOKEN'])(
   'a build without %s fails and names it',
@@ -33,4 +27,17 @@ test('claims links on the server’s own host', () => {
     host: 'wagabout.example',
     pathPrefix: '/i/',
   });
+});
+
+test('claims no links for a development server, which phones could not verify', () => {
+  setBuildSettings({ SERVER_URL: 'http://192.168.1.20:4000' });
+
+  const { ios, android } = appConfig();
+
+  expect(ios.associatedDomains).toBeUndefined();
+  expect(android.intentFilters).toBeUndefined();
+});
+
+test('answers on the scheme that the sign-in provider redirects to', () => {
+  expect(appConfig().scheme).toContain('app.wagabout');
 });

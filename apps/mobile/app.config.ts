@@ -19,13 +19,22 @@ export default function appConfig(): ExpoConfig {
     // A secret token starts with sk., and anyone could read it out of the app.
     mapboxToken: setting('MAPBOX_TOKEN', /^pk\./, 'a public Mapbox token (pk.…)'),
   };
-  const host = new URL(extra.serverUrl).hostname;
+  const { protocol, hostname: host } = new URL(extra.serverUrl);
+  // Phones verify links only over https, and a free Apple account cannot sign a claim to one.
+  const claimsLinks = protocol === 'https:';
+  const androidLinks = {
+    action: 'VIEW',
+    autoVerify: true,
+    category: ['BROWSABLE', 'DEFAULT'],
+    data: identity.linkPaths.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+  };
 
   return {
     name: 'Wagabout',
     slug: 'wagabout',
     version: '1.0.0',
-    scheme: 'wagabout',
+    // Links use the first, and the sign-in provider comes back on the second.
+    scheme: ['wagabout', identity.appId],
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
@@ -34,7 +43,7 @@ export default function appConfig(): ExpoConfig {
     extra,
     ios: {
       bundleIdentifier: identity.appId,
-      associatedDomains: [`applinks:${host}`],
+      associatedDomains: claimsLinks ? [`applinks:${host}`] : undefined,
       config: { usesNonExemptEncryption: false },
       privacyManifests,
     },
@@ -47,15 +56,14 @@ export default function appConfig(): ExpoConfig {
       },
       // A backup would carry one account's cached chats onto another phone.
       allowBackup: false,
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
-      intentFilters: [
-        {
-          action: 'VIEW',
-          autoVerify: true,
-          category: ['BROWSABLE', 'DEFAULT'],
-          data: identity.linkPaths.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
-        },
+      // Libraries declare these for features that Wagabout does not use.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
       ],
+      intentFilters: claimsLinks ? [androidLinks] : undefined,
     },
     plugins: [
       '@rnmapbox/maps',

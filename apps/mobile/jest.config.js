@@ -1,3 +1,3 @@
 const jestProject = require('./testing/jest-project');
 
-module.exports = { ...jestProject('ios'), testTimeout: 60_000 };
+module.exports = { projects: [jestProject('ios'), jestProject('android')], testTimeout: 60_000 };

@@ -11,4 +11,5 @@ export const sharing: Sharing = {
     link.click();
   },
   copyText: (text) => navigator.clipboard.writeText(text),
+  clearCache: async () => undefined,
 };

@@ -11,7 +11,7 @@ const client: ClientMetadata = {
   client_id: DEV_CLIENT_ID,
   application_type: 'native',
   token_endpoint_auth_method: 'none',
-  redirect_uris: ['wagabout://sign-in', `${PREVIEW_URL}/sign-in`],
+  redirect_uris: ['app.wagabout:/sign-in', `${PREVIEW_URL}/sign-in`],
 };
 
 /** A real OpenID provider whose page signs anyone in as a test login, with no password. */

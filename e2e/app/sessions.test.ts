@@ -60,7 +60,6 @@ test('the next account on a phone sees nothing of the last', async () => {
   await expectStored(phone, 'Biscuit');
   await tapThrough('Sign out', 'Sign out');
   await shown(SIGN_IN);
-  expect(phone.services.photos.clearCache).toHaveBeenCalled();
 
   Object.assign(phone, { subject: priya.subject, position: null });
   await tapThrough(SIGN_IN, 'More');
@@ -107,6 +106,16 @@ test('the next account on a phone gets none of the last one’s drafts', async (
 
   expect(await field('Display name')).toHaveDisplayValue('');
   expect(storedOn(phone)).not.toContain('Alex');
+});
+
+test('signing out removes the photos and the shared files', async () => {
+  const { services } = await openAppAs(await newOwner());
+
+  await tapThrough('More', 'Sign out', 'Sign out');
+
+  await shown(SIGN_IN);
+  expect(services.photos.clearCache).toHaveBeenCalled();
+  expect(services.sharing.clearCache).toHaveBeenCalled();
 });
 
 test('an owner whose account cannot load can still sign out', async () => {

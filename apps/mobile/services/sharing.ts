@@ -8,4 +8,6 @@ export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
   copyText(text: string): Promise<void>;
+  /** Removes the app's own copy of every file that it has shared. */
+  clearCache(): Promise<void>;
 }

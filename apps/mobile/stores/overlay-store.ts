@@ -29,6 +29,8 @@ export interface Menu {
 
 /** What is showing over the screen. Hooks ask here, and `Overlays` draws it. */
 export interface OverlayState {
+  /** How many sheets and dialogs are open, a screen's own included. */
+  layerCount: number;
   toast: { message: string } | null;
   question: (Question & { answer(confirmed: boolean): void }) | null;
   menu: (Menu & { answer(index: number | null): void }) | null;
@@ -37,5 +39,10 @@ export interface OverlayState {
 export const OverlayStoreContext = createContext<StoreApi<OverlayState> | null>(null);
 
 export function createOverlayStore(): StoreApi<OverlayState> {
-  return createStore<OverlayState>(() => ({ toast: null, question: null, menu: null }));
+  return createStore<OverlayState>(() => ({
+    layerCount: 0,
+    toast: null,
+    question: null,
+    menu: null,
+  }));
 }

@@ -24,7 +24,7 @@ export interface SessionState {
 export const SessionStoreContext = createContext<StoreApi<SessionState> | null>(null);
 
 export function createSessionStore(services: Services): StoreApi<SessionState> {
-  const { tokenStorage, oldTokenStorage, storage, photos, push } = services;
+  const { tokenStorage, oldTokenStorage, storage, photos, push, sharing } = services;
 
   return createStore((set, get) => {
     const open = (token: string): Session => openSession(services, token, () => void get().end());
@@ -34,6 +34,7 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
         tokenStorage.clear(),
         storage.clear(),
         photos.clearCache(),
+        sharing.clearCache(),
         push.unregister(),
       ]);
       await get().setPendingLink(get().pendingLink);

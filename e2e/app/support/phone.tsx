@@ -129,6 +129,7 @@ export function newPhone(fields = {}) {
       shareText: async (text) => phone.shared.push(text),
       shareFile: async (file) => phone.shared.push(file),
       copyText: async (text) => (phone.clipboard = text),
+      clearCache: jest.fn(async () => {}),
     },
     signInProvider: { name: 'Acme', requestIdToken: async () => phone.subject },
     storage: {

@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useBackButton } from '@/hooks/app/use-back-button';
 import { usePalette } from '@/theme/palette';
 import { floatingShadow, space } from '@/theme/tokens';
 
@@ -17,6 +18,7 @@ interface Props {
 export function MapSheet({ onHeightChange, onClose, children }: Props): ReactNode {
   const palette = usePalette();
   const maxHeight = useWindowDimensions().height * MAX_SHARE_OF_SCREEN;
+  useBackButton(true, onClose);
   return (
     <BottomSheet
       // Otherwise VoiceOver reads the sheet as one element, and cannot reach its buttons.

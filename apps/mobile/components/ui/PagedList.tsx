@@ -7,6 +7,7 @@ import type { PagedRead, Read } from '@/hooks/server/use-read';
 import { usePalette } from '@/theme/palette';
 import { radius, size, space } from '@/theme/tokens';
 import { Hairline } from './Card';
+import { KeyboardRoom } from './KeyboardRoom';
 import { StaleBanner, Unloaded } from './ReadStates';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -76,7 +77,12 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
         </View>
       }
       ListEmptyComponent={read.data ? empty : <Unloaded read={read} />}
-      ListFooterComponent={read.isLoadingMore ? <Spinner /> : null}
+      ListFooterComponent={
+        <>
+          {read.isLoadingMore && <Spinner />}
+          <KeyboardRoom />
+        </>
+      }
       contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: bottom + space.lg }}
       // A row that arrives at the top should show, not be scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -9,7 +9,7 @@ interface Overlays {
 }
 
 export function useOverlays(): Overlays {
-  const { setState } = useProvided(OverlayStoreContext);
+  const { getState, setState } = useProvided(OverlayStoreContext);
 
   return {
     toast: (message) => setState({ toast: { message } }),
@@ -20,6 +20,8 @@ export function useOverlays(): Overlays {
           setState({ question: null });
           resolve(confirmed);
         }
+        // Whoever asked the question that this one replaces would wait forever.
+        getState().question?.answer(false);
         setState({ question: { ...question, answer } });
       }),
 
@@ -29,6 +31,7 @@ export function useOverlays(): Overlays {
           setState({ menu: null });
           resolve(index === null ? undefined : items[index]);
         }
+        getState().menu?.answer(null);
         setState({ menu: { title, items, answer } });
       }),
   };

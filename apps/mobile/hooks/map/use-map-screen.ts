@@ -2,6 +2,7 @@ import { distanceKm, type GeocodeResult, type Place, type Point } from '@wagabou
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useBackButton } from '@/hooks/app/use-back-button';
 import { useIsOnline } from '@/hooks/app/use-is-online';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
@@ -77,6 +78,8 @@ export function useMapScreen(): MapScreenState {
     Keyboard.dismiss();
     setSearch('');
   }
+
+  useBackButton(search !== '', endSearch);
 
   return {
     map,

@@ -9,9 +9,11 @@ type Timed = Pick<Event, 'start' | 'end' | 'timeZone'>;
 export function foreignZoneName(instant: Date | string, timeZone: string): string | undefined {
   const { date, time } = toWallClock(instant, timeZone);
   if (format(instant, 'yyyy-MM-dd HH:mm') === `${date} ${time}`) return undefined;
+  // Not formatToParts, which on an iPhone cuts "GMT+10" down to "GMT".
   return new Intl.DateTimeFormat('en-US', { timeZone, hour: 'numeric', timeZoneName: 'short' })
-    .formatToParts(new Date(instant))
-    .find((part) => part.type === 'timeZoneName')?.value;
+    .format(new Date(instant))
+    .split(/\s/)
+    .at(-1);
 }
 
 function withZone(words: string, { start, timeZone }: Timed): string {

@@ -16,7 +16,7 @@ test.each([
 
 test.each([
   'wagabout://',
-  'wagabout://sign-in?code=abc&state=/i/abc',
+  'app.wagabout:/sign-in?code=abc&state=/i/abc',
   `${SERVER}/e/${ID}/calendar.ics`,
   `${SERVER}.other.example/e/${ID}`,
   `https://other.example/e/${ID}`,

@@ -4,8 +4,14 @@ import type { Links } from '../links';
 
 export const links: Links = {
   onOpen(handler) {
-    void Linking.getInitialURL().then((url) => url && handler(url));
-    const subscription = Linking.addEventListener('url', ({ url }) => handler(url));
+    function follow(url: string | null): void {
+      if (!url) return;
+      // Or the next listener, as after a crash, would be told of the same link.
+      Linking.clearInitialURL();
+      handler(url);
+    }
+    const subscription = Linking.addEventListener('url', ({ url }) => follow(url));
+    follow(Linking.getLinkingURL());
     return () => subscription.remove();
   },
   async openInBrowser(url) {

@@ -27,9 +27,12 @@ const passOver = ({ center, zoom }, isGestureActive = true) =>
     },
   });
 
+const layOut = () =>
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 800 } } });
+
 async function showMap(props) {
   await render(<MapView camera={AUSTIN} {...props} />);
-  await fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 800 } } });
+  await layOut();
   updateCameraStop.mockClear();
 }
 
@@ -42,7 +45,9 @@ Object.assign(NativeModules.RNMBXModule.EventTypes, {
   MapLoadingError: 'maploadingerror',
 });
 
-test('gives Mapbox its token and turns telemetry off', () => {
+test('gives Mapbox its token and turns telemetry off', async () => {
+  await showMap();
+
   expect(NativeModules.RNMBXModule.setAccessToken).toHaveBeenCalledWith('pk.token');
   expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
 });
@@ -127,11 +132,25 @@ test('goes to a new camera', async () => {
   expect(stop.zoom).toBe(15);
 });
 
-test('reports tiles that fail to load', async () => {
+test('starts at a camera that was handed over before the map was laid out', async () => {
+  await render(<MapView camera={AUSTIN} />);
+  await screen.rerender(<MapView camera={DENVER} />);
+
+  await layOut();
+
+  expect(native('RNMBXCamera').props.defaultStop.zoom).toBe(DENVER.zoom);
+});
+
+test.each([
+  ['a map that does not load after an error has failed', ['MapLoadingError'], 1],
+  ['a tile lost while the map loads is no failure', ['MapLoadingError', 'DidFinishLoadingMap'], 0],
+  ['a tile lost later is no failure', ['DidFinishLoadingMap', 'MapLoadingError'], 0],
+])('%s', async (_sentence, events, failures) => {
   const onLoadFailed = jest.fn();
   await showMap({ onLoadFailed });
 
-  await send(NativeModules.RNMBXModule.EventTypes.MapLoadingError);
+  for (const event of events) await send(NativeModules.RNMBXModule.EventTypes[event]);
+  jest.runOnlyPendingTimers();
 
-  expect(onLoadFailed).toHaveBeenCalled();
+  expect(onLoadFailed).toHaveBeenCalledTimes(failures);
 });

@@ -1,14 +1,19 @@
 import Mapbox, { type MapState } from '@rnmapbox/maps';
 import type { Point } from '@wagabout/contract';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { once } from 'es-toolkit/function';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { space } from '@/theme/tokens';
 import { ZOOM_RANGE, type Camera, type MapView, type MapViewProps } from '../map';
+import { useLoadWatch } from './use-load-watch';
 
 const GLIDE_MS = 400;
 const REST_MS = 150;
 const LOGO_WIDTH = 88;
+
+/** Android builds a whole map to do this, so it waits for ours rather than slow every start. */
+const turnOffTelemetry = once(() => Mapbox.setTelemetryEnabled(false));
 
 function toPosition({ lat, lng }: Point): [number, number] {
   return [lng, lat];
@@ -22,7 +27,7 @@ function MapboxMap(props: MapViewProps): ReactNode {
   const { camera, onMove, markers = [], bottomInset = 0, onPress, onLoadFailed } = props;
   const isDark = useColorScheme() === 'dark';
   const animationDuration = useReducedMotion() ? 0 : GLIDE_MS;
-  const [firstStop] = useState(() => toStop(camera));
+  const load = useLoadWatch(onLoadFailed);
   const nativeCamera = useRef<Mapbox.Camera>(null);
   const shown = useRef(camera);
   // While it starts, the map may pass through cameras that nobody chose.
@@ -43,7 +48,15 @@ function MapboxMap(props: MapViewProps): ReactNode {
     });
   }, [camera, animationDuration]);
 
-  useEffect(() => () => clearTimeout(restTimer.current), []);
+  useEffect(() => {
+    turnOffTelemetry();
+    return () => clearTimeout(restTimer.current);
+  }, []);
+
+  function finishStarting(): void {
+    isStarting.current = false;
+    load.noteLoaded();
+  }
 
   // Mapbox's own idle event waits for every tile, which takes long on a weak signal.
   function reportOnceAtRest({ properties: { center, zoom }, gestures }: MapState): void {
@@ -72,14 +85,14 @@ function MapboxMap(props: MapViewProps): ReactNode {
       // On Android a surface ignores rounded corners, and a scrolling form would take the drag.
       surfaceView={false}
       requestDisallowInterceptTouchEvent={isMovable}
-      onDidFinishLoadingMap={() => (isStarting.current = false)}
+      onDidFinishLoadingMap={finishStarting}
       onCameraChanged={reportOnceAtRest}
       onPress={() => onPress?.()}
-      onMapLoadingError={onLoadFailed}
+      onMapLoadingError={load.noteError}
     >
       <Mapbox.Camera
         ref={nativeCamera}
-        defaultSettings={firstStop}
+        defaultSettings={toStop(camera)}
         minZoomLevel={ZOOM_RANGE.min}
         maxZoomLevel={ZOOM_RANGE.max}
       />
@@ -99,7 +112,6 @@ function MapboxMap(props: MapViewProps): ReactNode {
 
 export function createMapView(accessToken: string): MapView {
   void Mapbox.setAccessToken(accessToken);
-  Mapbox.setTelemetryEnabled(false);
   return MapboxMap;
 }
 

@@ -5,10 +5,6 @@ import { defineTask } from 'expo-task-manager';
 import { defineBackgroundWork } from './background-work';
 import { push } from './push';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },

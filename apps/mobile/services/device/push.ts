@@ -1,24 +1,18 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import type { PushGateway, PushTopic } from '../push';
 import { startBackgroundWork, stopBackgroundWork } from './background-work';
+import { cacheFolder } from './cache-folder';
 import { storage } from './storage';
 
 const INSTALLATION_ID_KEY = 'installation-id';
-const PHOTO_FOLDER = 'NotificationPhotos';
+
+/** Both systems take only a local file, and iOS goes by its extension. */
+const photos = cacheFolder('NotificationPhotos');
 
 function importanceOf(topic: PushTopic): Notifications.AndroidImportance {
   const { HIGH, LOW } = Notifications.AndroidImportance;
   return topic === 'offers' ? LOW : HIGH;
-}
-
-/** Both systems take only a local file, and iOS goes by its extension. */
-async function savePhoto(id: string, jpeg: Uint8Array): Promise<string> {
-  const file = new File(Paths.cache, PHOTO_FOLDER, `${id}.jpg`);
-  file.create({ intermediates: true, overwrite: true });
-  await file.write(jpeg);
-  return file.uri;
 }
 
 export const push: PushGateway = {
@@ -51,8 +45,7 @@ export const push: PushGateway = {
   async unregister() {
     Notifications.clearLastNotificationResponse();
     await Promise.all([Notifications.dismissAllNotificationsAsync(), stopBackgroundWork()]);
-    const photos = new Directory(Paths.cache, PHOTO_FOLDER);
-    if (photos.exists) photos.delete();
+    photos.remove();
   },
 
   async show({ id, topic, title, body, jpeg, data }) {
@@ -61,7 +54,7 @@ export const push: PushGateway = {
       importance: importanceOf(topic.id),
     });
     // A full disk costs the photo, and not the alert.
-    const image = jpeg && (await savePhoto(id, jpeg).catch(() => undefined));
+    const image = jpeg && (await photos.save(`${id}.jpg`, jpeg).catch(() => undefined));
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {

@@ -1,20 +1,21 @@
 import { setStringAsync } from 'expo-clipboard';
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Sharing } from '../sharing';
+import { cacheFolder } from './cache-folder';
+
+// A file outlives the share sheet, since on Android the other app may read it later.
+const sharedFiles = cacheFolder('SharedFiles');
 
 export const sharing: Sharing = {
   async shareText(message) {
     await Share.share({ message });
   },
   async shareFile({ name, mimeType, bytes }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
-    await file.write(bytes);
-    await shareAsync(file.uri, { mimeType });
+    await shareAsync(await sharedFiles.save(name, bytes), { mimeType });
   },
   async copyText(text) {
     await setStringAsync(text);
   },
+  clearCache: async () => sharedFiles.remove(),
 };

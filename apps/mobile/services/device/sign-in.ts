@@ -1,3 +1,4 @@
+import identity from '@wagabout/contract/app-identity.json';
 import { withTimeout } from 'es-toolkit/promise';
 import {
   AuthRequest,
@@ -12,14 +13,19 @@ import type { BuildSettings } from './build-settings';
 /** For each call to the provider. The time that the owner spends on its page is not limited. */
 const PROVIDER_TIMEOUT_MS = 15_000;
 
+/** The form that RFC 8252 asks of apps. Google refuses a scheme with no period in it. */
+const REDIRECT_URI = `${identity.appId}:/sign-in`;
+
 type ProviderSettings = Pick<BuildSettings, 'issuer' | 'clientId' | 'providerName'>;
 
 export function createSignInProvider(settings: ProviderSettings): SignInProvider {
-  const { issuer, clientId, providerName } = settings;
+  const { clientId, providerName } = settings;
+  // Some issuers end in a slash, and discovery adds one of its own.
+  const issuer = settings.issuer.replace(/\/$/, '');
 
   async function requestIdToken(): Promise<string | null> {
     const discovery = await withTimeout(() => fetchDiscoveryAsync(issuer), PROVIDER_TIMEOUT_MS);
-    const redirectUri = makeRedirectUri({ scheme: 'wagabout', path: 'sign-in' });
+    const redirectUri = makeRedirectUri({ native: REDIRECT_URI, path: 'sign-in' });
     // Without the prompt, the provider's cookie would sign the last account straight back in.
     const request = new AuthRequest({
       clientId,

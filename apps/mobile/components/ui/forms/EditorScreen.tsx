@@ -30,7 +30,11 @@ export function FormBody({
           <Banner icon="alert-circle-outline" tone="danger" message={editor.problem} />
         </View>
       )}
-      <KeyboardAwareScrollView bottomOffset={roomAboveKeyboard} keyboardShouldPersistTaps="handled">
+      <KeyboardAwareScrollView
+        bottomOffset={roomAboveKeyboard}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+      >
         <Column>{children}</Column>
       </KeyboardAwareScrollView>
     </>

@@ -1,6 +1,8 @@
 import { Modal } from '@gluestack-ui/themed';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import { useProvided } from '@/hooks/app/use-provided';
+import { OverlayStoreContext } from '@/stores/overlay-store';
 import { usePalette } from '@/theme/palette';
 
 interface Props {
@@ -12,7 +14,13 @@ interface Props {
 /** Dims the app under its children. A tap outside them, or Android's back button, closes it. */
 export function Layer({ position, onClose, children }: Props): ReactNode {
   const backgroundColor = usePalette().scrim;
-  useEffect(() => Keyboard.dismiss(), []);
+  const { setState } = useProvided(OverlayStoreContext);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    setState(({ layerCount }) => ({ layerCount: layerCount + 1 }));
+    return () => setState(({ layerCount }) => ({ layerCount: layerCount - 1 }));
+  }, [setState]);
 
   return (
     <Modal
