@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import { planAfresh } from '../platform/database/prepared-statements.ts';
 import { addressWordsOf, completionsOf, standardWord } from './spellings.ts';
 
 /** PostgreSQL refuses a word of over 2 KB. */
@@ -19,5 +20,6 @@ export function toSearchQuery(text: string): RawBuilder<unknown> {
   const terms = searchableWordsOf(text).map(
     (word) => `(${[`${word}:*`, ...completionsOf(word)].join(' | ')})`,
   );
-  return sql`${terms.join(' & ')}::tsquery`;
+  // A rare word is best found by the word index, and a common one by the map's.
+  return sql`${terms.join(' & ')}::tsquery ${planAfresh}`;
 }

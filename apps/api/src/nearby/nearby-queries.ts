@@ -54,8 +54,9 @@ export function nearestDogIds(
   { traits = sql`true`, condition = sql`true`, after = BEFORE_ALL, limit }: DogSearch,
 ): RawBuilder<string[]> {
   const [afterKm, afterId] = after;
-  return sql`array(
-    select dog.id from ${occupiedPoints(circle, traits)} as point, lateral (
+  // Stops at the point that fills the page, and any other that is exactly as near.
+  const nearest = sql`(
+    select point.km, dog.id from ${occupiedPoints(circle, traits)} as point, lateral (
       select id from dogs
       where lat = point.lat and lng = point.lng and listed and ${traits}
         and id > case when point.km = ${afterKm} then ${afterId}::uuid else ${LOWEST_ID} end
@@ -64,6 +65,7 @@ export function nearestDogIds(
       order by id limit ${limit}
     ) as dog
     where point.km between ${afterKm} and ${circle.radiusKm}
-    order by point.km, dog.id limit ${limit}
+    order by point.km fetch first (${limit}) rows with ties
   )`;
+  return sql`array(select id from ${nearest} as nearest order by km, id limit ${limit})`;
 }

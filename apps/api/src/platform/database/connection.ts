@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { withPreparedStatements } from './prepared-statements.ts';
 import { lostAfterSilence } from './silence.ts';
 import type { DB } from './tables.ts';
 
@@ -36,7 +37,7 @@ export function connect(url: string, silenceMs = 0): Connection {
   pool.on('connect', (client) => client.on('error', noop));
 
   const db = new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
     plugins: [new CamelCasePlugin()],
   });
   return { db, pool };

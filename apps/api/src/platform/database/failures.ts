@@ -27,12 +27,18 @@ function hasState(error: unknown, states: Record<string, string>): boolean {
   );
 }
 
+/** A newer server's migration changed the columns of a statement that this one had prepared. */
+export function isOutdatedStatement(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.routine === 'RevalidateCachedQuery';
+}
+
 /** The database cannot be reached, or is in no state to answer. */
 export function isDatabaseOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const { code = '', syscall, message }: NodeJS.ErrnoException = error;
   return (
     hasState(error, OUTAGE_STATES) ||
+    isOutdatedStatement(error) ||
     syscall === 'connect' ||
     NETWORK_CODE.test(code) ||
     LOST_CONNECTION_MESSAGE.test(message)
