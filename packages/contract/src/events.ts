@@ -178,6 +178,15 @@ export const eventEndpoints = {
     params: idParamsSchema,
     response: { contentType: 'text/calendar; charset=utf-8' },
   },
+  calendarLink: {
+    summary: 'Gives a link that serves the calendar file for a few minutes, without a session.',
+    method: 'POST',
+    path: '/events/:id/calendar-link',
+    access: 'owner',
+    rateLimit: 'posts',
+    params: idParamsSchema,
+    response: z.object({ url: z.string() }),
+  },
   timeZone: {
     summary: 'Gives the time zone at a point, so that the editor can take times in the venue’s.',
     method: 'GET',

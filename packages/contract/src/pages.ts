@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint.ts';
-import { idParamsSchema } from './fields.ts';
+import { idParamsSchema, idSchema } from './fields.ts';
 
 const signedOutGet = { method: 'GET', access: 'public', rateLimit: 'signedOut' } as const;
 
@@ -43,6 +43,13 @@ export const eventPageEndpoints = {
     summary: 'An official event as a calendar file.',
     path: '/e/:id/calendar.ics',
     params: idParamsSchema,
+    response: { contentType: 'text/calendar; charset=utf-8' },
+  },
+  linkedCalendar: {
+    ...signedOutGet,
+    summary: 'The calendar file behind a calendar link, or a page once the link has expired.',
+    path: '/calendar-links/:code',
+    params: z.object({ code: idSchema }),
     response: { contentType: 'text/calendar; charset=utf-8' },
   },
   invite: {

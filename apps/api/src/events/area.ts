@@ -10,6 +10,7 @@ import { route } from '../platform/http/route.ts';
 import { timeZoneAt } from '../platform/time-zones.ts';
 import { announce, listAnnouncements } from './announcements.ts';
 import { getCalendarFile } from './calendar-file.ts';
+import { getLinkedCalendarFile, makeCalendarLink } from './calendar-links.ts';
 import { cancelEvent } from './cancelling.ts';
 import { editEvent } from './editing.ts';
 import { getEvent } from './event-view.ts';
@@ -54,6 +55,9 @@ export const eventsArea: Area = {
     ),
     route(eventEndpoints.calendar, ({ context, viewer, params }) =>
       getCalendarFile(context, viewer, params.id),
+    ),
+    route(eventEndpoints.calendarLink, ({ context, viewer, params }) =>
+      makeCalendarLink(context, viewer, params.id),
     ),
     route(eventEndpoints.timeZone, ({ query }) => ({ timeZone: timeZoneAt(query) })),
 
@@ -100,6 +104,9 @@ export const eventsArea: Area = {
     route(eventPageEndpoints.cover, ({ context, params }) => getPublicCover(context, params.id)),
     route(eventPageEndpoints.calendar, ({ context, params }) =>
       getPublicCalendarFile(context, params.id),
+    ),
+    route(eventPageEndpoints.linkedCalendar, ({ context, params }) =>
+      getLinkedCalendarFile(context, params.code),
     ),
     route(eventPageEndpoints.invite, ({ context, params }) => getInvitePage(context, params.code)),
   ],

@@ -24,8 +24,12 @@ export function toCalendarFile({ clock, settings }: Context, event: EventRow): F
     url: isPublic ? eventPageUrl(settings, event.id) : null,
   });
   return {
-    content: calendar.toString(),
-    headers: { 'content-disposition': 'attachment; filename="event.ics"' },
+    // RFC 5545 ends the last line too, which the library leaves open.
+    content: `${calendar.toString()}\r\n`,
+    headers: {
+      'content-disposition': 'attachment; filename="event.ics"',
+      'cache-control': 'no-store',
+    },
   };
 }
 

@@ -10,7 +10,7 @@ import { closeGuestList } from './guest-queries.ts';
 import { sendInvitations } from './invitations.ts';
 import { emitEventUpdated, tellAttendees } from './notices.ts';
 import { recordIfOfficial } from './official-record.ts';
-import { reminderTimeFor } from './reminders.ts';
+import { reminderTimeAfterEdit } from './reminders.ts';
 import { fillFreeSeats } from './seats.ts';
 import { requireScheduled } from './status.ts';
 import { describeTime, describeVenue } from './wording.ts';
@@ -42,8 +42,7 @@ export function editEvent(
     requireNoProblems(fields, now, saved);
 
     const columns = await toColumns(context, viewer, fields, saved);
-    const keepsItsStart = isEqual(before.startsAt, columns.startsAt);
-    const remindAt = keepsItsStart ? before.remindAt : reminderTimeFor(columns.startsAt);
+    const remindAt = reminderTimeAfterEdit(before, columns.startsAt, now);
     const after = await updateEvent(context.db, id, { ...columns, remindAt });
 
     if (after.visibility === 'private') await closeGuestList(context.db, after);

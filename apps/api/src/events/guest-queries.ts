@@ -112,16 +112,13 @@ export async function selectGuestIds(
   return rows.map((row) => row.userId);
 }
 
-/** Its guests, and the staff of the partner that it belongs to. */
-export async function selectAudienceIds(db: Database, event: EventRow): Promise<string[]> {
+/** The staff of the partner that it belongs to, or else its host. */
+export async function selectManagerIds(db: Database, event: EventRow): Promise<string[]> {
+  if (!event.partnerId) return event.hostId ? [event.hostId] : [];
   const rows = await db
-    .selectFrom('eventGuests')
-    .select('userId')
-    .where('eventId', '=', event.id)
-    .where('response', '<>', 'removed')
-    .unionAll(
-      db.selectFrom('users').select('id as userId').where('partnerId', '=', event.partnerId),
-    )
+    .selectFrom('users')
+    .select('id')
+    .where('partnerId', '=', event.partnerId)
     .execute();
-  return rows.map((row) => row.userId);
+  return rows.map((row) => row.id);
 }

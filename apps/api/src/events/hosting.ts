@@ -27,7 +27,6 @@ async function schedule(
   const now = clock.now();
   requireNoProblems(fields, now);
   const columns = await toColumns(context, viewer, fields, original);
-  const remindAt = reminderTimeFor(columns.startsAt);
 
   // Takes turns with the deletion of this account, which would otherwise miss the new event.
   await lockUser(db, viewer.id);
@@ -35,8 +34,7 @@ async function schedule(
     ...columns,
     hostId: viewer.id,
     partnerId: fields.official ? (original?.partner?.id ?? viewer.partnerId) : null,
-    // With less than a day to go, the invitation is reminder enough.
-    remindAt: remindAt > now ? remindAt : null,
+    remindAt: reminderTimeFor(columns.startsAt, now),
     createdAt: now,
   });
   if (!fields.official) {

@@ -1,15 +1,17 @@
-import type { GuestResponse } from '@wagabout/contract';
+import { guestResponseSchema, type GuestResponse } from '@wagabout/contract';
+import { union } from 'es-toolkit';
 import { notify, type Notice } from '../notifications/notify.ts';
 import type { Context } from '../platform/context.ts';
 import { emit } from '../platform/sockets/broadcast.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import type { EventRow } from './event-queries.ts';
-import { selectAudienceIds, selectGuestIds } from './guest-queries.ts';
+import { selectGuestIds, selectManagerIds } from './guest-queries.ts';
 
 type EventNotice = Pick<Notice, 'kind' | 'title' | 'body' | 'actorId'>;
 
 export const ATTENDING: GuestResponse[] = ['going', 'maybe'];
 export const ATTENDING_OR_WAITING: GuestResponse[] = [...ATTENDING, 'waitlisted'];
+export const EVERY_RESPONSE: GuestResponse[] = guestResponseSchema.options;
 
 export async function notifyOfEvent(
   context: Context,
@@ -38,12 +40,22 @@ export async function tellAttendees(
   await notifyOfEvent(context, event, to, { ...notice, actorId: actorIdOf(viewer, event) });
 }
 
-/** Has the phones of its guests and organizers, and of any others named, read the event again. */
-export async function emitEventUpdated(
+/** Has the phones of its host or organizers, and of any others named, read the event again. */
+export async function emitToManagers(
   { db }: Context,
   event: EventRow,
   otherIds: string[] = [],
 ): Promise<void> {
-  const userIds = new Set([...(await selectAudienceIds(db, event)), ...otherIds]);
-  await emit(db, [...userIds], { type: 'event.updated', data: { eventId: event.id } });
+  const userIds = union(await selectManagerIds(db, event), otherIds);
+  await emit(db, userIds, { type: 'event.updated', data: { eventId: event.id } });
+}
+
+/** The same, for a change that its guests can see too. */
+export async function emitEventUpdated(
+  context: Context,
+  event: EventRow,
+  otherIds: string[] = [],
+): Promise<void> {
+  const guestIds = await selectGuestIds(context.db, event.id, EVERY_RESPONSE);
+  await emitToManagers(context, event, [...guestIds, ...otherIds]);
 }

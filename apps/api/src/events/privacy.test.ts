@@ -79,6 +79,7 @@ test('a guest can read and answer an event, and nothing more', async () => {
   expect(Object.keys(statuses).filter((route) => statuses[route] < 400)).toEqual([
     'GET /events/:id',
     'GET /events/:id/calendar.ics',
+    'POST /events/:id/calendar-link',
     'PUT /events/:id/rsvp',
     'GET /events/:id/guests',
     'GET /events/:id/announcements',

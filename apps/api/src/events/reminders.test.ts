@@ -69,6 +69,19 @@ test('an event postponed after its reminder reminds of the new day too', async (
   expect(await remindersAt('2027-03-08T21:00:00Z')).toHaveLength(2);
 });
 
+test('a short delay on the day does not repeat the reminder', async () => {
+  await remindersAt('2027-03-07T12:00:00Z');
+  await moveTo('2027-03-07T21:30:00Z');
+
+  expect(await remindersAt('2027-03-07T12:05:00Z')).toHaveLength(1);
+});
+
+test('an event brought forward to later today still reminds once', async () => {
+  await moveTo('2027-03-01T21:00:00Z');
+
+  expect(await remindersAt('2027-03-01T12:05:00Z')).toEqual([expect.stringContaining('Mar 1')]);
+});
+
 test('a corrected typo does not repeat the reminder', async () => {
   await remindersAt(DAY_BEFORE);
   await host.patch(`/events/${event.id}`, { title: 'Sunday zoomies' });

@@ -1,15 +1,24 @@
+import { isEqual } from 'date-fns/isEqual';
 import { subHours } from 'date-fns/subHours';
 import { inTransaction, type Context } from '../platform/context.ts';
 import type { Job } from '../platform/jobs/job.ts';
-import { takeDueReminder } from './event-queries.ts';
+import { takeDueReminder, type EventRow } from './event-queries.ts';
 import { selectGuestIds } from './guest-queries.ts';
 import { ATTENDING, notifyOfEvent } from './notices.ts';
 import { describeTime, describeVenue } from './wording.ts';
 
 const REMINDER_LEAD_HOURS = 24;
 
-export function reminderTimeFor(start: Date): Date {
-  return subHours(start, REMINDER_LEAD_HOURS);
+/** Null with less than a day to go, when the invitation or the news of a move is reminder enough. */
+export function reminderTimeFor(start: Date, now: Date): Date | null {
+  const remindAt = subHours(start, REMINDER_LEAD_HOURS);
+  return remindAt > now ? remindAt : null;
+}
+
+/** Guests who are still owed their reminder get it, however soon the new start is. */
+export function reminderTimeAfterEdit(event: EventRow, start: Date, now: Date): Date | null {
+  if (isEqual(event.startsAt, start)) return event.remindAt;
+  return reminderTimeFor(start, now) ?? (event.remindAt ? now : null);
 }
 
 /** False when none was due. */

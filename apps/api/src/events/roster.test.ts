@@ -1,10 +1,18 @@
 import { parse } from 'csv-parse/sync';
 import { beforeEach, expect, test } from 'vitest';
 import { markSuspended, setServerTime } from '../testing/controls.ts';
-import { eventSeenBy, guestsSeenBy, newGuest, newOfficialEvent, rsvp } from '../testing/events.ts';
+import {
+  eventSeenBy,
+  guestsSeenBy,
+  newEvent,
+  newGuest,
+  newOfficialEvent,
+  rsvp,
+} from '../testing/events.ts';
 import { newDog, newOwner, newPartner } from '../testing/owners.ts';
 import { block } from '../testing/safety.ts';
 import { serverForTests } from '../testing/server.ts';
+import { openSocket } from '../testing/sockets.ts';
 
 const server = serverForTests();
 
@@ -112,6 +120,18 @@ test('a check-in shows to organizers only, and can be undone', async () => {
   expect(await guestsSeenBy(await newPartner(), event)).toMatchObject([{ checkedIn: true }]);
   expect(await guestsSeenBy(await newOwner(), event)).toMatchObject([{ checkedIn: false }]);
   expect((await checkIn(guest, false)).body.checkedIn).toBe(false);
+});
+
+test('a check-in reaches a colleague’s phone, and makes no guest’s phone read again', async () => {
+  const guest = await newGuest(event);
+  const [colleagues, guests] = [await openSocket(await newPartner()), await openSocket(guest)];
+  await setServerTime(event.start);
+
+  await checkIn(guest);
+
+  const later = await newEvent(guest, { start: event.end });
+  expect(await colleagues.waitFor('event.updated')).toEqual([{ eventId: event.id }]);
+  expect(await guests.waitFor('event.updated')).toEqual([{ eventId: later.id }]);
 });
 
 test('cannot check in someone who is not a guest', async () => {

@@ -10,12 +10,10 @@ import type { Viewer } from '../platform/viewer.ts';
 import { canManage, findEvent, findManagedEvent, isHost, withManagedEvent } from './access.ts';
 import type { EventRow } from './event-queries.ts';
 import { updateGuest } from './guest-queries.ts';
-import { ATTENDING, emitEventUpdated } from './notices.ts';
+import { ATTENDING, emitToManagers, EVERY_RESPONSE } from './notices.ts';
 import { recordIfOfficial } from './official-record.ts';
 import { selectRoster, type RosterRow } from './roster-queries.ts';
 import { isCheckInOpen } from './status.ts';
-
-const EVERY_RESPONSE = guestResponseSchema.options;
 
 const ANSWER_LABELS: Record<GuestResponse, string> = {
   going: 'Going',
@@ -75,7 +73,7 @@ export function checkGuestIn(
     const [row] = await selectRoster(db, viewer.id, id, { responses: EVERY_RESPONSE, userId });
     if (!row) throw guestNotFound();
 
-    await emitEventUpdated(context, event);
+    await emitToManagers(context, event);
     await recordIfOfficial(context, viewer, event, 'guests_changed');
     return toGuest(event, row);
   });

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { markSuspended, setServerTime } from '../testing/controls.ts';
 import { eventSeenBy, newEvent, newGuest, rsvp } from '../testing/events.ts';
+import { reinstate } from '../testing/moderation.ts';
 import { noticesOf } from '../testing/notifications.ts';
-import { newOwner } from '../testing/owners.ts';
+import { newOwner, newStaff } from '../testing/owners.ts';
 import { serverForTests } from '../testing/server.ts';
 
 serverForTests();
@@ -124,6 +125,17 @@ test('a free seat passes over a suspended owner', async () => {
   await rsvp(seated, event, 'no');
 
   expect((await rsvpOf(next, event)).response).toBe('going');
+});
+
+test('a reinstated owner gets the seat that stayed free, ahead of any newcomer', async () => {
+  const { event, seated } = await fullEvent();
+  const waiting = await newGuest(event, 'waitlisted');
+  await markSuspended(waiting);
+  await rsvp(seated, event, 'no');
+
+  await reinstate(await newStaff(), waiting);
+
+  expect((await rsvpOf(waiting, event)).response).toBe('going');
 });
 
 test('a cancelled event refuses RSVPs', async () => {

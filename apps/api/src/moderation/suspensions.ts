@@ -1,6 +1,6 @@
 import type { Page, PageQuery, Role, SuspendedOwner } from '@wagabout/contract';
 import { lockUser, selectAccount, updateUser, type UserRow } from '../accounts/account-queries.ts';
-import { tellGuestsOfHold } from '../events/holds.ts';
+import { holdEventsOf, resumeEventsOf } from '../events/holds.ts';
 import { notify } from '../notifications/notify.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { toPage } from '../platform/database/paging.ts';
@@ -41,7 +41,7 @@ export function suspendOwner(
     await updateUser(db, id, { suspensionReason: reason });
     // Their alerts and invitations would go on showing what the lists now hide.
     await deleteNotificationsFrom(db, id);
-    await tellGuestsOfHold(context, id, 'placed');
+    await holdEventsOf(context, id);
     await publish(db, sessionEndedBroadcast, { userId: id });
     await recordStaffAction(context, viewer, 'owner_suspended', { ownerId: id, reason });
   });
@@ -53,7 +53,7 @@ export function reinstateOwner(context: Context, viewer: Viewer, id: string): Pr
     if (owner.suspensionReason === null) throw conflict('This owner isn’t suspended.', 'settled');
 
     await updateUser(context.db, id, { suspensionReason: null });
-    await tellGuestsOfHold(context, id, 'lifted');
+    await resumeEventsOf(context, id);
     await notify(context, {
       to: [id],
       kind: 'moderation',

@@ -3,6 +3,7 @@ import { chatWith, newMessage } from './chat.ts';
 import { bodyOf } from './client.ts';
 import {
   hoursAfter,
+  newCalendarCode,
   newEvent,
   newInviteCode,
   newOfficialEvent,
@@ -65,6 +66,7 @@ export function accessRecords({ partner, staff }) {
       privateEvent: async () => newPrivateEvent(await the.author(), [await the.guest()], { start }),
       officialEvent: async () =>
         withGuest(await newOfficialEvent(partner, { start, coverKey: await newPhoto(partner) })),
+      calendarCode: async () => newCalendarCode(await the.author(), await the.privateEvent()),
       inviteCode: async () => newInviteCode(await the.author(), await the.privateEvent()),
 
       report: async () => newReport(await the.author(), { lastSeenAt: NOW }),

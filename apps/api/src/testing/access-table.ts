@@ -52,6 +52,7 @@ export const ACCESS_TABLE = [
   [[200, 200, 200, 200, 200, 200, 200], 'GET /e/:officialEvent/calendar.ics'],
   [[404, 404, 404, 404, 404, 404, 404], 'GET /e/:privateEvent'],
   [[404, 404, 404, 404, 404, 404, 404], 'GET /e/:privateEvent/calendar.ics'],
+  [[200, 200, 200, 200, 200, 200, 200], 'GET /calendar-links/:calendarCode'],
 
   // Accounts
   [[200, 200, 200, 200, 200, 200, 200], 'POST /auth/session', { idToken: 'someone' }],
@@ -121,6 +122,8 @@ export const ACCESS_TABLE = [
   [[401, 403, 200, 404, 404, 404, 404], 'GET /events/:privateEvent'],
   [[401, 403, 200, 200, 200, 200, 200], 'GET /events/:event/calendar.ics'],
   [[401, 403, 200, 404, 404, 404, 404], 'GET /events/:privateEvent/calendar.ics'],
+  [[401, 403, 200, 200, 200, 200, 200], 'POST /events/:event/calendar-link'],
+  [[401, 403, 200, 404, 404, 404, 404], 'POST /events/:privateEvent/calendar-link'],
   [[401, 403, 200, 200, 200, 200, 200], 'GET /events/:event/guests'],
   [[401, 403, 200, 404, 404, 404, 404], 'GET /events/:privateEvent/guests'],
   [[401, 403, 200, 200, 200, 200, 200], 'GET /events/:event/announcements'],

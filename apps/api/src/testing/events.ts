@@ -51,7 +51,10 @@ export const guestsSeenBy = (owner, event, query = '') =>
 export const eventTitles = async (owner, path) =>
   (await allItems(owner, path)).map(({ title }) => title);
 
-export async function newInviteCode(host, event) {
-  const { url } = bodyOf(await host.post(`/events/${event.id}/invite-link`));
-  return url.split('/').at(-1);
-}
+const codeIn = (reply) => bodyOf(reply).url.split('/').at(-1);
+
+export const newInviteCode = async (host, event) =>
+  codeIn(await host.post(`/events/${event.id}/invite-link`));
+
+export const newCalendarCode = async (owner, event) =>
+  codeIn(await owner.post(`/events/${event.id}/calendar-link`));

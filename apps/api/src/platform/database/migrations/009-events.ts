@@ -69,5 +69,14 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) not null
     );
     create index event_announcements_event on event_announcements (event_id, created_at, id);
+
+    -- An owner's new link replaces their last, so expired ones do not pile up.
+    create table calendar_links (
+      user_id uuid primary key references users on delete cascade,
+      event_id uuid not null references events on delete cascade,
+      code uuid not null unique,
+      expires_at timestamptz(3) not null
+    );
+    create index calendar_links_event on calendar_links (event_id);
   `.execute(db);
 }
