@@ -5,8 +5,10 @@ export const idParamsSchema = z.object({ id: idSchema });
 
 const PLAUSIBLE_YEAR = /^(19|20|21)/;
 
+/** Read as UTC, to the millisecond, since PostgreSQL refuses some offsets and long fractions. */
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'Choose a date and time.' })
+  .overwrite((instant) => new Date(instant).toJSON() ?? instant)
   .regex(PLAUSIBLE_YEAR, 'Check the year.');
 
 export const dateSchema = z.iso.date('Choose a date.').regex(PLAUSIBLE_YEAR, 'Check the year.');

@@ -10,10 +10,15 @@ const DISTANCE_STEP_KM = 0.5;
 const LATITUDE_RANGE = 'Latitude must be between -90 and 90.';
 const LONGITUDE_RANGE = 'Longitude must be between -180 and 180.';
 
+/** PostgreSQL fails on a number too small to square, as a distance needs to. */
+function zeroIfTiny(degrees: number): number {
+  return Math.abs(degrees) < 1e-9 ? 0 : degrees;
+}
+
 export const pointSchema = z.object(
   {
-    lat: z.number(LATITUDE_RANGE).min(-90).max(90),
-    lng: z.number(LONGITUDE_RANGE).min(-180).max(180),
+    lat: z.number(LATITUDE_RANGE).min(-90).max(90).overwrite(zeroIfTiny),
+    lng: z.number(LONGITUDE_RANGE).min(-180).max(180).overwrite(zeroIfTiny),
   },
   'Choose a location.',
 );

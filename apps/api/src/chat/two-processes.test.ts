@@ -1,24 +1,18 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { range } from 'es-toolkit';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { messagesOf, newChat } from '../testing/chat.ts';
+import { startProcess } from '../testing/processes.ts';
 import { serverForTests } from '../testing/server.ts';
 import { openSocket } from '../testing/sockets.ts';
 
 const server = serverForTests();
 
-async function startSecondProcess() {
-  const entry = new URL('../testing/second-process.ts', import.meta.url);
-  const child = fork(entry, [JSON.stringify(server.context.settings)], { execArgv: [] });
-  onTestFinished(() => child.disconnect());
-  const [url] = await once(child, 'message');
-  return url;
-}
-
 test('two server processes on one database deliver to each other’s sockets, in order', async () => {
   const { sam, priya, chat } = await newChat();
-  const sockets = [await openSocket(sam), await openSocket(priya, await startSecondProcess())];
+  const sockets = [
+    await openSocket(sam),
+    await openSocket(priya, (await startProcess(server)).url),
+  ];
 
   for (const n of range(25)) {
     for (const socket of sockets) {

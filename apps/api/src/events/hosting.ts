@@ -1,10 +1,10 @@
-import { SKIPPED_TIME_MESSAGE, aWeekOn, toInstant } from '@wagabout/contract';
+import { SKIPPED_TIME_MESSAGE, aWeekOn, instantSchema, toInstant } from '@wagabout/contract';
 import type { Event, EventChanges, EventFields } from '@wagabout/contract';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { lockUser } from '../accounts/account-queries.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
-import { forbidden, invalid } from '../platform/errors.ts';
+import { forbidden, invalid, parseOrRefuse } from '../platform/errors.ts';
 import { isStaff, type Viewer } from '../platform/viewer.ts';
 import { findManagedEvent } from './access.ts';
 import { requireNoProblems, toColumns, withChanges } from './event-fields.ts';
@@ -77,7 +77,7 @@ export function hostAgain(
 
     const fields = withChanges(original, {
       start,
-      end: addMilliseconds(start, length).toISOString(),
+      end: parseOrRefuse(instantSchema, addMilliseconds(start, length).toISOString(), 'end'),
       inviteeIds: await selectGuestsToInviteAgain(context.db, viewer.id, id),
       ...changes,
     });

@@ -6,6 +6,7 @@ import { dogFields, newOwner } from '../testing/owners.ts';
 import { newPhoto } from '../testing/photos.ts';
 import { serverForTests } from '../testing/server.ts';
 import { photosOnDisk } from '../testing/stored.ts';
+import { fileNameOf } from './file-names.ts';
 
 const server = serverForTests();
 
@@ -65,4 +66,13 @@ test('the cleanup keeps the photos of a hidden dog', async () => {
   await cleanUpAfter(25);
 
   expect(await statusFor(owner, owner.dog.photoKeys[0])).toBe(200);
+});
+
+test('a photo whose file is missing is gone, not a fault', async () => {
+  const owner = await newOwner();
+  const [key] = owner.dog.photoKeys;
+
+  await server.context.media.remove(fileNameOf(key, 'full'));
+
+  expect(await statusFor(owner, key)).toBe(404);
 });

@@ -14,12 +14,15 @@ async function saveUpload(request: FastifyRequest, file: string): Promise<void> 
   const part = await request.file().catch(refuseMalformed);
   if (part?.fieldname !== 'file') refuseMalformed();
 
+  part.file.once('limit', () => part.file.destroy());
   await pipeline(part.file, createWriteStream(file)).catch((error: NodeJS.ErrnoException) => {
+    // The rest is read and dropped, since some senders look at no reply until they have sent all.
+    request.raw.unpipe().resume();
+    if (part.file.truncated) throw invalid({ file: 'Choose a photo of 5 MB or less.' });
     const diskIsAtFault = error.syscall !== undefined;
     if (diskIsAtFault) throw error;
     refuseMalformed();
   });
-  if (part.file.truncated) throw invalid({ file: 'Choose a photo of 5 MB or less.' });
 }
 
 /** Hands the upload over as a temporary file, so that any number can wait without using memory. */

@@ -75,6 +75,18 @@ test('an address past its limit cannot sign in, while its owners and /health go 
   expect((await signedOut.get('/health')).status).toBe(200);
 });
 
+test.each([
+  ['/me', 401],
+  ['/ws', 401],
+  ['/no-such-route', 404],
+])('calls to %s with no session count against their address', async (path, status) => {
+  await useUp(server, 'signedOut', LOOPBACK, { leaving: 1 });
+
+  const [last, refused] = [await signedOut.get(path), await signedOut.get(path)];
+
+  expect([last.status, refused.status]).toEqual([status, 429]);
+});
+
 test('a forwarded address counts for nothing unless its proxy is trusted', async () => {
   await useUp(server, 'signedOut', LOOPBACK);
 

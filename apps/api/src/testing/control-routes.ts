@@ -5,8 +5,10 @@ import { grantRole } from '../accounts/roles.ts';
 import { areas } from '../areas.ts';
 import { collectNewsJob } from '../news/collect.ts';
 import { systemClock } from '../platform/clock.ts';
+import { connect } from '../platform/database/connection.ts';
 import { jobRunnerOptions } from '../platform/jobs/runner.ts';
 import { createRateLimiter } from '../platform/rate-limiter.ts';
+import { databaseUrl, scratchDatabaseName } from './databases.ts';
 import { fillConversation } from './long-chat.ts';
 
 async function emptyTables(db) {
@@ -21,8 +23,12 @@ async function emptyTables(db) {
 export function addControlRoutes(app, context) {
   const finishJobs = () => runOnce({ ...jobRunnerOptions(context, areas), concurrency: 1 });
 
+  const { db } = context;
+  const { db: missingDb } = connect(databaseUrl(scratchDatabaseName()));
+
   const controls = {
     async reset() {
+      context.db = db;
       await finishJobs();
       await emptyTables(context.db);
       context.clock = systemClock;
@@ -31,6 +37,9 @@ export function addControlRoutes(app, context) {
     setTime({ instant }) {
       const offset = Date.parse(instant) - Date.now();
       context.clock = { now: () => new Date(Date.now() + offset) };
+    },
+    setDatabaseDown({ isDown }) {
+      context.db = isDown ? missingDb : db;
     },
     async runJob({ name }) {
       const jobs = areas.flatMap((area) => area.jobs ?? []);

@@ -8,6 +8,9 @@ export const resetServer = () => control('reset');
 /** Sets the server's clock, which runs on from there. */
 export const setServerTime = (instant) => control('setTime', { instant });
 
+/** While it is down, PostgreSQL turns away every connection that a request asks for. */
+export const setDatabaseDown = (isDown) => control('setDatabaseDown', { isDown });
+
 /** Runs a scheduled job now. */
 export const runJob = (name) => control('runJob', { name });
 

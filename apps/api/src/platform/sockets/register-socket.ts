@@ -46,9 +46,11 @@ export async function registerSocket(host: Host, areas: Area[]): Promise<void> {
 
       // Whatever closed sockets during the handshake missed this one, so both checks are repeated.
       if (!hub.isListening()) return socket.close(TRY_AGAIN_CLOSE_CODE);
+      socket.pause();
       await admit(host, request, 'owner').catch((error: unknown) =>
         socket.close(isSignedOut(error) ? SESSION_ENDED_CLOSE_CODE : TRY_AGAIN_CLOSE_CODE),
       );
+      socket.resume();
     },
   );
 }

@@ -1,8 +1,8 @@
 import { EventEmitter } from 'node:events';
 import { SESSION_ENDED_CLOSE_CODE } from '@wagabout/contract';
-import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { markSuspended } from '../../testing/controls.ts';
+import { cutListeners } from '../../testing/locks.ts';
 import { signIn } from '../../testing/owners.ts';
 import { serverForTests } from '../../testing/server.ts';
 import { openSocket } from '../../testing/sockets.ts';
@@ -72,10 +72,7 @@ test('a server that stops hearing broadcasts makes its phones reconnect, then he
   const owner = await signIn();
   const before = await openSocket(owner);
 
-  await sql`
-    select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and application_name = 'wagabout listener'
-  `.execute(db);
+  await cutListeners(server);
 
   expect(await before.closeCode).toBe(1013);
   const after = await openSocket(owner);
