@@ -6,6 +6,7 @@ export function loginPage(): string {
     ['priya', 'Priya', 'Pepper’s owner, 3 km from downtown'],
     ['morgan', 'Morgan', 'Wagabout staff'],
     ['dana', 'Dana', 'Partner at Hill Country Rescue'],
+    ['vic', 'Vic', 'A suspended owner'],
     [randomUUID(), 'Someone new', 'A fresh account, which starts at Onboarding'],
   ];
   const links = logins.map(

@@ -126,6 +126,25 @@ test('a partner can dismiss a flag on another charity’s event, and cannot remo
   expect(await shown('Nothing is flagged')).toBeOnTheScreen();
 });
 
+test('a flag on Wagabout’s own event leads its staff to the event, and to no ruling', async () => {
+  const staff = await newStaff();
+  await flagged('event', await newOfficialEvent(staff), { reason: 'The park is shut' });
+  await openStaff(staff, 'Moderation', 'Flagged (1)');
+
+  expect(await shown('Edit or cancel the event')).toBeOnTheScreen();
+  expect(['Dismiss', 'Remove'].filter(isShown)).toEqual([]);
+});
+
+test('Moderation opens on the first queue that has work', async () => {
+  await flagged('dog', (await newOwner()).dog, { reason: 'This is an ad' });
+  await openStaff(await newStaff());
+  await shown('1');
+
+  await tap('Moderation');
+
+  expect(await shown('This is an ad')).toBeOnTheScreen();
+});
+
 test('operator staff read reported messages and suspend their sender', async () => {
   const [sam, priya] = [await newOwner(), await newOwner({ displayName: 'Priya' })];
   const chat = await chatWith(sam, priya, 'Send me your card number');

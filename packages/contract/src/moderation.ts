@@ -56,7 +56,9 @@ const flaggedItemSchema = flagTargetSchema.extend({
   flags: z.array(queuedFlagSchema),
   flagCount: z.int(),
   lastFlaggedAt: instantSchema,
-  canUphold: z.boolean(),
+  canDismiss: z.boolean(),
+  /** Null when the caller may uphold the flags. */
+  whyNotUphold: z.string().nullable(),
   canSuspend: z.boolean(),
 });
 export type FlaggedItem = z.infer<typeof flaggedItemSchema>;

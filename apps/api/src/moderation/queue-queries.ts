@@ -5,9 +5,9 @@ import { ownerCardOf } from '../accounts/account-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
 import { ROWS_TO_FETCH } from '../platform/database/paging.ts';
 import { isOperator, type Viewer } from '../platform/viewer.ts';
-import { isOwnCase, targets, type Target } from './target-queries.ts';
+import { isOwnCase, targets, type Case } from './target-queries.ts';
 
-export interface FlaggedRow extends Target {
+export interface FlaggedRow extends Case {
   author: OwnerCard | null;
   flags: QueuedFlag[];
   flagCount: number;
@@ -30,15 +30,23 @@ function fromItsFlags(viewer: Viewer): RawBuilder<unknown> {
     and flags.target_id = first.target_id and ${isOpenTo(viewer, 'flags')}`;
 }
 
+/** Nobody else can mend or cancel the operator's event, so its staff read the flags on it. */
+function isTheirsToMend(viewer: Viewer, now: Date): RawBuilder<boolean> {
+  if (!isOperator(viewer)) return sql`false`;
+  return sql`target.partner_id = ${viewer.partnerId} and exists (
+    select from events where id = target.id and cancelled_at is null and ends_at > ${now}
+  )`;
+}
+
 /** A target stands in the queue by its first flag, so that a page needs no grouping of them all. */
-function fromQueue(viewer: Viewer): RawBuilder<unknown> {
+function fromQueue(viewer: Viewer, now: Date): RawBuilder<unknown> {
   return sql`from flags as first
     cross join lateral (
       select * from ${targets}
       where target.target_type = first.target_type and target.id = first.target_id limit 1
     ) as target
     where ${isOpenTo(viewer, 'first')}
-      and not ${isOwnCase(viewer)}
+      and (not ${isOwnCase(viewer)} or (${isTheirsToMend(viewer, now)}))
       and (${isOperator(viewer)} or not target.is_private)
       and not exists (
         select ${fromItsFlags(viewer)}
@@ -62,6 +70,7 @@ const flagWithMessages = sql`json_build_object(
 export async function selectFlagged(
   db: Database,
   viewer: Viewer,
+  now: Date,
   after: [createdAt: string, flagId: string] | undefined,
 ): Promise<FlaggedRow[]> {
   const { rows } = await sql<FlaggedRow>`
@@ -69,11 +78,13 @@ export async function selectFlagged(
       first.id as first_flag_id, first.created_at as first_flagged_at,
       (select max(created_at) ${fromItsFlags(viewer)}) as last_flagged_at,
       (select count(*) ${fromItsFlags(viewer)}) as flag_count,
+      (select every(reporter_id = ${viewer.id} is true) ${fromItsFlags(viewer)}) as is_sole_flagger,
+      ${isOwnCase(viewer)} as is_own_case,
       array(
         select ${flagWithMessages} ${fromItsFlags(viewer)}
         order by flags.created_at, flags.id limit ${MODERATION_LIMITS.flags}
       ) as flags
-    ${fromQueue(viewer)}
+    ${fromQueue(viewer, now)}
       and ${after ? sql`(first.created_at, first.id) > (${sql.join(after)})` : true}
     order by first.created_at, first.id
     limit ${ROWS_TO_FETCH}
@@ -85,7 +96,11 @@ function cappedCount(from: RawBuilder<unknown>): RawBuilder<number> {
   return sql`(select count(*) from (select ${from} limit ${MODERATION_LIMITS.count}) as counted)`;
 }
 
-export function selectWaitingCounts(db: Database, viewer: Viewer): Promise<WaitingCounts> {
+export function selectWaitingCounts(
+  db: Database,
+  viewer: Viewer,
+  now: Date,
+): Promise<WaitingCounts> {
   // Owners' places come first in the index, so this never reads through a large import.
   const fromOwnersPlaces = sql`from (
     select source_credit from places where status = 'pending'
@@ -97,7 +112,7 @@ export function selectWaitingCounts(db: Database, viewer: Viewer): Promise<Waiti
       cappedCount(fromOwnersPlaces).as('pendingPlaces'),
       cappedCount(fromImports).as('importedPlaces'),
       cappedCount(sql`from suggested_edits where status = 'open'`).as('suggestedEdits'),
-      cappedCount(fromQueue(viewer)).as('flagged'),
+      cappedCount(fromQueue(viewer, now)).as('flagged'),
       cappedCount(sql`from tickets where status = 'open'`).as('openTickets'),
     ])
     .executeTakeFirstOrThrow();
@@ -116,19 +131,19 @@ export async function wasEverFlagged(
   return flag !== undefined;
 }
 
-/** Resolves to how many were still open. A colleague who comes second waits, and finds none. */
-export async function closeFlags(
+/** Resolves to those that were still open. A colleague who comes second waits, and finds none. */
+export function closeFlags(
   db: Database,
   viewer: Viewer,
   { targetType, id }: FlagTarget,
   status: 'actioned' | 'dismissed',
   through?: string,
-): Promise<number> {
+): Promise<{ reporterId: string | null }[]> {
   let query = db
     .updateTable('flags')
     .set({ status })
     .where(({ and }) => and({ targetType, targetId: id }))
     .where(isOpenTo(viewer, 'flags'));
   if (through) query = query.where('createdAt', '<=', new Date(through));
-  return Number((await query.executeTakeFirstOrThrow()).numUpdatedRows);
+  return query.returning('reporterId').execute();
 }

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { chatWith } from '../testing/chat.ts';
-import { newEvent, newOfficialEvent, newPrivateEvent } from '../testing/events.ts';
+import { newEvent, newPrivateEvent } from '../testing/events.ts';
 import { countsOf, dismiss, flagged, queueOf } from '../testing/moderation.ts';
 import { newOwner, newPartner, newStaff } from '../testing/owners.ts';
 import { newPlace, newSuggestedEdit } from '../testing/places.ts';
@@ -111,24 +111,6 @@ test('leaves a flag with messages open when a partner dismisses the owner’s ot
   await dismiss(await newPartner(), 'user', sam);
 
   expect(await queueOf(await newStaff())).toMatchObject([{ flags: [{ reporterName: 'Priya' }] }]);
-});
-
-test('keeps flags against a partner, their colleague and their organization from them', async () => {
-  const [dana, colleague] = [await newPartner(), await newPartner()];
-  await flagged('user', dana);
-  await flagged('user', colleague);
-  await flagged('event', await newOfficialEvent(colleague));
-
-  expect(await queueOf(dana)).toEqual([]);
-  expect((await countsOf(dana)).flagged).toBe(0);
-  expect(await queueOf(await newPartner('Paws United'))).toHaveLength(3);
-});
-
-test('shows a flag against one of the operator’s staff to their colleagues only', async () => {
-  const morgan = await flagged('user', await newStaff());
-
-  expect(await queueOf(morgan)).toEqual([]);
-  expect(await queueOf(await newStaff())).toMatchObject([{ id: morgan.id, canSuspend: false }]);
 });
 
 test('counts what waits, and a target with two flags once', async () => {

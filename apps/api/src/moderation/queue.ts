@@ -5,7 +5,7 @@ import type { Context } from '../platform/context.ts';
 import { readCursor, toPage } from '../platform/database/paging.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import { selectFlagged, selectWaitingCounts, type FlaggedRow } from './queue-queries.ts';
-import { canUphold } from './rulings.ts';
+import { whyNotUphold } from './rulings.ts';
 import { canSuspend } from './suspensions.ts';
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
@@ -18,23 +18,24 @@ function toFlaggedItem(viewer: Viewer, row: FlaggedRow): FlaggedItem {
       createdAt: new Date(flag.createdAt).toISOString(),
     })),
     lastFlaggedAt: row.lastFlaggedAt.toISOString(),
-    canUphold: canUphold(viewer, row),
+    canDismiss: !row.isOwnCase,
+    whyNotUphold: whyNotUphold(viewer, row),
     canSuspend: canSuspend(viewer, row.authorRole) && !row.isAuthorSuspended,
   };
 }
 
 export async function listFlagged(
-  { db }: Context,
+  { db, clock }: Context,
   viewer: Viewer,
   { cursor }: PageQuery,
 ): Promise<Page<FlaggedItem>> {
   return toPage(
-    await selectFlagged(db, viewer, readCursor(sortKeySchema, cursor)),
+    await selectFlagged(db, viewer, clock.now(), readCursor(sortKeySchema, cursor)),
     (row) => toFlaggedItem(viewer, row),
     (row) => [row.firstFlaggedAt, row.firstFlagId],
   );
 }
 
-export function countWaiting({ db }: Context, viewer: Viewer): Promise<WaitingCounts> {
-  return selectWaitingCounts(db, viewer);
+export function countWaiting({ db, clock }: Context, viewer: Viewer): Promise<WaitingCounts> {
+  return selectWaitingCounts(db, viewer, clock.now());
 }

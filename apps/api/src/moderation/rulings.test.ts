@@ -114,7 +114,9 @@ test('refuses a partner who would remove another organization’s event', async 
   const event = await flagged('event', await newOfficialEvent(await newPartner()));
 
   expect((await uphold(other, 'event', event)).status).toBe(403);
-  expect(await queueOf(other)).toMatchObject([{ id: event.id, canUphold: false }]);
+  expect(await queueOf(other)).toMatchObject([
+    { id: event.id, whyNotUphold: 'Only Wagabout staff can remove another organization’s event.' },
+  ]);
 });
 
 test('tells all of an organization’s staff why its event was removed', async () => {
@@ -124,20 +126,6 @@ test('tells all of an organization’s staff why its event was removed', async (
   await uphold(await newStaff(), 'event', event, { reason: 'The park is closed.' });
 
   expect(await activityOf(colleague)).toMatchObject([{ body: 'The park is closed.' }]);
-});
-
-test.each([
-  ['a partner', newPartner],
-  ['operator staff', newStaff],
-])('refuses %s who would rule on their own case', async (_who, newColleague) => {
-  const self = await flagged('user', await newColleague());
-  const place = await flagged('place', await newPlace(self));
-  const event = await flagged('event', await newOfficialEvent(await newColleague()));
-
-  expect((await dismiss(self, 'user', self)).status).toBe(403);
-  expect((await dismiss(self, 'event', event)).status).toBe(403);
-  expect((await uphold(self, 'event', event)).status).toBe(403);
-  expect((await removePlace(self, place)).status).toBe(403);
 });
 
 test('tells the second of two who rule at once that it is settled', async () => {

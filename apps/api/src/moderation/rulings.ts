@@ -2,20 +2,28 @@ import type { FlagTarget, PlaceRemoval, Ruling } from '@wagabout/contract';
 import { canActFor } from '../partners/partners.ts';
 import { requireStatus } from '../places/review.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
-import { conflict, forbidden, invalid, notFound, type Refusal } from '../platform/errors.ts';
+import { conflict, forbidden, invalid, notFound } from '../platform/errors.ts';
 import { isOperator, type Viewer } from '../platform/viewer.ts';
 import { penalize } from './penalties.ts';
 import { closeFlags, wasEverFlagged } from './queue-queries.ts';
 import { recordStaffAction } from './staff-actions.ts';
 import { suspendOwner } from './suspensions.ts';
-import { selectTarget, type Target } from './target-queries.ts';
+import { selectTarget, type Case } from './target-queries.ts';
 
-function ownCase(): Refusal {
-  return forbidden('You can’t rule on a flag against yourself or your organization.');
-}
+const OWN_CASE = 'You can’t rule on a flag against yourself or your organization.';
 
-export function canUphold(viewer: Viewer, { partnerId }: Target): boolean {
-  return partnerId === null || canActFor(viewer, partnerId);
+export function whyNotUphold(
+  viewer: Viewer,
+  { partnerId, isOwnCase, isSoleFlagger }: Case,
+): string | null {
+  if (isOwnCase) return OWN_CASE;
+  if (partnerId !== null && !canActFor(viewer, partnerId)) {
+    return 'Only Wagabout staff can remove another organization’s event.';
+  }
+  // Or one volunteer could flag any dog and then delete it.
+  if (isSoleFlagger && !isOperator(viewer))
+    return 'Someone else has to act on a flag that only you raised.';
+  return null;
 }
 
 async function settleFlags(
@@ -24,17 +32,16 @@ async function settleFlags(
   flagged: FlagTarget,
   status: 'actioned' | 'dismissed',
   through?: string,
-): Promise<Target> {
+): Promise<Case> {
   const target = await selectTarget(db, viewer, flagged);
   // Comes first, so that nobody learns whether they have been flagged.
-  if (target?.isOwnCase) throw ownCase();
+  if (target?.isOwnCase) throw forbidden(OWN_CASE);
   if ((target?.isPrivate && !isOperator(viewer)) || !(await wasEverFlagged(db, flagged))) {
     throw notFound('This isn’t in your queue.');
   }
-  if (!target || (await closeFlags(db, viewer, flagged, status, through)) === 0) {
-    throw conflict('This has already been settled.', 'settled');
-  }
-  return target;
+  const flags = await closeFlags(db, viewer, flagged, status, through);
+  if (!target || flags.length === 0) throw conflict('This has already been settled.', 'settled');
+  return { ...target, isSoleFlagger: flags.every(({ reporterId }) => reporterId === viewer.id) };
 }
 
 export function dismissFlags(
@@ -57,9 +64,8 @@ export function upholdFlags(
 ): Promise<void> {
   return inTransaction(context, async (context) => {
     const target = await settleFlags(context, viewer, flagged, 'actioned');
-    if (!canUphold(viewer, target)) {
-      throw forbidden('Only Wagabout staff can remove another organization’s event.');
-    }
+    const objection = whyNotUphold(viewer, target);
+    if (objection) throw forbidden(objection);
     if (suspend) {
       if (!target.authorId) throw invalid({ suspend: 'This has no author to suspend.' });
       await suspendOwner(context, viewer, target.authorId, reason);
@@ -79,8 +85,8 @@ export function removePlace(
   return inTransaction(context, async (context) => {
     const place = await selectTarget(context.db, viewer, { targetType: 'place', id });
     if (!place) throw notFound('This place isn’t on the map.');
-    const flagCount = await closeFlags(context.db, viewer, place, 'actioned');
-    if (flagCount > 0 && place.isOwnCase) throw ownCase();
+    const flags = await closeFlags(context.db, viewer, place, 'actioned');
+    if (flags.length > 0 && place.isOwnCase) throw forbidden(OWN_CASE);
     await requireStatus(context, viewer, id, status);
     await penalize(context, viewer, place, reason);
   });

@@ -15,6 +15,12 @@ export interface Target extends Pick<FlaggedItem, Content> {
   isAuthorSuspended: boolean;
 }
 
+/** A flagged target, and how the viewer stands to it. */
+export interface Case extends Target {
+  isOwnCase: boolean;
+  isSoleFlagger: boolean;
+}
+
 const ANNOUNCEMENTS_SHOWN = 5;
 
 const eventText = sql`array_to_string(
@@ -56,15 +62,15 @@ export const targets = sql<Target>`(
 
 /**
  * Whether `target` is the viewer's own, their organization's, or a colleague's at their charity.
- * Operator staff do rule on each other, since nobody else may read reported messages.
+ * Operator staff have nobody above them. So they rule on each other, and on any verified place,
+ * which is no longer its author's.
  */
 export function isOwnCase(viewer: Viewer): RawBuilder<boolean> {
-  const charityId = isOperator(viewer) ? null : viewer.partnerId;
-  return sql`((
-    target.author_id = ${viewer.id}
-    or target.partner_id = ${viewer.partnerId}
-    or target.author_partner_id = ${charityId}
-  ) is true)`;
+  const isTheirs = isOperator(viewer)
+    ? sql`target.author_id = ${viewer.id}
+      and not exists (select from places where id = target.id and status = 'verified')`
+    : sql`target.author_partner_id = ${viewer.partnerId}`;
+  return sql`((target.partner_id = ${viewer.partnerId} or (${isTheirs})) is true)`;
 }
 
 export function selectTarget(

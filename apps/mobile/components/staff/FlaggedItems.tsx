@@ -47,8 +47,21 @@ function FlaggedCard({ item, onDismiss }: CardProps): ReactNode {
           {t('staff.flagged.more', { count: unlistedFlags })}
         </Text>
       )}
+      {item.whyNotUphold !== null && (
+        <Text variant="caption" color="muted">
+          {item.whyNotUphold}
+        </Text>
+      )}
       <ButtonRow>
-        <Button label={t('staff.flagged.dismiss')} variant="secondary" onPress={onDismiss} />
+        {item.canDismiss ? (
+          <Button label={t('staff.flagged.dismiss')} variant="secondary" onPress={onDismiss} />
+        ) : (
+          <Button
+            label={t('staff.flagged.mendEvent')}
+            variant="secondary"
+            onPress={() => navigate('EventDetail', { eventId: item.id })}
+          />
+        )}
         {item.targetType === 'place' && (
           <Button
             label={t('staff.moderation.edit')}
@@ -56,7 +69,7 @@ function FlaggedCard({ item, onDismiss }: CardProps): ReactNode {
             onPress={() => navigate('PlaceEditor', { placeId: item.id })}
           />
         )}
-        {item.canUphold && (
+        {item.whyNotUphold === null && (
           <Button
             label={item.targetType === 'user' ? warnLabel : t('staff.moderation.remove')}
             variant="danger"

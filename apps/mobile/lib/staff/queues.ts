@@ -9,14 +9,22 @@ export function countToModerate({ pendingPlaces, suggestedEdits, flagged }: Wait
   return pendingPlaces + suggestedEdits + flagged;
 }
 
-/** "Places", "Places (2)", "Places (100+)" */
-export function queueLabel(queue: Queue, counts: WaitingCounts): string {
-  const label = t(`staff.moderation.queue.${queue}`);
-  const count = {
+function lengthOf(queue: Queue, counts: WaitingCounts): number {
+  return {
     places: counts.pendingPlaces + counts.importedPlaces,
     edits: counts.suggestedEdits,
     flagged: counts.flagged,
   }[queue];
+}
+
+export function firstQueueWithWork(counts: WaitingCounts): Queue {
+  return QUEUES.find((queue) => lengthOf(queue, counts) > 0) ?? 'places';
+}
+
+/** "Places", "Places (2)", "Places (100+)" */
+export function queueLabel(queue: Queue, counts: WaitingCounts): string {
+  const label = t(`staff.moderation.queue.${queue}`);
+  const count = lengthOf(queue, counts);
   const amount = count < MODERATION_LIMITS.count ? String(count) : `${MODERATION_LIMITS.count}+`;
   return count === 0 ? label : t('staff.counted', { label, amount });
 }

@@ -8,13 +8,13 @@ import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { TopBar } from '@/components/ui/TopBar';
 import { useWaitingCounts } from '@/hooks/staff/use-waiting-counts';
-import { QUEUES, queueLabel, type Queue } from '@/lib/staff/queues';
+import { QUEUES, firstQueueWithWork, queueLabel, type Queue } from '@/lib/staff/queues';
 import { space } from '@/theme/tokens';
 
 export function ModerationScreen(): ReactNode {
   const { t } = useTranslation();
   const counts = useWaitingCounts();
-  const [queue, setQueue] = useState<Queue>('places');
+  const [queue, setQueue] = useState(firstQueueWithWork(counts));
 
   return (
     <Screen>

@@ -48,6 +48,7 @@ export const staff = {
     hideMessages: 'Hide messages',
     warn: 'Warn',
     warnOrSuspend: 'Warn or suspend',
+    mendEvent: 'Edit or cancel the event',
     dismiss: 'Dismiss',
     dismissTitle_one: 'Dismiss this flag?',
     dismissTitle_other: 'Dismiss these {{count}} flags?',
@@ -63,7 +64,8 @@ export const staff = {
     suspendDetail: 'Hides their dogs, events and alerts until you reinstate them.',
     dog: {
       title: 'Remove dog',
-      effect: 'The profile and its photos are deleted for good. The owner is told why.',
+      effect:
+        'The profile, its photos and its wags are deleted, and nobody can bring them back. The owner is told why.',
       done: '{{name}} is removed',
     },
     place: {
