@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { allItems } from '@wagabout/api/testing/client';
 import { finishJobs } from '@wagabout/api/testing/controls';
 import { hoursAfter } from '@wagabout/api/testing/events';
@@ -34,7 +35,7 @@ test('a report filled in from the owner’s dog has its photo, and not the owner
 
   await tapThrough('Report', 'Biscuit', 'Post report');
 
-  await shown('Reported by you');
+  await shown('Posted. We’re alerting owners within 25 km.');
   expect(await allItems(owner, '/me/reports')).toMatchObject([
     {
       dogId: owner.dog.id,
@@ -118,6 +119,28 @@ test('a neighbor opens a chat with the reporter', async () => {
   expect(await field('Message')).toBeOnTheScreen();
 });
 
+test('a neighbor calls the number in the contact text', async () => {
+  await reportByTess();
+  const phone = await openAlerts(await newOwner());
+
+  await tapThrough(DESCRIPTION, '512-555-0142', 'Call 512-555-0142');
+
+  await waitFor(() => expect(phone.opened).toEqual(['tel:+15125550142']));
+});
+
+test('a report that was resolved meanwhile is gone on coming back to Alerts', async () => {
+  const tess = await reportByTess();
+  const [{ id }] = await allItems(tess, '/me/reports');
+  await openAlerts(await newOwner());
+  await shown(DESCRIPTION);
+  await tap('More');
+  await tess.post(`/reports/${id}/resolve`);
+
+  await tap('Alerts');
+
+  expect(await shown('No lost or found dogs nearby')).toBeOnTheScreen();
+});
+
 test('a neighbor flags a report', async () => {
   await reportByTess();
   await openAlerts(await newOwner());
@@ -132,8 +155,9 @@ test('across a block a report has its contact text and no chat button', async ()
   await block(await reportByTess(), owner);
   const phone = await openAlerts(owner);
 
-  await tapThrough(DESCRIPTION, '512-555-0142');
+  await tapThrough(DESCRIPTION, '512-555-0142', 'Copy');
 
+  await shown('Contact copied');
   expect(phone.clipboard).toBe('512-555-0142');
   expect(isShown('Message Tess')).toBe(false);
 });

@@ -9,7 +9,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useCopy } from '@/hooks/app/use-copy';
 import { useServices } from '@/hooks/app/use-services';
-import { formatDate, joinDetails } from '@/lib/format';
+import { formatDate, formatTime, joinDetails } from '@/lib/format';
 import { usePalette } from '@/theme/palette';
 import { radius, size, space } from '@/theme/tokens';
 
@@ -38,13 +38,14 @@ function CopyableCode({ code }: { code: string }): ReactNode {
 export function OfferCard({ offer }: { offer: Offer }): ReactNode {
   const { t } = useTranslation();
   const { links } = useServices();
-  const { code, link } = offer;
+  const { code, link, endsAt } = offer;
+  const expiry = t('offers.expires', { date: formatDate(endsAt), time: formatTime(endsAt) });
   return (
     <Card>
       <Text variant="heading">{offer.title}</Text>
       <Text variant="secondary">{offer.body}</Text>
       <Text variant="caption" color="muted">
-        {joinDetails(offer.partnerName, t('offers.expires', { date: formatDate(offer.endsAt) }))}
+        {joinDetails(offer.partnerName, expiry)}
       </Text>
       {code !== null && <CopyableCode code={code} />}
       {link !== null && (

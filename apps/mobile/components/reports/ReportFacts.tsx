@@ -3,18 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PointMap } from '@/components/map/PointMap';
 import { Card, RowCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Wrap } from '@/components/ui/Wrap';
-import { useCopy } from '@/hooks/app/use-copy';
+import { useContactMenu } from '@/hooks/reports/use-contact-menu';
 import { formatKm, formatMoment, joinDetails } from '@/lib/format';
 import { describeExpiry, describeSighting } from '@/lib/report-words';
 import { ReportPills } from './ReportPills';
 
 export function ReportFacts({ report, isOwn }: { report: Report; isOwn: boolean }): ReactNode {
   const { t } = useTranslation();
-  const copy = useCopy();
+  const openContactMenu = useContactMenu();
   const { dog, distanceKm, contactText } = report;
   const distance = distanceKm !== null && t('reports.away', { distance: formatKm(distanceKm) });
 
@@ -48,9 +47,8 @@ export function ReportFacts({ report, isOwn }: { report: Report; isOwn: boolean 
           <Row
             icon="call-outline"
             title={contactText}
-            detail={t('reports.copyContact')}
-            trailing={<Icon name="copy-outline" color="muted" size={18} />}
-            onPress={() => copy(contactText, t('reports.contactCopied'))}
+            detail={t('reports.contact.hint')}
+            onPress={() => openContactMenu(contactText)}
           />
         )}
       </RowCard>

@@ -51,9 +51,6 @@ export function ReportFormFields({ editor }: { editor: ReportEditor }): ReactNod
           />
         </RowCard>
       </Section>
-      <Section title={t('reports.editor.lastSeen')} note={t('reports.editor.pinNote')}>
-        <LastSeenFields control={control} type={type} />
-      </Section>
       <Section
         title={t('reports.editor.contact')}
         note={t('reports.editor.contactNote', { km: ALERT_RADIUS_KM })}
@@ -69,6 +66,9 @@ export function ReportFormFields({ editor }: { editor: ReportEditor }): ReactNod
             autoCorrect={false}
           />
         </RowCard>
+      </Section>
+      <Section title={t('reports.editor.lastSeen')} note={t('reports.editor.pinNote')}>
+        <LastSeenFields control={control} type={type} />
       </Section>
     </>
   );

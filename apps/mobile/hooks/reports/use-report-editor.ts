@@ -1,8 +1,10 @@
-import { reportEndpoints } from '@wagabout/contract';
+import { ALERT_RADIUS_KM, reportEndpoints } from '@wagabout/contract';
 import type { Dog, ReportFields } from '@wagabout/contract';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { usePosition } from '@/hooks/account/use-location';
+import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
 import { useMyDogs } from '@/hooks/dogs/use-my-dogs';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
@@ -24,6 +26,8 @@ export interface ReportEditor extends Editor<ReportForm, ReportFields> {
 }
 
 export function useReportEditor(): ReportEditor {
+  const { t } = useTranslation();
+  const { toast } = useOverlays();
   const stack = useStack();
   const dogs = useMyDogs().data ?? [];
   const origin = useOrigin();
@@ -36,7 +40,10 @@ export function useReportEditor(): ReportEditor {
     defaults: blankReportForm(here),
     draftName: 'report',
     save: (body) => postReport({ body }),
-    onSaved: ({ id }) => stack.replace('ReportDetail', { reportId: id }),
+    onSaved({ id }) {
+      stack.replace('ReportDetail', { reportId: id });
+      toast(t('reports.editor.posted', { km: ALERT_RADIUS_KM }));
+    },
   });
   const { form } = editor;
   const [type, dogId] = useWatch({ control: form.control, name: ['type', 'dogId'] });

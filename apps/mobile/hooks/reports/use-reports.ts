@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { reportEndpoints, type Report } from '@wagabout/contract';
 import { useAccount } from '@/hooks/account/use-account';
 import { useFrame } from '@/hooks/server/use-frame';
@@ -24,12 +25,13 @@ function useListedReports({ enabled }: { enabled: boolean }): PagedRead<Report> 
   };
 }
 
+/** Read again at each visit to the tab, since nothing tells the phone that a dog is home. */
 export function useAlerts(): PagedRead<Report> {
   const refresh = useRefresh();
   useFrame('notification.new', ({ kind }) => {
     if (kind === 'alert' || kind === 'moderation') refresh(REPORT_READS);
   });
-  return useListedReports({ enabled: true });
+  return useListedReports({ enabled: useIsFocused() });
 }
 
 /** Shows the list's copy until the server answers, so that a report also opens offline. */

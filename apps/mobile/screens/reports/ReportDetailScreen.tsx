@@ -7,6 +7,7 @@ import { ReportFacts } from '@/components/reports/ReportFacts';
 import { StaleBanner, UnloadedScreen } from '@/components/ui/ReadStates';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { Tappable } from '@/components/ui/Tappable';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAccount } from '@/hooks/account/use-account';
 import { useReport } from '@/hooks/reports/use-reports';
@@ -20,9 +21,19 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
 
   const report = read.data;
   const isOwn = report.reporterId === account.id;
+  const { photoKey } = report;
+  const photo = (
+    <Tappable
+      aria-label={t('reports.viewPhoto')}
+      onPress={() => navigation.navigate('PhotoViewer', { photoKey })}
+    >
+      <Photo photoKey={photoKey} size="full" style={styles.photo} />
+    </Tappable>
+  );
+
   return (
     <Screen>
-      <ScrollBody hero={<Photo photoKey={report.photoKey} size="full" style={styles.photo} />}>
+      <ScrollBody hero={photo}>
         <StaleBanner read={read} />
         <ReportFacts report={report} isOwn={isOwn} />
       </ScrollBody>

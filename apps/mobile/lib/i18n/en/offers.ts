@@ -2,7 +2,7 @@ export const offers = {
   title: 'Offers',
   empty: 'No offers right now',
   emptyDetail: 'With offers turned on in Settings, you’ll hear when one starts.',
-  expires: 'Expires {{date}}',
+  expires: 'Expires {{date}}, {{time}}',
   copy: 'Copy',
   copyCode: 'Copy code {{code}}',
   copied: 'Code copied',

@@ -1,0 +1,32 @@
+import { findContactLinks } from './contact-links';
+
+const urlsIn = (text) => findContactLinks(text).map(({ url }) => url);
+
+test.each([
+  '512-555-0142',
+  'Call (512) 555 0142, day or night',
+  '+1 512.555.0142',
+  '$500 reward! 5125550142',
+])('finds the number in %j', (text) => {
+  expect(urlsIn(text)).toEqual(['tel:+15125550142', 'sms:+15125550142']);
+});
+
+test('finds each of two numbers', () => {
+  const calls = findContactLinks('512-555-0142 or 737-555-0199').filter(
+    ({ kind }) => kind === 'call',
+  );
+
+  expect(calls.map(({ to }) => to)).toEqual(['512-555-0142', '737-555-0199']);
+});
+
+test('keeps the country of a visitor’s number', () => {
+  expect(urlsIn('+44 207 946 0958')).toContain('tel:+442079460958');
+});
+
+test('finds an email address', () => {
+  expect(urlsIn('Write to tess@example.com.')).toEqual(['mailto:tess@example.com']);
+});
+
+test('takes no street address for a number', () => {
+  expect(urlsIn('Knock at 4700 Meadow Ln, 78701')).toEqual([]);
+});
