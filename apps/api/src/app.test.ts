@@ -1,6 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { buildApp } from './app.ts';
 import { clientFor } from './testing/client.ts';
+import { newOwner } from './testing/owners.ts';
 import { serverForTests } from './testing/server.ts';
 
 const server = serverForTests();
@@ -21,4 +22,10 @@ test('a request under way at shutdown is answered, and its connection is not kep
 
   expect([status, headers.get('connection')]).toEqual([200, 'close']);
   await closed;
+});
+
+test('an owner’s data is kept out of the phone’s HTTP cache', async () => {
+  const { headers } = await (await newOwner()).get('/me');
+
+  expect(headers.get('cache-control')).toBe('no-store');
 });

@@ -18,6 +18,8 @@ function parseRequest(endpoint: Endpoint, request: FastifyRequest): Record<strin
 
 function send(reply: FastifyReply, { response, status }: Endpoint, answer: unknown): FastifyReply {
   if (!response) return reply.status(204).send();
+  // An iPhone would keep each reply in a cache on disk, which outlasts signing out.
+  reply.header('cache-control', 'no-store');
   if ('contentType' in response) {
     const file = answer as FileReply;
     return reply
