@@ -43,6 +43,17 @@ test('a slow server gets a spinner for 15 seconds, then "Try again"', async () =
   expect(isShown('Try again')).toBe(true);
 });
 
+test('a restart shows what was cached before the network answers', async () => {
+  await neighbor(1, 'Pepper');
+  const phone = await openAppAs(await newOwner());
+  await expectStored(phone, 'Pepper');
+  const silence = jest.spyOn(globalThis, 'fetch').mockImplementation(neverAnswer);
+
+  await phone.restart();
+
+  expect(await shown(/Pepper/).finally(() => silence.mockRestore())).toBeOnTheScreen();
+});
+
 test('a 401 forgets the token and returns to Sign-in', async () => {
   const phone = await newPhone({ token: 'ended-long-ago' }).launch();
 
