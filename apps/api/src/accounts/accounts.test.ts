@@ -30,6 +30,19 @@ test('an owner’s time zone is their home’s', async () => {
   expect(body.timeZone).toBe('America/Phoenix');
 });
 
+test.each([
+  { displayName: 'Max' },
+  { homeCity: 'Portland, OR' },
+  { radiusKm: 25 },
+  { pushId: 'installation-1' },
+  {},
+])('sending only %j changes nothing else', async (changes) => {
+  const owner = await newOwner();
+  const before = (await owner.get('/me')).body;
+
+  expect((await owner.patch('/me', changes)).body).toEqual({ ...before, ...changes });
+});
+
 test('changing one toggle leaves the others as they began', async () => {
   const owner = await newOwner();
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { SESSION_ENDED_CLOSE_CODE } from '@wagabout/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { chatWith, messagesOf, trySending } from '../testing/chat.ts';
@@ -5,7 +6,7 @@ import { bodyOf } from '../testing/client.ts';
 import { finishJobs, markSuspended } from '../testing/controls.ts';
 import { eventSeenBy, newEvent, newGuest, newOfficialEvent, rsvp } from '../testing/events.ts';
 import { activityOf } from '../testing/notifications.ts';
-import { deleteAccount, newOwner, newPartner, signIn } from '../testing/owners.ts';
+import { deleteAccount, dogFields, newOwner, newPartner, signIn } from '../testing/owners.ts';
 import { newPhoto } from '../testing/photos.ts';
 import { newPlace } from '../testing/places.ts';
 import { newReport } from '../testing/reports.ts';
@@ -128,6 +129,22 @@ test('friends who all leave at the same moment leave no chat behind', async () =
   await Promise.all(friends.map(deleteAccount));
 
   expect(await tablesHolding(server, 'See you at the park')).toEqual([]);
+});
+
+test('dogs added at the moment of deletion are refused or go with the account', async () => {
+  const owner = await newOwner();
+  const dog = await dogFields(owner, { name: 'Quixote' });
+
+  const [deletion, ...saves] = await Promise.all([
+    owner.delete('/me'),
+    owner.post('/dogs', dog, { 'idempotency-key': randomUUID() }),
+    owner.post('/dogs', dog),
+    owner.post('/dogs', dog),
+  ]);
+
+  expect(deletion.status).toBe(204);
+  for (const { status } of saves) expect([201, 401]).toContain(status);
+  expect(await tablesHolding(server, 'Quixote')).toEqual([]);
 });
 
 test('a deletion that fails partway changes nothing', async () => {

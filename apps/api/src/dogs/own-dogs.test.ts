@@ -28,6 +28,8 @@ test.each([
   ['name', '   '],
   ['name', 'x'.repeat(31)],
   ['name', 'Rex\u0000'],
+  ['name', 'Shithead'],
+  ['breed', 'Little bastard'],
   ['bio', 'x'.repeat(301)],
   ['birthDate', '2023-02-30'],
   ['size', 'huge'],
@@ -36,6 +38,30 @@ test.each([
   const reply = await addDog(await newOwner(), { [field]: value });
 
   expect(reply).toMatchObject({ status: 422, body: { fields: { [field]: expect.any(String) } } });
+});
+
+test('a name of 30 emoji fits', async () => {
+  expect((await addDog(await newOwner(), { name: '🐕‍🦺'.repeat(30) })).status).toBe(201);
+});
+
+test.each([
+  [6, 201],
+  [7, 422],
+])('a dog with %d photos gets %d', async (length, status) => {
+  const owner = await newOwner();
+  const photoKeys = await Promise.all(Array.from({ length }, () => newPhoto(owner)));
+
+  expect((await addDog(owner, { photoKeys })).status).toBe(status);
+});
+
+test('an owner stops at 50 dogs, even when adding several at once', async () => {
+  const owner = await newOwner();
+  const addAnother = () => addDog(owner, { photoKeys: owner.dog.photoKeys });
+  for (let count = 1; count < 49; count++) await addAnother();
+
+  await Promise.all([addAnother(), addAnother(), addAnother()]);
+
+  expect(await allItems(owner, '/me/dogs')).toHaveLength(50);
 });
 
 test('refuses a birth date that is still tomorrow where the owner lives', async () => {

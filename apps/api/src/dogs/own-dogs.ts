@@ -3,7 +3,7 @@ import { updateUser } from '../accounts/account-queries.ts';
 import { requireOwnPhotos } from '../photos/photos.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { wholeList } from '../platform/database/paging.ts';
-import { invalid, notFound, overLimit, type Refusal } from '../platform/errors.ts';
+import { invalid, notFound, overLimit, signedOut, type Refusal } from '../platform/errors.ts';
 import { localDate } from '../platform/time-zones.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import { requireDecentWords } from '../safety/word-filter.ts';
@@ -37,9 +37,9 @@ export async function listOwnDogs({ db }: Context, viewer: Viewer): Promise<Page
 export function addDog(context: Context, viewer: Viewer, fields: DogFields): Promise<Dog> {
   return inTransaction(context, async (context) => {
     const { db, clock } = context;
-    await checkFields(context, viewer, fields);
     // This also locks the owner's row, so two requests cannot both take the last place.
-    await updateUser(db, viewer.id, { hasAddedDog: true });
+    if (!(await updateUser(db, viewer.id, { hasAddedDog: true }))) throw signedOut();
+    await checkFields(context, viewer, fields);
     const dogs = await selectDogsOf(db, viewer.id);
     if (dogs.length >= DOG_LIMITS.perOwner) {
       throw overLimit(`You can have up to ${DOG_LIMITS.perOwner} dogs.`);

@@ -56,7 +56,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index sessions_user on sessions (user_id);
 
     create table receipts (
-      user_id uuid not null references users on delete cascade,
+      -- Checked at commit, since an early lock on the owner would deadlock with their deletion.
+      user_id uuid not null references users on delete cascade deferrable initially deferred,
       key uuid not null,
       request_hash text not null,
       reply jsonb,
