@@ -27,6 +27,15 @@ const BREEDS = {
   'jack-russell': ['Jack Russell Terrier', 'small', 'high', 'Small dog, endless battery. Bring a ball.'],
 } satisfies Record<string, Breed>;
 
+/** For the dogs after the first of each breed, so that no two of a breed read alike. */
+const OTHER_BIOS = [
+  'New in town and looking for a regular walking buddy.',
+  'At the park most evenings around six. Say hi!',
+  'A rescue who is shy for five minutes, then all wiggles.',
+  'Plays hard, naps harder. Best with dogs of the same size.',
+  'Will do any trick for cheese.',
+];
+
 type Household = [
   owner: string,
   dog: string,
@@ -67,9 +76,11 @@ async function addOwner(context: Context, displayName: string, homePoint: Point)
 export async function addOwners(context: Context): Promise<void> {
   for (const [index, [ownerName, name, art, kmEast, kmNorth]] of HOUSEHOLDS.entries()) {
     const owner = await addOwner(context, ownerName, fromDowntown(kmEast, kmNorth));
-    const [breed, size, energy, bio] = BREEDS[art];
+    const [breed, size, energy, breedBio] = BREEDS[art];
+    const earlierOfBreed = Math.floor(index / Object.keys(BREEDS).length);
+    const bio = earlierOfBreed === 0 ? breedBio : OTHER_BIOS[index % OTHER_BIOS.length];
     const born = subMonths(context.clock.now(), 8 + ((36 + index * 29) % 100));
-    const photoKeys = [await uploadArt(context, owner, art)];
+    const photoKeys = [await uploadArt(context, owner, art, earlierOfBreed % 2 === 1)];
     if (index < 4) photoKeys.push(await uploadArt(context, owner, art, true));
 
     const birthDate = formatISO(born, { representation: 'date' });

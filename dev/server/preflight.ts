@@ -4,6 +4,7 @@ import { createDatabase } from '@wagabout/api/testing/databases';
 import pg from 'pg';
 import { HOST, PORTS } from './addresses.ts';
 
+const HIGHEST_PORT = 65_535;
 const NO_SUCH_DATABASE = '3D000';
 const EXAMPLE_URL = 'postgres://user:password@127.0.0.1:5432/wagabout_dev';
 
@@ -13,6 +14,9 @@ function stop(advice: string): never {
 }
 
 export async function requireFreePorts(): Promise<void> {
+  if (!Number.isInteger(PORTS.server) || PORTS.server < 1 || PORTS.preview > HIGHEST_PORT) {
+    stop('Set DEV_PORT to the first of three free ports, such as 4000.');
+  }
   for (const port of Object.values(PORTS)) {
     const probe = createServer().listen(port, port === PORTS.preview ? 'localhost' : HOST);
     await once(probe, 'listening').catch((error: NodeJS.ErrnoException) =>
