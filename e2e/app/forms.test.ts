@@ -1,7 +1,9 @@
 import { allItems } from '@wagabout/api/testing/client';
 import { newOwner } from '@wagabout/api/testing/owners';
+import { newPlace } from '@wagabout/api/testing/places';
 import { expectStored, storedOn } from './support/account';
 import { expectGone, field, shown, tap, tapThrough, type } from './support/gestures';
+import { openMapAs } from './support/map';
 import { fillInDog } from './support/onboarding';
 import { openAppAs } from './support/phone';
 
@@ -67,6 +69,18 @@ test('a restored draft can be discarded', async () => {
 
   await expectGone('Save');
   expect(storedOn(phone)).not.toContain('Pepper');
+});
+
+test('what a form filled in by itself is no draft once the form is closed', async () => {
+  const owner = await newOwner();
+  const place = await newPlace(owner);
+  const phone = await openMapAs(owner);
+  await tapThrough(`${place.name} · Park`, 'Details', 'Play date here');
+  await expectStored(phone, '"venue"');
+
+  await tap('Close');
+
+  expect(storedOn(phone)).not.toContain('"venue"');
 });
 
 test('a draft does not undo what another phone changed in the meantime', async () => {

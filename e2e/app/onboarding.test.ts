@@ -28,6 +28,14 @@ test.each([
   expect(distanceKm(homePoint, AUSTIN)).toBeCloseTo(homeKm, 1);
 });
 
+test('going on without tapping Allow still asks for location', async () => {
+  const phone = await signInOnNewPhone({ position: kmNorth(5) });
+
+  await saveProfile();
+
+  expect((await clientFor(phone.token).get('/me')).body.homePoint).toEqual(kmNorth(5));
+});
+
 test('an owner who denies location goes on from their city, under a banner', async () => {
   await signInOnNewPhone({ locationAnswer: 'denied' });
   await tap('Allow');

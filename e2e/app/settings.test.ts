@@ -67,6 +67,12 @@ test('a toggle tapped offline goes back, and is not sent once the network return
   await expectAccount(owner, { notifyPrefs: { wags: true, offers: true } });
 });
 
+test('the toggles come with a warning when the phone allows no notifications', async () => {
+  await openSettings({ notificationPermission: 'denied' });
+
+  expect(await shown(/^Notifications are off/)).toBeOnTheScreen();
+});
+
 test('changing the name while out leaves the home where it is', async () => {
   const { owner } = await openSettings({ position: kmNorth(8) });
 

@@ -119,7 +119,7 @@ export function AddPhotoTile({ onPress }: { onPress(): Promise<void> }): ReactNo
 const styles = StyleSheet.create({
   tile: { flex: 1, borderRadius: radius.card, overflow: 'hidden' },
   fill: { flex: 1 },
-  centered: { alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  centered: { alignItems: 'center', justifyContent: 'center', gap: space.xs, padding: space.sm },
   dashed: { borderWidth: 2, borderStyle: 'dashed' },
   badge: { position: 'absolute', left: space.xs, bottom: space.xs },
   corner: {

@@ -10,13 +10,15 @@ import { useLocation } from './use-location';
 export function useProfileEditor(onSaved?: () => void): Editor<ProfileFields> {
   const { displayName, homeCity, homePoint } = useAccount();
   const setAccount = useSetAccount();
-  const { position, locate } = useLocation();
+  const { permission, position, locate, turnOn } = useLocation();
   const update = useWrite(accountEndpoints.update);
 
   async function homePointFor(chosen: Point): Promise<Point> {
     // A change of name alone leaves the home where it is.
     if (isEqual(chosen, homePoint)) return chosen;
-    return homePointIn(chosen, position ?? (await locate()));
+    // On a small phone the row that asks is out of sight, so saving asks too.
+    const findOwner = permission === 'undetermined' ? turnOn : locate;
+    return homePointIn(chosen, position ?? (await findOwner()));
   }
 
   return useEditor({

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationToggles } from '@/components/account/NotificationToggles';
 import { RadiusSheet } from '@/components/dogs/RadiusSheet';
+import { NotificationsOffBanner } from '@/components/notifications/NotificationsOffBanner';
 import { RowCard } from '@/components/ui/Card';
 import { DangerRow, Row } from '@/components/ui/Row';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
@@ -42,6 +43,7 @@ export function SettingsScreen(): ReactNode {
             onPress={() => setIsChoosingRadius(true)}
           />
         </RowCard>
+        <NotificationsOffBanner about="activity" />
         <Section title={t('account.settings.notifications')}>
           <NotificationToggles />
         </Section>
