@@ -1,4 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
 import {
   guestsSeenBy,
   newEvent,
@@ -7,7 +6,7 @@ import {
   rsvp,
 } from '@wagabout/api/testing/events';
 import { newDog, newOwner } from '@wagabout/api/testing/owners';
-import { openEventAs, textOf } from './support/events';
+import { openEventAs } from './support/events';
 import { expectGone, isShown, shown, tap, tapThrough } from './support/gestures';
 
 let host;
@@ -117,14 +116,6 @@ test('the guest list opens a dog’s profile', async () => {
   await tapThrough('2 going', 'Host · Pepper');
 
   expect(await shown('Herds picnics.')).toBeOnTheScreen();
-});
-
-test('Add to calendar hands the phone a calendar file', async () => {
-  const { phone } = await watchAsGuest();
-
-  await tap('Add to calendar');
-
-  await waitFor(() => expect(textOf(phone.shared[0])).toContain('SUMMARY:Saturday zoomies'));
 });
 
 test('offline, an event that was only ever listed still opens', async () => {

@@ -69,7 +69,7 @@ test('Host again invites the same guests to the same local time, across a clock 
 
   await tapThrough('More actions', 'Host again', 'Save');
 
-  await shown('Sunday, March 14');
+  await shown('Sunday, March 14, 2094');
   expect((await allItems(guest, '/events?view=mine'))[0]).toMatchObject({
     start: '2094-03-14T20:00:00.000Z',
     rsvp: { response: 'pending' },

@@ -43,6 +43,26 @@ test('a partner publishes an event, an owner joins it, and a colleague checks th
   expect(await shown('1 checked in')).toBeOnTheScreen();
 });
 
+test('a check-in shows even while the roster cannot be reloaded', async () => {
+  const event = await newOfficialEvent(dana);
+  await newGuest(event);
+  await setServerTime(event.start);
+  await openEventAs(dana, event);
+  await tap('Check in');
+  await shown('Check in Sam');
+  const realFetch = fetch;
+  const network = jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation((url, request) =>
+      request.method === 'GET' ? Promise.reject(new Error('lost')) : realFetch(url, request),
+    );
+
+  await tap('Check in Sam');
+
+  expect(await shown('Biscuit · Checked in')).toBeOnTheScreen();
+  network.mockRestore();
+});
+
 test('the official filter leaves owners’ events out of Discover', async () => {
   const sam = await newOwner();
   await newEvent(sam);

@@ -7,6 +7,8 @@ export interface SharedFile {
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Opens it in the app for its type. With no such app, it goes to the share sheet. */
+  openFile(file: SharedFile): Promise<void>;
   copyText(text: string): Promise<void>;
   /** Removes the app's own copy of every file that it has shared. */
   clearCache(): Promise<void>;

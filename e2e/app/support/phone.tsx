@@ -128,6 +128,7 @@ export function newPhone(fields = {}) {
     sharing: {
       shareText: async (text) => phone.shared.push(text),
       shareFile: async (file) => phone.shared.push(file),
+      openFile: async (file) => phone.opened.push(file),
       copyText: async (text) => (phone.clipboard = text),
       clearCache: jest.fn(async () => {}),
     },

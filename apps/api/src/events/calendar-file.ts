@@ -27,7 +27,7 @@ export function toCalendarFile({ clock, settings }: Context, event: EventRow): F
     // RFC 5545 ends the last line too, which the library leaves open.
     content: `${calendar.toString()}\r\n`,
     headers: {
-      'content-disposition': 'attachment; filename="event.ics"',
+      'content-disposition': 'inline; filename="event.ics"',
       'cache-control': 'no-store',
     },
   };

@@ -1,19 +1,22 @@
-import { announcementEndpoints, type Event } from '@wagabout/contract';
+import type { Announcement, Event } from '@wagabout/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useStack } from '@/hooks/app/use-stack';
-import { usePagedRead } from '@/hooks/server/use-read';
+import type { PagedRead } from '@/hooks/server/use-read';
 import { formatAgo } from '@/lib/format';
 import { ShowMore } from './ShowMore';
 
-export function Announcements({ event: { id, canManage } }: { event: Event }): ReactNode {
+interface Props {
+  event: Event;
+  announcements: PagedRead<Announcement>;
+}
+
+export function Announcements({ event: { id, canManage }, announcements }: Props): ReactNode {
   const { t } = useTranslation();
   const stack = useStack();
-  const request = { params: { id }, query: {} };
-  const announcements = usePagedRead(announcementEndpoints.list, request, { keepOffline: true });
   if (!canManage && !announcements.data?.length) return null;
 
   return (

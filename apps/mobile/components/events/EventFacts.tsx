@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Wrap } from '@/components/ui/Wrap';
 import { useStack } from '@/hooks/app/use-stack';
-import { useEventSharing } from '@/hooks/events/use-event-sharing';
+import { useAddToCalendar } from '@/hooks/events/use-add-to-calendar';
 import { useDirections } from '@/hooks/map/use-directions';
 import { venueTitle } from '@/lib/events/event-facts';
 import { formatEventDay, formatEventHours } from '@/lib/events/event-time';
@@ -45,7 +45,7 @@ export function EventFacts({ event }: { event: Event }): ReactNode {
   const { t } = useTranslation();
   const stack = useStack();
   const openDirections = useDirections();
-  const { shareCalendarFile } = useEventSharing(event);
+  const addToCalendar = useAddToCalendar(event.id);
   const { placeId, point, distanceKm } = event;
   const name = venueTitle(event);
 
@@ -69,7 +69,7 @@ export function EventFacts({ event }: { event: Event }): ReactNode {
           <Chip
             icon="calendar-outline"
             label={t('events.detail.addToCalendar')}
-            onPress={shareCalendarFile}
+            onPress={addToCalendar}
           />
           <Chip
             icon="navigate-outline"

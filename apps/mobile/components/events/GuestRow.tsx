@@ -7,12 +7,14 @@ import { CheckMark } from '@/components/ui/CheckRow';
 import { Row } from '@/components/ui/Row';
 import { Spinner } from '@/components/ui/Spinner';
 import { Tappable } from '@/components/ui/Tappable';
-import { useGuestActions } from '@/hooks/events/use-guest-actions';
+import { useCheckIn } from '@/hooks/events/use-check-in';
+import { useGuestMenu } from '@/hooks/events/use-guest-menu';
 import { joinDetails } from '@/lib/format';
 
 export function GuestRow({ event, guest }: { event: Event; guest: Guest }): ReactNode {
   const { t } = useTranslation();
-  const { open, toggleCheckIn } = useGuestActions(event, guest);
+  const openMenu = useGuestMenu(event, guest);
+  const toggleCheckIn = useCheckIn(event.id, guest);
   const canCheckIn = event.canManage && event.checkInOpen;
 
   return (
@@ -28,7 +30,7 @@ export function GuestRow({ event, guest }: { event: Event; guest: Guest }): Reac
             guest.checkedIn && t('events.guests.checkedIn'),
           )}
           trailing={canCheckIn ? false : undefined}
-          onPress={open}
+          onPress={openMenu}
         />
       </View>
       {canCheckIn && (

@@ -2,8 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { PressHandler } from '@/hooks/app/use-press';
 import { usePalette } from '@/theme/palette';
 import { size, space } from '@/theme/tokens';
+import { PullToRefresh } from './PullToRefresh';
 
 interface Props {
   children: ReactNode;
@@ -25,13 +27,19 @@ export function Column({ children }: Props): ReactNode {
   return <View style={[styles.column, { paddingBottom: bottom + space.xl }]}>{children}</View>;
 }
 
+interface ScrollBodyProps extends Props {
+  hero?: ReactNode;
+  onRefresh?: PressHandler;
+}
+
 /**
  * `hero` is a photo or map that runs edge to edge above the cards. Once it has scrolled away, the
  * floor shows behind the status bar and the floating top bar, so that no words run under them.
  */
-export function ScrollBody({ hero, children }: Props & { hero?: ReactNode }): ReactNode {
+export function ScrollBody({ hero, onRefresh, children }: ScrollBodyProps): ReactNode {
   const backgroundColor = usePalette().floor;
-  const barHeight = useSafeAreaInsets().top + size.touch + 2 * space.sm;
+  const { top } = useSafeAreaInsets();
+  const barHeight = top + size.touch + 2 * space.sm;
   const [heroHeight, setHeroHeight] = useState(Infinity);
   const [isPastHero, setIsPastHero] = useState(false);
 
@@ -40,6 +48,9 @@ export function ScrollBody({ hero, children }: Props & { hero?: ReactNode }): Re
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrolled}
+        refreshControl={
+          onRefresh && <PullToRefresh onRefresh={onRefresh} progressViewOffset={hero ? top : 0} />
+        }
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
           setIsPastHero(nativeEvent.contentOffset.y + barHeight > heroHeight)

@@ -8,6 +8,7 @@ import { useWrite } from '@/hooks/server/use-write';
 import { messageOf } from '@/lib/api/api-error';
 import { endAfterMove, type EventDraft } from '@/lib/events/event-draft';
 import { eventDraftSchema } from '@/lib/events/event-draft-schema';
+import { changesTo, rethrowForEditor } from '@/lib/events/event-saving';
 import type { EventEditorParams } from '@/lib/routes';
 import { EVENT_READS } from './event-reads';
 import { useKeepEvent } from './use-event';
@@ -38,14 +39,16 @@ export function useEventEditor(params: EventEditorParams): EventEditor {
   const update = useWrite(eventEndpoints.update, EVENT_READS);
   const hostAgain = useWrite(eventEndpoints.hostAgain, EVENT_READS);
 
+  function send(body: EventFields): Promise<Event> {
+    if (event) return update({ params: { id: event.id }, body: changesTo(event, body) });
+    return copyOf ? hostAgain({ params: { id: copyOf.id }, body }) : create({ body });
+  }
+
   const editor = useEditor({
     schema: eventDraftSchema(account.timeZone, event),
     defaults: useFirstDraft(params),
     draftName: draftNameOf(params),
-    save(body): Promise<Event> {
-      if (event) return update({ params: { id: event.id }, body });
-      return copyOf ? hostAgain({ params: { id: copyOf.id }, body }) : create({ body });
-    },
+    save: (fields) => send(fields).catch(rethrowForEditor),
     onSaved(saved) {
       keepEvent(saved);
       if (event) stack.goBack();

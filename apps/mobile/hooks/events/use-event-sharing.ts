@@ -11,7 +11,6 @@ interface EventSharing {
   /** A private event's link is its host's alone to give out. */
   canShareInvite: boolean;
   shareInvite(): Promise<void>;
-  shareCalendarFile(): Promise<void>;
   shareRoster(): Promise<void>;
 }
 
@@ -30,10 +29,6 @@ export function useEventSharing(event: Event): EventSharing {
       const url = event.shareUrl ?? (await makeLink(request)).url;
       const when = joinDetails(formatEventDay(event), formatEventHours(event));
       await sharing.shareText(t('events.actions.shareText', { title: event.title, when, url }));
-    },
-    async shareCalendarFile() {
-      const bytes = await api.download(eventEndpoints.calendar, request);
-      await sharing.shareFile({ name: `event-${day}.ics`, mimeType: 'text/calendar', bytes });
     },
     async shareRoster() {
       const bytes = await api.download(eventGuestEndpoints.roster, request);

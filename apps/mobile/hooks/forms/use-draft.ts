@@ -1,8 +1,7 @@
-import { pickBy } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
 import { useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useSession } from '@/hooks/app/use-session';
+import { changedFields } from '@/lib/changed-fields';
 import { createDraftStore } from '@/stores/draft-store';
 
 interface Draft {
@@ -27,7 +26,7 @@ export function useDraft(name: string | undefined, defaults: FieldValues): Draft
   return {
     restored,
     keep(values) {
-      const changes = pickBy(values, (value, field) => !isEqual(value, untouched[field]));
+      const changes = changedFields(untouched, values);
       write(Object.keys(changes).length > 0 ? changes : undefined);
     },
     drop() {

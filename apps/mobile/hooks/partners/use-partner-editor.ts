@@ -1,9 +1,11 @@
 import { accountEndpoints, partnerEndpoints, partnerFieldsSchema } from '@wagabout/contract';
 import type { Partner, PartnerFields } from '@wagabout/contract';
+import { useState } from 'react';
 import { z } from 'zod';
 import { EVENT_READS } from '@/hooks/events/event-reads';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { useWrite } from '@/hooks/server/use-write';
+import { changedFields } from '@/lib/changed-fields';
 
 const schema = partnerFieldsSchema.extend({
   website: z
@@ -13,6 +15,7 @@ const schema = partnerFieldsSchema.extend({
 });
 
 export function usePartnerEditor(partner: Partner): Editor<z.input<typeof schema>, PartnerFields> {
+  const [asOpened] = useState(partner);
   const update = useWrite(partnerEndpoints.update, [
     partnerEndpoints.get,
     accountEndpoints.get,
@@ -20,7 +23,7 @@ export function usePartnerEditor(partner: Partner): Editor<z.input<typeof schema
   ]);
   return useEditor({
     schema,
-    defaults: { ...partner, website: partner.website ?? '' },
-    save: (body) => update({ params: { id: partner.id }, body }),
+    defaults: { ...asOpened, website: asOpened.website ?? '' },
+    save: (fields) => update({ params: { id: partner.id }, body: changedFields(asOpened, fields) }),
   });
 }

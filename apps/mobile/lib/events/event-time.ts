@@ -1,5 +1,6 @@
 import { toWallClock, type Event } from '@wagabout/contract';
 import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 import { t } from 'i18next';
 import { formatClockDate, formatClockTime } from '@/lib/clock-format';
 
@@ -21,9 +22,10 @@ function withZone(words: string, { start, timeZone }: Timed): string {
   return zone ? `${words} ${zone}` : words;
 }
 
-/** The day on which it starts at the venue, in a date-fns pattern. */
-export function formatEventDay({ start, timeZone }: Timed, pattern = 'EEEE, MMMM d'): string {
-  return formatClockDate(toWallClock(start, timeZone).date, pattern);
+/** The day on which it starts at the venue: "Sunday, March 7", with the year if it is another. */
+export function formatEventDay({ start, timeZone }: Timed, pattern?: string): string {
+  const inFull = isThisYear(start) ? 'EEEE, MMMM d' : 'EEEE, MMMM d, y';
+  return formatClockDate(toWallClock(start, timeZone).date, pattern ?? inFull);
 }
 
 /** "Sat 9:00 AM" */

@@ -20,7 +20,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { Wrap } from '@/components/ui/Wrap';
-import { useEvent } from '@/hooks/events/use-event';
+import { useAnnouncements, useEvent } from '@/hooks/events/use-event';
 import { useEventMenu } from '@/hooks/events/use-event-menu';
 import { useEventSharing } from '@/hooks/events/use-event-sharing';
 import { useRsvp } from '@/hooks/events/use-rsvp';
@@ -37,6 +37,7 @@ function Hero({ event: { coverKey, point } }: { event: Event }): ReactNode {
 
 function EventDetail({ event, read }: { event: Event; read: Read<Event> }): ReactNode {
   const { t } = useTranslation();
+  const announcements = useAnnouncements(event.id);
   const rsvp = useRsvp(event);
   const sharing = useEventSharing(event);
   const openMenu = useEventMenu(event);
@@ -44,7 +45,10 @@ function EventDetail({ event, read }: { event: Event; read: Read<Event> }): Reac
 
   return (
     <Screen>
-      <ScrollBody hero={<Hero event={event} />}>
+      <ScrollBody
+        hero={<Hero event={event} />}
+        onRefresh={() => Promise.all([read.refresh(), announcements.refresh()])}
+      >
         <StaleBanner read={read} />
         <Wrap>
           {event.official && <OfficialPill />}
@@ -59,7 +63,7 @@ function EventDetail({ event, read }: { event: Event; read: Read<Event> }): Reac
         <RowCard>
           <GuestsSummary event={event} />
         </RowCard>
-        <Announcements event={event} />
+        <Announcements event={event} announcements={announcements} />
         <AboutEvent event={event} />
         {isScheduled && mayAttend(event) && <DogsComing event={event} rsvp={rsvp} />}
         {isScheduled && event.official && event.canManage && (

@@ -34,6 +34,25 @@ test('a file shared again holds only its new content', async () => {
   expect(await file.text()).toBe('Sam');
 });
 
+async function openCalendarFile({ hasCalendarApp }) {
+  jest.spyOn(File.prototype, 'canPreview').mockResolvedValue(hasCalendarApp);
+  await sharing.openFile({ name: 'event.ics', mimeType: 'text/calendar', bytes: new Uint8Array() });
+}
+
+test('a file opens in the app for its type', async () => {
+  const preview = jest.spyOn(File.prototype, 'preview').mockResolvedValue();
+
+  await openCalendarFile({ hasCalendarApp: true });
+
+  expect(preview).toHaveBeenCalledWith({ mimeType: 'text/calendar' });
+});
+
+test('a file that no app opens goes to the share sheet', async () => {
+  await openCalendarFile({ hasCalendarApp: false });
+
+  expect(shareAsync.mock.lastCall[0]).toMatch(/event\.ics$/);
+});
+
 test('clearing the cache removes the files that were shared', async () => {
   const file = await shareGuests('Sam');
 

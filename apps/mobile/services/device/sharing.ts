@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Sharing } from '../sharing';
@@ -13,6 +14,11 @@ export const sharing: Sharing = {
   },
   async shareFile({ name, mimeType, bytes }) {
     await shareAsync(await sharedFiles.save(name, bytes), { mimeType });
+  },
+  async openFile({ name, mimeType, bytes }) {
+    const file = new File(await sharedFiles.save(name, bytes));
+    if (await file.canPreview({ mimeType })) await file.preview({ mimeType });
+    else await shareAsync(file.uri, { mimeType });
   },
   async copyText(text) {
     await setStringAsync(text);

@@ -8,20 +8,14 @@ import { useWrite } from '@/hooks/server/use-write';
 import type { MenuAction } from '@/stores/overlay-store';
 import { EVENT_READS } from './event-reads';
 
-interface GuestActions {
-  /** Left out when there is nothing to see or do. */
-  open?(): Promise<void>;
-  toggleCheckIn(): Promise<unknown>;
-}
-
-export function useGuestActions(event: Event, guest: Guest): GuestActions {
+/** Returns a function that opens a guest's menu, or nothing when there is nothing to see or do. */
+export function useGuestMenu(event: Event, guest: Guest): (() => Promise<void>) | undefined {
   const { t } = useTranslation();
   const stack = useStack();
   const account = useAccount();
   const { choose, confirm } = useOverlays();
   const openChat = useOpenChat();
   const removeGuest = useWrite(eventGuestEndpoints.remove, EVENT_READS);
-  const checkIn = useWrite(eventGuestEndpoints.checkIn, EVENT_READS);
   const params = { id: event.id, userId: guest.id };
   const name = guest.displayName;
 
@@ -61,8 +55,5 @@ export function useGuestActions(event: Event, guest: Guest): GuestActions {
     await item?.run();
   }
 
-  return {
-    open: items.length > 0 ? open : undefined,
-    toggleCheckIn: () => checkIn({ params, body: { checkedIn: !guest.checkedIn } }),
-  };
+  return items.length > 0 ? open : undefined;
 }

@@ -1,0 +1,10 @@
+import { pickBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
+
+/** Saving only these leaves alone whatever someone else has changed meanwhile. */
+export function changedFields<Fields extends object>(
+  before: Partial<NoInfer<Fields>>,
+  after: Fields,
+): Partial<Fields> {
+  return pickBy(after, (value, field) => !isEqual(value, before[field as keyof Fields]));
+}
