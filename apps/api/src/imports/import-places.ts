@@ -1,22 +1,18 @@
 import path from 'node:path';
 import { placeFieldsSchema, type PlaceCategory } from '@wagabout/contract';
-import { insertPlace } from '../places/place-queries.ts';
-import { toPlaceColumns } from '../places/place-rows.ts';
-import { inTransaction, type Context } from '../platform/context.ts';
-import { insertPlaceImport, lockImports } from './imported-place-queries.ts';
-import { findKnownPlace, type ImportedPlace } from './known-places.ts';
+import { attempt, compact, noop } from 'es-toolkit';
+import type { ImportedPlace } from './known-places.ts';
 import { NAME_COLUMN, describeListedPlace, soundsLikeAPark } from './listed-places.ts';
 import { OSM_CREDIT, describeOsmFeature, isOsmFeature } from './osm-places.ts';
 import type { PlaceDescription } from './place-description.ts';
 import { positionOf } from './position.ts';
 import { readRecords } from './read-records.ts';
 import { runImport, type ImportReport, type OnProgress } from './run-import.ts';
+import { savePlaces, type ImportContext } from './save-places.ts';
 import { Skip, type LeaveOut, type SourceRecord } from './source-record.ts';
 import { wholeFile } from './text-file.ts';
 
 const BATCH_SIZE = 200;
-
-type ImportContext = Pick<Context, 'db' | 'clock'>;
 
 export interface PlaceImportOptions {
   /** For the places whose kind the file does not give. */
@@ -65,31 +61,9 @@ function readPlace(
   return { ...fields, reachKm, sourceCredit: source.credit };
 }
 
-function savePlaces(
-  context: ImportContext,
-  places: ImportedPlace[],
-  verified = false,
-): Promise<number> {
-  return inTransaction(context, async ({ db, clock }) => {
-    await lockImports(db);
-    let added = 0;
-    for (const place of places) {
-      const known = await findKnownPlace(db, place);
-      // An owner added it first, and staff may yet rename or move it.
-      if (known?.sourceCredit === null) await insertPlaceImport(db, known.id, place);
-      if (known) continue;
-
-      const { id } = await insertPlace(db, {
-        ...(await toPlaceColumns(place)),
-        status: verified ? 'verified' : 'pending',
-        sourceCredit: place.sourceCredit,
-        createdAt: clock.now(),
-      });
-      await insertPlaceImport(db, id, place);
-      added += 1;
-    }
-    return added;
-  });
+function namesIn(records: SourceRecord[], source: Source): Set<string> {
+  const attempts = records.map((record) => attempt(() => source.describe(record, noop).name));
+  return new Set(compact(attempts.map(([, name]) => name)));
 }
 
 export async function importPlaces(
@@ -101,12 +75,13 @@ export async function importPlaces(
   const records: SourceRecord[] = [];
   for await (const record of readRecords(await wholeFile(file), NAME_COLUMN)) records.push(record);
   const source = sourceOf(file, records, credit);
+  const namesInFile = namesIn(records, source);
   return runImport(
     records,
     {
       batchSize: BATCH_SIZE,
       read: (record, leaveOut) => readPlace(record, leaveOut, source, category),
-      save: (batch) => savePlaces(context, batch, verified),
+      save: (batch) => savePlaces(context, batch, { verified, namesInFile }),
     },
     onProgress,
   );

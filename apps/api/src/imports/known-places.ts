@@ -30,11 +30,9 @@ function isSameOutline(place: ImportedPlace, known: KnownPlaceRow): boolean {
   );
 }
 
-/** Sources often disagree on what a dog run is called. */
-function isSameDogRun(place: ImportedPlace, known: KnownPlaceRow): boolean {
+function areAdjoiningDogRuns(place: ImportedPlace, known: KnownPlaceRow): boolean {
   return (
     gapKm(place, known) <= DUPLICATE_RADIUS_KM &&
-    known.sourceCredit !== place.sourceCredit &&
     [place, known].every(
       ({ category, amenities }) => category === 'park' && amenities?.includes('off_leash_area'),
     )
@@ -44,11 +42,15 @@ function isSameDogRun(place: ImportedPlace, known: KnownPlaceRow): boolean {
 export async function findKnownPlace(
   db: Database,
   place: ImportedPlace,
+  namesInFile: Set<string>,
 ): Promise<KnownPlaceRow | undefined> {
   const rows = await selectKnownPlaces(db, place.point, SEARCH_RADIUS_KM);
   const spots = rows.map((row) => ({ ...row, point: row }));
+  // Files often disagree on what a dog run is called, but one that has both names means two runs.
+  const isRenamedRun = (row: KnownPlaceRow): boolean =>
+    areAdjoiningDogRuns(place, row) && !namesInFile.has(row.name);
   return (
     findDuplicate(place, spots) ??
-    rows.find((row) => isSameOutline(place, row) || isSameDogRun(place, row))
+    rows.find((row) => isSameOutline(place, row) || isRenamedRun(row))
   );
 }

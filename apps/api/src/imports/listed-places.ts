@@ -37,7 +37,7 @@ const NO = /^(n|no|false|0)$/i;
 const NAME_OF_A_PARK = /\b(park$|dog (park|run)|off.leash)/i;
 
 function amenitiesIn(list: string, leaveOut: LeaveOut): Amenity[] {
-  return list.split(/[,;|/]/).flatMap((entry) => {
+  return list.split(/[,;|/&]| and /i).flatMap((entry) => {
     const key = wordsOf(entry).join('');
     const amenity = amenitySchema.options.find((one) =>
       AMENITY_NAMES[one].some((name) => name.test(key)),

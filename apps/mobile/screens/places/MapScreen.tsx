@@ -60,7 +60,9 @@ export function MapScreen(): ReactNode {
           onShowNearest={screen.toggleList}
         />
       )}
-      <View style={[styles.buttons, { bottom: bottomInset + space.lg }]}>
+      <View
+        style={[styles.buttons, showsList && styles.inOneRow, { bottom: bottomInset + space.lg }]}
+      >
         {(!showsList || screen.isAway) && (
           <RoundButton icon="locate" label={t('map.recenter')} floating onPress={map.recenter} />
         )}
@@ -85,4 +87,5 @@ export function MapScreen(): ReactNode {
 const styles = StyleSheet.create({
   hidden: { opacity: 0, pointerEvents: 'none' },
   buttons: { position: 'absolute', right: space.lg, gap: space.sm },
+  inOneRow: { flexDirection: 'row' },
 });

@@ -1,0 +1,50 @@
+import type { Point } from '@wagabout/contract';
+import { loadGazetteer } from '../geocoding/gazetteer.ts';
+import { toTownResult, townAround } from '../geocoding/towns.ts';
+import { insertPlace } from '../places/place-queries.ts';
+import { toPlaceColumns } from '../places/place-rows.ts';
+import { inTransaction, type Context } from '../platform/context.ts';
+import { insertPlaceImport, lockImports } from './imported-place-queries.ts';
+import { findKnownPlace, type ImportedPlace } from './known-places.ts';
+
+export type ImportContext = Pick<Context, 'db' | 'clock'>;
+
+interface SaveOptions {
+  verified?: boolean;
+  namesInFile: Set<string>;
+}
+
+/** Most parks come with no address, and a list of them all called "Dog park" says nothing. */
+async function vicinityOf(point: Point): Promise<string> {
+  const town = townAround(await loadGazetteer(), point);
+  return town ? `Near ${toTownResult(town).label}` : '';
+}
+
+/** Resolves to how many were new. */
+export function savePlaces(
+  context: ImportContext,
+  places: ImportedPlace[],
+  { verified, namesInFile }: SaveOptions,
+): Promise<number> {
+  return inTransaction(context, async ({ db, clock }) => {
+    await lockImports(db);
+    let added = 0;
+    for (const place of places) {
+      const known = await findKnownPlace(db, place, namesInFile);
+      // An owner added it first, and staff may yet rename or move it.
+      if (known?.sourceCredit === null) await insertPlaceImport(db, known.id, place);
+      if (known) continue;
+
+      const address = place.address || (await vicinityOf(place.point));
+      const { id } = await insertPlace(db, {
+        ...(await toPlaceColumns({ ...place, address })),
+        status: verified ? 'verified' : 'pending',
+        sourceCredit: place.sourceCredit,
+        createdAt: clock.now(),
+      });
+      await insertPlaceImport(db, id, place);
+      added += 1;
+    }
+    return added;
+  });
+}
