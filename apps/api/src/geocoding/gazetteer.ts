@@ -20,6 +20,8 @@ export interface Town extends Locality {
 
 export interface Gazetteer {
   towns: Town[];
+  /** The same towns, by the first character of their key. */
+  townsByInitial: Map<string, Town[]>;
   postcodes: Map<string, Locality>;
   /** By state code. */
   stateNames: Map<string, string>;

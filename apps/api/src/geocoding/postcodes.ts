@@ -1,6 +1,6 @@
 import { distanceKm, type GeocodeResult, type Point } from '@wagabout/contract';
 import { sortBy } from 'es-toolkit';
-import type { Gazetteer } from './gazetteer.ts';
+import type { Gazetteer, Locality } from './gazetteer.ts';
 import { toTownResult } from './towns.ts';
 
 /** The ZIP codes that begin with the digits, nearest first. */
@@ -10,7 +10,10 @@ export function findPostcodes(
   origin: Point | null,
 ): GeocodeResult[] {
   if (digits === '') return [];
-  const matches = [...postcodes].filter(([postcode]) => postcode.startsWith(digits));
+  const matches: [string, Locality][] = [];
+  postcodes.forEach((locality, postcode) => {
+    if (postcode.startsWith(digits)) matches.push([postcode, locality]);
+  });
   return sortBy(matches, [
     ([, locality]) => (origin ? distanceKm(origin, locality) : 0),
     ([postcode]) => postcode,

@@ -1,5 +1,5 @@
 import { isSpelledAlike, wordsOf } from '@wagabout/contract';
-import { range } from 'es-toolkit';
+import { memoize, range, uniq } from 'es-toolkit';
 import type { Gazetteer, Town } from './gazetteer.ts';
 import { addressWordsOf, isStreetWord, nameKey } from './spellings.ts';
 import type { TypedAddress } from './street-address.ts';
@@ -47,6 +47,8 @@ interface TownReading {
   wordCount: number;
 }
 
+const stateKey = memoize((name: string) => nameKey(wordsOf(name)));
+
 /** Every state, when there are no words. */
 function statesNamed({ stateNames }: Gazetteer, words: string[]): Set<string> {
   const asTyped = words.join('');
@@ -55,17 +57,18 @@ function statesNamed({ stateNames }: Gazetteer, words: string[]): Set<string> {
   if (stateNames.has(code)) return new Set([code]);
 
   const named = [...stateNames].filter(([, name]) =>
-    [asTyped, nameKey(words)].some((start) => nameKey(wordsOf(name)).startsWith(start)),
+    [asTyped, nameKey(words)].some((start) => stateKey(name).startsWith(start)),
   );
   return new Set(named.map(([state]) => state));
 }
 
-function townsNamed({ towns }: Gazetteer, words: string[], states: Set<string>): TownMatch[] {
+function townsNamed(gazetteer: Gazetteer, words: string[], states: Set<string>): TownMatch[] {
   if (states.size === 0) return [];
   const whole = TOWN_NICKNAMES.get(words.join('')) ?? nameKey(words);
   const unfinished = nameKey(words.slice(0, -1)) + words.at(-1);
-  return towns
-    .filter(({ key }) => key.startsWith(whole) || key.startsWith(unfinished))
+  const isNamed = ({ key }: Town): boolean => key.startsWith(whole) || key.startsWith(unfinished);
+  return uniq([whole.charAt(0), unfinished.charAt(0)])
+    .flatMap((initial) => gazetteer.townsByInitial.get(initial)?.filter(isNamed) ?? [])
     .filter(({ state }) => states.has(state))
     .map((town) => ({ town, isWholeName: town.key === whole }));
 }
@@ -87,8 +90,9 @@ function matchTowns(gazetteer: Gazetteer, words: string[], find = townsNamed): T
 
 /** Someone who types only "Hawaii" is offered its towns. */
 function townsOfState({ towns, stateNames }: Gazetteer, words: string[]): TownMatch[] {
-  const [code] =
-    [...stateNames].find(([, name]) => nameKey(wordsOf(name)) === nameKey(words)) ?? [];
+  const typed = nameKey(words);
+  const [code] = [...stateNames].find(([, name]) => stateKey(name) === typed) ?? [];
+  if (!code) return [];
   return towns.filter(({ state }) => state === code).map((town) => ({ town, isWholeName: false }));
 }
 

@@ -57,9 +57,11 @@ function readCities(): Town[] {
 
 const postcodes = readPostcodes();
 const postalTowns = [...postcodes.values()].map((locality) => toTown(locality, 0));
+const towns = uniqBy([...readCities(), ...postalTowns], (town) => `${town.key} ${town.state}`);
 
 const gazetteer: Gazetteer = {
-  towns: uniqBy([...readCities(), ...postalTowns], (town) => `${town.key} ${town.state}`),
+  towns,
+  townsByInitial: Map.groupBy(towns, ({ key }) => key.charAt(0)),
   postcodes,
   stateNames: new Map([
     ...getStates()
