@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { NOTIFICATION_TOGGLES } from '@wagabout/contract';
-import { sql, type Expression, type Insertable, type Selectable, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
+import type { Expression, Insertable, RawBuilder, Selectable, SqlBool } from 'kysely';
 import type { Database } from '../platform/database/connection.ts';
 import { isAnyOf } from '../platform/database/expressions.ts';
 import type { Notifications } from '../platform/database/tables.ts';
@@ -13,11 +13,11 @@ export const KIND_THAT_CROSSES_BLOCKS = 'alert';
 
 export async function insertNotification(
   db: Database,
-  notification: Insertable<Notifications>,
+  notification: Insertable<Notifications> & { id: string },
   isRecipient: Expression<SqlBool>,
-): Promise<string> {
-  const id = randomUUID();
-  const { kind, actorId, createdAt } = notification;
+  announcement: RawBuilder<unknown>,
+): Promise<void> {
+  const { id, kind, actorId, createdAt } = notification;
   const toggle = NOTIFICATION_TOGGLES[kind];
 
   let recipients = db
@@ -31,12 +31,15 @@ export async function insertNotification(
   }
 
   await db
-    .with('stored', (db) => db.insertInto('notifications').values({ ...notification, id }))
-    .insertInto('notificationRecipients')
-    .columns(['notificationId', 'userId', 'createdAt'])
-    .expression(recipients)
+    .with('stored', (db) => db.insertInto('notifications').values(notification))
+    .with('received', (db) =>
+      db
+        .insertInto('notificationRecipients')
+        .columns(['notificationId', 'userId', 'createdAt'])
+        .expression(recipients),
+    )
+    .selectNoFrom(announcement.as('announced'))
     .execute();
-  return id;
 }
 
 /** The notification, with those of the given owners who received it. */

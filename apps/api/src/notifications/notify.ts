@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import type { Notification, NotificationKind, Subject } from '@wagabout/contract';
 import type { Expression, SqlBool } from 'kysely';
 import type { Context } from '../platform/context.ts';
 import { isAnyOf } from '../platform/database/expressions.ts';
-import { publish, type Broadcast } from '../platform/sockets/broadcast.ts';
+import { publishing, type Broadcast } from '../platform/sockets/broadcast.ts';
 import {
   insertNotification,
   selectForRecipients,
@@ -59,11 +60,12 @@ export async function notify(
   { db, clock }: Context,
   { to, subject, ...content }: Notice,
 ): Promise<void> {
-  const id = await insertNotification(
-    db,
-    { ...content, subjectType: subject?.type, subjectId: subject?.id, createdAt: clock.now() },
-    Array.isArray(to) ? isAnyOf('users.id', to) : to,
-  );
+  const id = randomUUID();
   const userIds = Array.isArray(to) && to.length <= MAX_RECIPIENTS_NAMED ? to : undefined;
-  await publish(db, notificationBroadcast, { id, userIds });
+  await insertNotification(
+    db,
+    { ...content, id, subjectType: subject?.type, subjectId: subject?.id, createdAt: clock.now() },
+    Array.isArray(to) ? isAnyOf('users.id', to) : to,
+    publishing(notificationBroadcast, { id, userIds }),
+  );
 }
