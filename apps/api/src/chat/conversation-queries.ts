@@ -2,7 +2,7 @@ import type { OwnerCard } from '@wagabout/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { ownerCardOf } from '../accounts/account-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
-import { ROWS_TO_FETCH } from '../platform/database/paging.ts';
+import { PAGE_LIMIT } from '../platform/database/paging.ts';
 import { noBlockBetween } from '../safety/block-rule.ts';
 import type { MessageRow } from './message-queries.ts';
 
@@ -54,7 +54,7 @@ export async function selectInbox(
     : sql`last_message_at is not null`;
   const { rows } = await sql<ConversationRow>`
     ${conversationsOf(userId)} and ${isOnPage} and ${isUnblocked}
-    order by last_message_at desc, conversation_id desc limit ${ROWS_TO_FETCH}
+    order by last_message_at desc, conversation_id desc limit ${PAGE_LIMIT}
   `.execute(db);
   return rows;
 }

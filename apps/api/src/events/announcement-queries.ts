@@ -1,6 +1,6 @@
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../platform/database/connection.ts';
-import { ROWS_TO_FETCH } from '../platform/database/paging.ts';
+import { PAGE_LIMIT } from '../platform/database/paging.ts';
 import type { EventAnnouncements } from '../platform/database/tables.ts';
 
 export type AnnouncementRow = Selectable<EventAnnouncements>;
@@ -23,5 +23,5 @@ export function selectAnnouncements(
 ): Promise<AnnouncementRow[]> {
   let query = db.selectFrom('eventAnnouncements').selectAll().where('eventId', '=', eventId);
   if (before) query = query.where(sql<boolean>`(created_at, id) < (${sql.join(before)})`);
-  return query.orderBy('createdAt', 'desc').orderBy('id', 'desc').limit(ROWS_TO_FETCH).execute();
+  return query.orderBy('createdAt', 'desc').orderBy('id', 'desc').limit(PAGE_LIMIT).execute();
 }

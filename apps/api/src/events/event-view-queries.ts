@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { ownerCardOf } from '../accounts/account-queries.ts';
 import { partnerCardOf } from '../partners/partner-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
-import { ROWS_TO_FETCH } from '../platform/database/paging.ts';
+import { PAGE_LIMIT } from '../platform/database/paging.ts';
 import type { RsvpResponse } from '../platform/database/tables.ts';
 import { noBlockBetween } from '../safety/block-rule.ts';
 import { isStanding, type EventRow } from './event-queries.ts';
@@ -19,13 +19,13 @@ export interface EventView extends EventRow {
   ownResponse: RsvpResponse | null;
   ownDogIds: string[];
   ownWaitlistPlace: number | null;
-  sortKey: number[];
+  sortKey: number;
 }
 
-/** Both are SQL over `events` and `own`, which is the viewer's row among the guests. */
+/** Both are SQL over `events`. */
 export interface EventList {
   where: RawBuilder<boolean>;
-  sortKey: RawBuilder<number[]>;
+  sortKey: RawBuilder<number>;
 }
 
 const counts = sql<EventView['counts']>`(
@@ -70,15 +70,30 @@ function isVisibleTo(viewerId: string): RawBuilder<boolean> {
   )`;
 }
 
+type SortKey = [sortKey: number, id: string];
+
+/** Sorted apart from the rest, so that of a city's many events only a page is looked at closely. */
+function idsInOrder(
+  { where, sortKey }: EventList,
+  after: SortKey | undefined,
+): RawBuilder<{ id: string; sortKey: number }> {
+  return sql`(
+    select id, ${sortKey} as sort_key from events
+    where ${where} and ${after ? sql`(${sortKey}, id) > (${sql.join(after)})` : sql`true`}
+    order by sort_key, id
+  )`;
+}
+
 /** Every event that a signed-in owner is shown comes through here, past one visibility rule. */
 export function selectEventViews(
   db: Database,
   viewerId: string,
-  { where, sortKey }: EventList,
-  after?: [sortKey: number[], id: string],
+  list: EventList,
+  after?: SortKey,
 ): Promise<EventView[]> {
-  let query = db
-    .selectFrom('events')
+  return db
+    .selectFrom(idsInOrder(list, after).as('sorted'))
+    .innerJoin('events', 'events.id', 'sorted.id')
     .leftJoin('eventGuests as own', (join) =>
       join.onRef('own.eventId', '=', 'events.id').on('own.userId', '=', viewerId),
     )
@@ -92,12 +107,13 @@ export function selectEventViews(
       'own.response as ownResponse',
       ownDogIds.as('ownDogIds'),
       ownWaitlistPlace.as('ownWaitlistPlace'),
-      sortKey.as('sortKey'),
+      'sorted.sortKey',
     ])
     .where(isVisibleTo(viewerId))
-    .where(where);
-  if (after) query = query.where(sql<boolean>`(${sortKey}, events.id) > (${sql.join(after)})`);
-  return query.orderBy('sortKey').orderBy('events.id').limit(ROWS_TO_FETCH).execute();
+    .orderBy('sorted.sortKey')
+    .orderBy('sorted.id')
+    .limit(PAGE_LIMIT)
+    .execute();
 }
 
 export async function selectEventView(
@@ -107,7 +123,7 @@ export async function selectEventView(
 ): Promise<EventView | undefined> {
   const [event] = await selectEventViews(db, viewerId, {
     where: sql`events.id = ${id}`,
-    sortKey: sql`array[0]`,
+    sortKey: sql`0`,
   });
   return event;
 }

@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { ownerCardOf } from '../accounts/account-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
 import { isAnyOf } from '../platform/database/expressions.ts';
-import { ROWS_TO_FETCH } from '../platform/database/paging.ts';
+import { PAGE_LIMIT } from '../platform/database/paging.ts';
 import { noBlockBetween } from '../safety/block-rule.ts';
 import { isInvolved } from './guest-queries.ts';
 import { ownerMatches } from './owner-search-queries.ts';
@@ -59,7 +59,7 @@ export function selectCandidates(
     .where(ownerMatches(search));
   if (exceptGuestsOf) query = query.where((eb) => eb.not(isGuestOf(exceptGuestsOf)));
   if (after) query = query.where(sql<boolean>`(${sortName}, users.id) > (${sql.join(after)})`);
-  return query.orderBy('sortName').orderBy('id').limit(ROWS_TO_FETCH).execute();
+  return query.orderBy('sortName').orderBy('id').limit(PAGE_LIMIT).execute();
 }
 
 /** How many of these owners the host can know of: by a visible dog, a chat, or that event. */

@@ -6,9 +6,8 @@ import { isScheduled } from './event-queries.ts';
 import type { EventList } from './event-view-queries.ts';
 import { isInvolved } from './guest-queries.ts';
 
-const startSeconds = sql`date_part('epoch', events.starts_at)`;
-const soonestFirst = sql<number[]>`array[${startSeconds}]`;
-const latestFirst = sql<number[]>`array[-${startSeconds}]`;
+const soonestFirst = sql<number>`date_part('epoch', events.starts_at)`;
+const latestFirst = sql<number>`-${soonestFirst}`;
 const isOfficial = sql<boolean>`events.partner_id is not null`;
 
 function upcoming(now: Date, condition: RawBuilder<boolean>): EventList {
@@ -21,7 +20,8 @@ export function discoverList(
 ): EventList {
   return upcoming(
     now,
-    sql`events.visibility = 'public' and events.starts_at <= ${reach.until}
+    sql`events.visibility = 'public' and events.removed_at is null
+      and events.starts_at <= ${reach.until}
       and ${isWithinKm({ lat: 'events.lat', lng: 'events.lng' }, reach.origin, reach.radiusKm)}
       and ${reach.officialOnly ? isOfficial : sql`true`}`,
   );
@@ -44,7 +44,14 @@ export function organizedList(now: Date, viewer: Viewer, when: OrganizedQuery['w
     : { where: sql`not ${isScheduled(now)} and ${isTheirs}`, sortKey: latestFirst };
 }
 
+/** More seconds than lie between any two dates. */
+const SECTION_GAP = 1e12;
+
+/** Invitations come first, then what is upcoming, then what is over. */
 export function mineList(now: Date, viewer: Viewer): EventList {
+  const ownResponse = sql`(
+    select response from event_guests where event_id = events.id and user_id = ${viewer.id}
+  )`;
   return {
     where: sql`events.id = any(array(
       select event_id from event_guests where user_id = ${viewer.id} and ${isInvolved}
@@ -52,9 +59,9 @@ export function mineList(now: Date, viewer: Viewer): EventList {
       select id from events where host_id = ${viewer.id} and partner_id = ${viewer.partnerId}
     ))`,
     sortKey: sql`case
-      when not ${isScheduled(now)} then array[3, -${startSeconds}]
-      when own.response = 'pending' then array[1, ${startSeconds}]
-      else array[2, ${startSeconds}]
+      when not ${isScheduled(now)} then ${latestFirst} + ${SECTION_GAP}
+      when ${ownResponse} = 'pending' then ${soonestFirst} - ${SECTION_GAP}
+      else ${soonestFirst}
     end`,
   };
 }

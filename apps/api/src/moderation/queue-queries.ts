@@ -3,7 +3,7 @@ import type { FlagTarget, OwnerCard, QueuedFlag, WaitingCounts } from '@wagabout
 import { sql, type RawBuilder } from 'kysely';
 import { ownerCardOf } from '../accounts/account-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
-import { ROWS_TO_FETCH } from '../platform/database/paging.ts';
+import { PAGE_LIMIT } from '../platform/database/paging.ts';
 import { isOperator, type Viewer } from '../platform/viewer.ts';
 import { isOwnCase, targets, type Case } from './target-queries.ts';
 
@@ -87,7 +87,7 @@ export async function selectFlagged(
     ${fromQueue(viewer, now)}
       and ${after ? sql`(first.created_at, first.id) > (${sql.join(after)})` : true}
     order by first.created_at, first.id
-    limit ${ROWS_TO_FETCH}
+    limit ${PAGE_LIMIT}
   `.execute(db);
   return rows;
 }

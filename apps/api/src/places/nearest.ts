@@ -9,7 +9,7 @@ import { toPlace } from './place-rows.ts';
 import { selectPlacesInRing, type NearPlaceRow } from './search-queries.ts';
 
 /** The search widens until the page is full, so that a city never sorts the whole country. */
-const RING_WIDTHS_KM = [2, 16, 128, 1024, Math.PI * EARTH_RADIUS_KM];
+const RING_WIDTHS_KM = [2, 16, 80, 320, 1280, Math.PI * EARTH_RADIUS_KM];
 
 const sortKeySchema = z.tuple([z.number().nonnegative(), idSchema]);
 

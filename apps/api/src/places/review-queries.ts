@@ -2,7 +2,7 @@ import type { OwnerCard } from '@wagabout/contract';
 import { sql } from 'kysely';
 import { ownerCardOf } from '../accounts/account-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
-import { ROWS_TO_FETCH } from '../platform/database/paging.ts';
+import { PAGE_LIMIT } from '../platform/database/paging.ts';
 import type { PlaceRow } from './place-queries.ts';
 
 /** Owners' places come first, so that one large import cannot bury them. */
@@ -18,7 +18,7 @@ export function selectPendingPlaces(
     .select(ownerCardOf('places.addedBy').as('author'))
     .where('status', '=', 'pending')
     .orderBy(QUEUE_ORDER)
-    .limit(ROWS_TO_FETCH);
+    .limit(PAGE_LIMIT);
   if (!after) return query.execute();
   return query.where(sql<boolean>`(${QUEUE_ORDER}) > (${sql.join(after)})`).execute();
 }

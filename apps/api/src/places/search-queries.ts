@@ -4,6 +4,7 @@ import { toSearchQuery } from '../geocoding/search-words.ts';
 import type { Database } from '../platform/database/connection.ts';
 import { isAnyOf } from '../platform/database/expressions.ts';
 import { isInBounds, isWithinKm, kmFrom } from '../platform/database/geo.ts';
+import { planAfresh } from '../platform/database/prepared-statements.ts';
 import type { DB } from '../platform/database/tables.ts';
 import { PLACE_POINT, type PlaceRow } from './place-queries.ts';
 
@@ -23,7 +24,7 @@ function matchingPlaces(db: Database, { category, amenity, q }: PlaceFilters): P
   const terms = searchTerms(q);
   return db
     .selectFrom('places')
-    .where('listed', '=', true)
+    .where((eb) => eb.ref('listed'))
     .$if(category.length > 0, (query) => query.where(isAnyOf('category', category)))
     .$if(amenity.length > 0, (query) => query.where(sql<boolean>`amenities @> ${amenity}`))
     .$if(terms !== '', (query) =>
@@ -70,6 +71,7 @@ export function selectCells(
       fn.max('lat').as('north'),
     ])
     .groupBy([sql`floor(lat / ${cellDegrees})`, sql`floor(lng / ${cellDegrees})`])
+    .modifyEnd(planAfresh)
     .execute();
 }
 
@@ -92,13 +94,20 @@ export function selectPlacesInRing(
   limit: number,
 ): Promise<NearPlaceRow[]> {
   const distance = kmFrom(PLACE_POINT, center);
-  const query = matchingPlaces(db, filters)
-    .selectAll()
-    .select(distance.as('distanceKm'))
+  // The map's index alone can give these, so a wide ring reads only the rows that it returns.
+  const nearestIds = matchingPlaces(db, filters)
+    .select('id')
     .where(isWithinKm(PLACE_POINT, center, outerKm))
-    .orderBy('distanceKm')
+    .where(after ? sql<boolean>`(${distance}, id) > (${sql.join(after)})` : sql.lit(true))
+    .orderBy(distance)
     .orderBy('id')
     .limit(limit);
-  if (!after) return query.execute();
-  return query.where(sql<boolean>`(${distance}, id) > (${sql.join(after)})`).execute();
+  return db
+    .selectFrom('places')
+    .selectAll()
+    .select(distance.as('distanceKm'))
+    .where(sql<boolean>`id = any(array${nearestIds})`)
+    .orderBy('distanceKm')
+    .orderBy('id')
+    .execute();
 }

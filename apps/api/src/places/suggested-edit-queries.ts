@@ -2,7 +2,7 @@ import type { OwnerCard } from '@wagabout/contract';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import { ownerCardOf } from '../accounts/account-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
-import { ROWS_TO_FETCH } from '../platform/database/paging.ts';
+import { PAGE_LIMIT } from '../platform/database/paging.ts';
 import type { SuggestedEditStatus, SuggestedEdits } from '../platform/database/tables.ts';
 import type { PlaceRow } from './place-queries.ts';
 
@@ -56,7 +56,7 @@ export function selectOpenEdits(
     .where('edits.status', '=', 'open')
     .orderBy('edits.createdAt')
     .orderBy('edits.id')
-    .limit(ROWS_TO_FETCH);
+    .limit(PAGE_LIMIT);
   if (!after) return query.execute();
   return query.where(sql<boolean>`(edits.created_at, edits.id) > (${sql.join(after)})`).execute();
 }

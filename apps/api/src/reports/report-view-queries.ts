@@ -49,10 +49,20 @@ export function selectReportsNear(
   viewerId: string,
   { origin, now, cursor }: { origin: Point; now: Date; cursor: string | undefined },
 ): Promise<ReportViewRow[]> {
-  const inRange = visibleReports(db, viewerId)
+  // Sorted apart from the rest, so that of a city's many reports only a page is looked at closely.
+  const inRange = db
+    .selectFrom('reports')
+    .select(['id', 'createdAt'])
     .where(isOpen(now))
-    .where(isWithinKm({ lat: 'reports.lat', lng: 'reports.lng' }, origin, ALERT_RADIUS_KM));
-  return newestFirst(inRange, ['reports.createdAt', 'reports.id'], cursor).execute();
+    .where(isWithinKm({ lat: 'reports.lat', lng: 'reports.lng' }, origin, ALERT_RADIUS_KM))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc');
+  const shown = visibleReports(db, viewerId).innerJoin(
+    inRange.as('sorted'),
+    'sorted.id',
+    'reports.id',
+  );
+  return newestFirst(shown, ['sorted.createdAt', 'sorted.id'], cursor).execute();
 }
 
 export function selectUnresolvedReportsOf(

@@ -2,7 +2,7 @@ import type { OwnerCard } from '@wagabout/contract';
 import { sql, type Insertable } from 'kysely';
 import { ownerCardOf } from '../accounts/account-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
-import { ROWS_TO_FETCH } from '../platform/database/paging.ts';
+import { PAGE_LIMIT } from '../platform/database/paging.ts';
 import type { Blocks } from '../platform/database/tables.ts';
 
 export async function insertBlock(db: Database, block: Insertable<Blocks>): Promise<void> {
@@ -37,6 +37,6 @@ export function selectBlocks(
   return blocks
     .orderBy('createdAt', 'desc')
     .orderBy('blockedId', 'desc')
-    .limit(ROWS_TO_FETCH)
+    .limit(PAGE_LIMIT)
     .execute();
 }

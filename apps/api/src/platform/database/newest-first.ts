@@ -1,7 +1,7 @@
 import { idSchema, instantSchema } from '@wagabout/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import { ROWS_TO_FETCH, readCursor } from './paging.ts';
+import { PAGE_LIMIT, readCursor } from './paging.ts';
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
@@ -14,5 +14,5 @@ export function newestFirst<DB, Tables extends keyof DB, Row>(
   const [time, id] = [sql.ref(timeColumn), sql.ref(idColumn)];
   const before = readCursor(sortKeySchema, cursor);
   const rest = before ? query.where(sql<boolean>`(${time}, ${id}) < (${sql.join(before)})`) : query;
-  return rest.orderBy(time, 'desc').orderBy(id, 'desc').limit(ROWS_TO_FETCH);
+  return rest.orderBy(time, 'desc').orderBy(id, 'desc').limit(PAGE_LIMIT);
 }

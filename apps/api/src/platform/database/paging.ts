@@ -1,4 +1,5 @@
 import type { Page } from '@wagabout/contract';
+import { sql } from 'kysely';
 import type { z } from 'zod';
 import { invalid } from '../errors.ts';
 
@@ -6,6 +7,9 @@ export const PAGE_SIZE = 20;
 
 /** A query asks for one row more than a page, to learn whether another page follows. */
 export const ROWS_TO_FETCH = PAGE_SIZE + 1;
+
+/** The same in a statement's text. As a parameter, it would keep a plan from being reused. */
+export const PAGE_LIMIT = sql.lit(ROWS_TO_FETCH);
 
 /** The sort key of the last row that the caller has, or undefined for the first page. */
 export function readCursor<Key>(

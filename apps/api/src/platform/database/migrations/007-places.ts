@@ -30,7 +30,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       confirmed_at timestamptz(3),
       created_at timestamptz(3) not null
     );
-    create index places_on_map on places (lat, lng);
+    create index places_on_map on places (lat, lng) include (listed, category, amenities, id);
     create index places_words on places using gin ((name_words || address_words));
     create index places_address_words on places using gin (address_words);
     create index places_author on places (added_by) where added_by is not null;

@@ -37,10 +37,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check (ends_at > starts_at),
       check (partner_id is null or visibility = 'public')
     );
-    create index events_discover on events (lat, lng, ends_at)
+    create index events_discover on events (lat, lng, ends_at) include (starts_at, partner_id, id)
       where visibility = 'public' and cancelled_at is null and removed_at is null;
     create index events_host on events (host_id);
-    create index events_partner on events (partner_id, starts_at) where partner_id is not null;
+    create index events_partner on events (partner_id, ends_at) include (starts_at, cancelled_at, id)
+      where partner_id is not null;
     create index events_place on events (place_id, ends_at) where place_id is not null;
     create index events_cover on events (cover_key) where cover_key is not null;
     create index events_reminder on events (remind_at) where remind_at is not null;

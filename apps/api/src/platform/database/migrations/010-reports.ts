@@ -21,7 +21,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       expires_at timestamptz(3) not null,
       created_at timestamptz(3) not null
     );
-    create index reports_open on reports (lat, lng) where status = 'open';
+    create index reports_open on reports (lat, lng) include (expires_at, created_at, id)
+      where status = 'open';
     create index reports_reporter on reports (reporter_id);
     create index reports_dog on reports (dog_id) where dog_id is not null;
     create index reports_photo on reports (photo_key);
