@@ -1,7 +1,12 @@
 import { tz } from '@date-fns/tz';
 import type { Point } from '@wagabout/contract';
 import { formatISO } from 'date-fns/formatISO';
-import { find } from 'geo-tz';
+import { find, setCache } from 'geo-tz';
+import { LruMap } from 'toad-cache';
+
+/** Left to itself geo-tz keeps every tile that it reads, which for the country's towns is 40 MB. */
+const TILES_KEPT = 50;
+setCache({ store: new LruMap(TILES_KEPT) });
 
 export function timeZoneAt(point: Point): string {
   const [zone = 'UTC'] = find(point.lat, point.lng);
