@@ -110,6 +110,19 @@ test('a private event cannot turn public once a guest has answered', async () =>
   expect((await edit({ visibility: 'public' }, playDate)).body.fields).toHaveProperty('visibility');
 });
 
+test.each(['going', 'maybe', 'waitlisted'])(
+  'cancelling tells a guest who is %s',
+  async (response) => {
+    await edit({ capacity: 2 });
+    if (response === 'waitlisted') await newGuest(event);
+    const guest = await newGuest(event, response);
+
+    await cancel();
+
+    expect(await noticesOf(guest, 'event_cancelled')).toHaveLength(1);
+  },
+);
+
 test('cancelling twice tells the guests once', async () => {
   const guest = await newGuest(event);
 

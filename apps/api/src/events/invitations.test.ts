@@ -123,3 +123,13 @@ test('a new invitation lets a removed guest back in', async () => {
 
   expect((await eventSeenBy(guest, event)).rsvp.response).toBe('pending');
 });
+
+test('a cancelled event takes no more invitations', async () => {
+  const host = await newOwner();
+  const event = await newPrivateEvent(host);
+  await host.post(`/events/${event.id}/cancel`);
+
+  const reply = await invite(host, event, await newOwner());
+
+  expect(reply).toMatchObject({ status: 409, body: { code: 'event_cancelled' } });
+});

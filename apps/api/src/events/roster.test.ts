@@ -134,6 +134,14 @@ test('a check-in reaches a colleague’s phone, and makes no guest’s phone rea
   expect(await guests.waitFor('event.updated')).toEqual([{ eventId: later.id }]);
 });
 
+test('a cancelled event has no check-in', async () => {
+  const guest = await newGuest(event);
+  await organizer.post(`/events/${event.id}/cancel`);
+  await setServerTime(event.start);
+
+  expect((await checkIn(guest)).body.code).toBe('check_in_closed');
+});
+
 test('cannot check in someone who is not a guest', async () => {
   await setServerTime(event.start);
 

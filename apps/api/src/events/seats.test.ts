@@ -138,6 +138,16 @@ test('a reinstated owner gets the seat that stayed free, ahead of any newcomer',
   expect((await rsvpOf(waiting, event)).response).toBe('going');
 });
 
+test('a seat that comes free after the event goes to nobody', async () => {
+  const { host, event, seated } = await fullEvent();
+  const waiting = await newGuest(event, 'waitlisted');
+  await setServerTime(event.end);
+
+  await host.delete(`/events/${event.id}/guests/${seated.id}`);
+
+  expect(await eventSeenBy(waiting, event)).toMatchObject({ goingCount: 1, waitlistCount: 1 });
+});
+
 test('a cancelled event refuses RSVPs', async () => {
   const { host, event, seated } = await fullEvent();
   await host.post(`/events/${event.id}/cancel`);

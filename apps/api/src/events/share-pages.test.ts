@@ -1,7 +1,13 @@
 import { expect, test } from 'vitest';
 import { signedOut } from '../testing/client.ts';
 import { markSuspended } from '../testing/controls.ts';
-import { newEvent, newGuest, newOfficialEvent, newPrivateEvent } from '../testing/events.ts';
+import {
+  newEvent,
+  newGuest,
+  newInviteCode,
+  newOfficialEvent,
+  newPrivateEvent,
+} from '../testing/events.ts';
 import { newOwner, newPartner } from '../testing/owners.ts';
 import { newPhoto } from '../testing/photos.ts';
 import { serverForTests } from '../testing/server.ts';
@@ -100,4 +106,13 @@ test('a suspended host’s event has no page', async () => {
   await markSuspended(host);
 
   expect((await pageOf(event)).status).toBe(404);
+});
+
+test('a suspended host’s invite link says that it no longer works', async () => {
+  const host = await newOwner();
+  const code = await newInviteCode(host, await newPrivateEvent(host));
+
+  await markSuspended(host);
+
+  expect((await signedOut.get(`/i/${code}`)).body).toContain('no longer works');
 });

@@ -96,7 +96,7 @@ export const events = {
   },
   cancel: {
     title: 'Cancel this event?',
-    message: 'Your guests will be told. This can’t be undone.',
+    message: 'Everyone going, maybe or on the waitlist will be told. This can’t be undone.',
     confirm: 'Yes, cancel it',
     keep: 'Keep event',
   },
