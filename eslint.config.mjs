@@ -42,6 +42,11 @@ const MISSING_FROM_HERMES = [
   { object: 'crypto' },
 ].map((entry) => ({ ...entry, message: 'Hermes, the phone’s engine, does not have this.' }));
 
+const WHOLE_LIBRARY_IMPORT = {
+  selector: 'ImportDeclaration[source.value=/^(date-fns|es-toolkit(.[a-z]+)?)$/]',
+  message: 'Import each function by its own path, or the phone’s bundle carries them all.',
+};
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'apps/mobile/{android,ios}', 'screenshots']),
   expo,
@@ -84,7 +89,10 @@ export default defineConfig([
   {
     files: ['apps/mobile/**', 'packages/contract/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-properties': ['error', ...MISSING_FROM_HERMES] },
+    rules: {
+      'no-restricted-properties': ['error', ...MISSING_FROM_HERMES],
+      'no-restricted-syntax': ['error', WHOLE_LIBRARY_IMPORT],
+    },
   },
   {
     files: ['apps/mobile/**'],

@@ -1,5 +1,5 @@
-import { pickBy } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 /** Saving only these leaves alone whatever someone else has changed meanwhile. */
 export function changedFields<Fields extends object>(

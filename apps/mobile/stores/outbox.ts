@@ -1,5 +1,5 @@
 import { messageTextSchema } from '@wagabout/contract';
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { randomUUID } from 'expo-crypto';
 import { connectionError, messageOf } from '@/lib/api/api-error';
 import type { Session } from '@/lib/session';

@@ -1,5 +1,5 @@
 import { MATCHES_PER_DAY, type DogProfile } from '@wagabout/contract';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { EVENT_CAPACITY, eventVisibilitySchema } from '@wagabout/contract';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import type { Dog, Event } from '@wagabout/contract';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/photos/Avatar';

@@ -1,5 +1,5 @@
 import { invitationEndpoints, type OwnerCard } from '@wagabout/contract';
-import { xorBy } from 'es-toolkit/array';
+import { xorBy } from 'es-toolkit/array/xorBy';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/photos/Avatar';

@@ -1,6 +1,6 @@
 import { useQueryClient, type Query } from '@tanstack/react-query';
 import { accountEndpoints, distanceKm, type Point } from '@wagabout/contract';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useIsOnline } from '@/hooks/app/use-is-online';
 import { useSession } from '@/hooks/app/use-session';

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { accountEndpoints, type NotifyPrefs } from '@wagabout/contract';
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { useState } from 'react';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useSession } from '@/hooks/app/use-session';

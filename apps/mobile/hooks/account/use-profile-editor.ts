@@ -1,6 +1,6 @@
 import { accountEndpoints, profileFieldsSchema } from '@wagabout/contract';
 import type { Point, ProfileFields } from '@wagabout/contract';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { useWrite } from '@/hooks/server/use-write';
 import { homePointIn } from '@/lib/home-point';

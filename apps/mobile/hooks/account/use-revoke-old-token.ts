@@ -1,5 +1,5 @@
 import { accountEndpoints } from '@wagabout/contract';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect } from 'react';
 import { useIsOnline } from '@/hooks/app/use-is-online';
 import { useServices } from '@/hooks/app/use-services';

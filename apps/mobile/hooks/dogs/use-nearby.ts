@@ -1,5 +1,5 @@
 import { nearbyEndpoints, type DogFilters, type DogProfile } from '@wagabout/contract';
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccount } from '@/hooks/account/use-account';

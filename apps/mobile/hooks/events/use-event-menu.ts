@@ -1,5 +1,5 @@
 import { eventEndpoints, invitationEndpoints, type Event } from '@wagabout/contract';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';

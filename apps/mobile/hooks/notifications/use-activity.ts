@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { notificationEndpoints, type Notification } from '@wagabout/contract';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useState } from 'react';
 import { useIsInFront } from '@/hooks/app/use-is-in-front';
 import { useWag } from '@/hooks/dogs/use-wag';

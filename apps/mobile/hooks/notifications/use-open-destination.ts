@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { eventEndpoints, invitationEndpoints } from '@wagabout/contract';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';

@@ -1,6 +1,6 @@
 import { useNavigationState } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '@/hooks/app/use-services';
 import { useSession } from '@/hooks/app/use-session';

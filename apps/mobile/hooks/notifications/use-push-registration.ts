@@ -1,5 +1,5 @@
 import { accountEndpoints } from '@wagabout/contract';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useEffectEvent } from 'react';
 import { useAccount } from '@/hooks/account/use-account';
 import { useServices } from '@/hooks/app/use-services';

@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit/array';
+import { without } from 'es-toolkit/array/without';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSession } from '@/hooks/app/use-session';
 import { isInvalid, messageOf } from '@/lib/api/api-error';
@@ -37,7 +37,13 @@ export function usePhotoSlots(
   const pickPhotos = usePhotoPicker();
   const [slots, setSlots] = useState<PhotoSlot[]>(() =>
     // A draft may have been kept in the middle of an upload.
-    without(keys, NOT_UPLOADED).map((key) => ({ id: key, isLocal: false, key, progress: 1, problem: null })),
+    without(keys, NOT_UPLOADED).map((key) => ({
+      id: key,
+      isLocal: false,
+      key,
+      progress: 1,
+      problem: null,
+    })),
   );
 
   const tellForm = useEffectEvent((slotKeys: string[]) => {

@@ -1,5 +1,6 @@
 import { MAX_PLACES_PER_REPLY, placeSearchEndpoints, type Place } from '@wagabout/contract';
-import { differenceBy, unionBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '@/hooks/app/use-session';

@@ -1,5 +1,5 @@
 import { safetyEndpoints, type OwnerCard } from '@wagabout/contract';
-import { takeRightWhile } from 'es-toolkit/array';
+import { takeRightWhile } from 'es-toolkit/array/takeRightWhile';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/account/use-account';
 import { useOverlays } from '@/hooks/app/use-overlays';

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { IDEMPOTENCY_HEADER, errorBodySchema, photoEndpoints } from '@wagabout/contract';
 import type { Endpoint, PhotoSize, RequestOf, ResponseOf } from '@wagabout/contract';
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import type { Services } from '@/services/services';
 import { pathOf, type AnyRequest } from './address';
 import { ApiError, connectionError } from './api-error';

@@ -1,5 +1,5 @@
 import type { Message } from '@wagabout/contract';
-import { unionBy } from 'es-toolkit/array';
+import { unionBy } from 'es-toolkit/array/unionBy';
 
 /** Each message once, in the server's order. Those already held stay the same objects. */
 export function mergeMessages(held: Message[], arrived: Message[]): Message[] {

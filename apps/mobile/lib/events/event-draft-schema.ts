@@ -6,7 +6,7 @@ import {
   toWallClock,
 } from '@wagabout/contract';
 import type { Event, EventFields } from '@wagabout/contract';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 import type { EventDraft } from './event-draft';
 

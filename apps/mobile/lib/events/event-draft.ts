@@ -1,7 +1,7 @@
 import { aWeekOn, toInstant, toWallClock } from '@wagabout/contract';
 import type { Event, EventVisibility, OwnerCard, WallClock } from '@wagabout/contract';
 import { addDays } from 'date-fns/addDays';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 
 const VENUE_FIELDS = ['placeId', 'venueName', 'address', 'point', 'timeZone'] as const;
 const USUAL_HOURS = { start: '10:00', end: '11:30' };

@@ -1,5 +1,6 @@
 import type { Event, EventChanges, EventFields } from '@wagabout/contract';
-import { mapKeys, pick } from 'es-toolkit/object';
+import { mapKeys } from 'es-toolkit/object/mapKeys';
+import { pick } from 'es-toolkit/object/pick';
 import { ApiError } from '@/lib/api/api-error';
 import { changedFields } from '@/lib/changed-fields';
 

@@ -1,5 +1,5 @@
 import { toRadians, type Bounds, type Point } from '@wagabout/contract';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { ZOOM_RANGE, type Camera } from '@/services/map';
 
 export const ZOOM = { town: 12, neighborhood: 13, street: 15, door: 17 } as const;

@@ -1,5 +1,5 @@
 import type { Bounds, Place, PlaceCluster, PlaceMap } from '@wagabout/contract';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import Supercluster, { type PointFeature } from 'supercluster';
 import { ZOOM_RANGE } from '@/services/map';
 

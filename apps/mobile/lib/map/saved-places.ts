@@ -1,6 +1,6 @@
 import { distanceKm, searchTerms, searchableName, wordsOf } from '@wagabout/contract';
 import type { NearPlace, Place, PlaceFilters, Point } from '@wagabout/contract';
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 const MAX_BROWSED_PLACES = 400;
 

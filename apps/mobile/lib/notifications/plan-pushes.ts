@@ -1,5 +1,6 @@
 import { NOTIFICATION_TOGGLES, type Notification } from '@wagabout/contract';
-import { partition, uniqBy } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { t } from 'i18next';
 import type { Push, PushTopic } from '@/services/push';
 import { destinationOf, type Destination } from './destination';

@@ -1,7 +1,7 @@
 import { NOTIFICATION_BATCH_SIZE, notificationEndpoints, photoEndpoints } from '@wagabout/contract';
 import type { Notification } from '@wagabout/contract';
-import { chunk } from 'es-toolkit/array';
-import { Mutex } from 'es-toolkit/promise';
+import { chunk } from 'es-toolkit/array/chunk';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import type { ApiClient } from '@/lib/api/client';
 import type { PushGateway } from '@/services/push';
 import type { KeyValueStorage } from '@/services/storage';

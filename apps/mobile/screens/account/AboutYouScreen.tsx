@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnboardingStep } from '@/components/account/OnboardingStep';

@@ -1,6 +1,6 @@
 import Mapbox, { type MapState } from '@rnmapbox/maps';
 import type { Point } from '@wagabout/contract';
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';

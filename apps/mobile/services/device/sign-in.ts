@@ -1,5 +1,5 @@
 import identity from '@wagabout/contract/app-identity.json';
-import { withTimeout } from 'es-toolkit/promise';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import {
   AuthRequest,
   Prompt,

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
