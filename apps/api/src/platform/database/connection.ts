@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { withPreparedStatements } from './prepared-statements.ts';
-import { lostAfterSilence } from './silence.ts';
+import { ImpatientClient, lostAfterSilence } from './silence.ts';
 import type { DB } from './tables.ts';
 
 export type Database = Kysely<DB>;
@@ -14,9 +14,6 @@ export interface Connection {
 
 const POOL_SIZE = 10;
 
-/** Shorter than any limit on silence, so that a resting connection is not taken for a lost one. */
-const IDLE_MS = 6000;
-
 /** With no `silenceMs`, a statement may take as long as it needs. */
 export function connect(url: string, silenceMs = 0): Connection {
   const types = new pg.TypeOverrides();
@@ -26,8 +23,8 @@ export function connect(url: string, silenceMs = 0): Connection {
 
   const pool = new pg.Pool({
     ...lostAfterSilence(url, silenceMs),
+    Client: ImpatientClient,
     max: POOL_SIZE,
-    idleTimeoutMillis: IDLE_MS,
     // One high cost estimate would have PostgreSQL spend 500 ms compiling a 2 ms query.
     options: '-c jit=off',
     types,

@@ -1,40 +1,60 @@
-import { Socket } from 'node:net';
-import { setTimeout } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { noop } from 'es-toolkit';
-import type pg from 'pg';
+import pg from 'pg';
 
 /** Less than a phone waits, so that it hears our 503. */
 export const REQUEST_SILENCE_MS = 8000;
 
-/** One statement of a job may write a row for every owner. */
+/** One statement of a job may write a row forevery owner. */
 export const JOB_SILENCE_MS = 5 * 60_000;
 
-const CONNECT_TIMEOUT_MS = 3000;
-const KEEP_AWAKE_MS = 2000;
+/** After this, PostgreSQL frees the locks of a server that has gone. */
+const ABANDONED_TRANSACTION_MS = 60_000;
 
-/** Settings for a connection that counts as lost once it is silent that long. Zero is never. */
+const CONNECT_TIMEOUT_MS = 3000;
+const ASK_EVERY_MS = 2000;
+
+/**
+ * Hangs up when a query goes unanswered for its `statement_timeout`, which PostgreSQL cannot
+ * enforce over a dead network. pg's own `query_timeout` would leave the connection in the pool.
+ */
+export class ImpatientClient extends pg.Client {
+  readonly #silenceMs: number;
+  #hangUp: NodeJS.Timeout | undefined;
+
+  constructor(config: pg.ClientConfig = {}) {
+    super(config);
+    this.#silenceMs = config.statement_timeout || 0;
+    this.on('drain', () => clearTimeout(this.#hangUp));
+  }
+
+  // `never` fits the result of each of pg's overloads.
+  override query(...args: unknown[]): never {
+    clearTimeout(this.#hangUp);
+    if (this.#silenceMs > 0) {
+      this.#hangUp = setTimeout(() => this.connection.stream.destroy(), this.#silenceMs).unref();
+    }
+    return Reflect.apply(super.query, this, args) as never;
+  }
+}
+
+/** Settings for an `ImpatientClient` that waits that long for an answer. Zero is forever. */
 export function lostAfterSilence(url: string, silenceMs: number): pg.ClientConfig {
   return {
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // pg's own `query_timeout` would put the dead connection back in the pool.
-    stream() {
-      const socket = new Socket();
-      return socket.setTimeout(silenceMs, () => socket.destroy());
-    },
-    // PostgreSQL gives up too, so that it keeps no locks for a server that has gone.
     statement_timeout: silenceMs,
-    idle_in_transaction_session_timeout: silenceMs,
+    idle_in_transaction_session_timeout: silenceMs > 0 ? ABANDONED_TRANSACTION_MS : 0,
   };
 }
 
-/** Keeps a connection that only listens from falling silent. Returns the way to stop. */
-export function keepAwake(client: pg.ClientBase): () => void {
+/** A connection that only listens must be asked, or its loss goes unseen. Returns the way to stop. */
+export function keepAsking(client: pg.ClientBase): () => void {
   const controller = new AbortController();
 
   async function askUntilLost(): Promise<never> {
     for (;;) {
-      await setTimeout(KEEP_AWAKE_MS, undefined, { signal: controller.signal, ref: false });
+      await sleep(ASK_EVERY_MS, undefined, { signal: controller.signal, ref: false });
       await client.query('select 1');
     }
   }

@@ -5,7 +5,7 @@ import { Logger, parseCronItems, run } from 'graphile-worker';
 import type { CronItem, RunnerOptions, WorkerEvents } from 'graphile-worker';
 import type { Area } from '../area.ts';
 import { connect } from '../database/connection.ts';
-import { JOB_SILENCE_MS, keepAwake } from '../database/silence.ts';
+import { JOB_SILENCE_MS, keepAsking } from '../database/silence.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { EVERY_MINUTE, type Job } from './job.ts';
 
@@ -46,7 +46,7 @@ async function runJobs(
   const events: WorkerEvents = new EventEmitter();
   const lostDatabase = once(events, 'worker:getJob:error');
   events.on('pool:listen:success', ({ client }) => {
-    events.once('pool:listen:release', keepAwake(client));
+    events.once('pool:listen:release', keepAsking(client));
   });
 
   const runner = await run({

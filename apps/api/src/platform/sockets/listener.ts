@@ -1,6 +1,11 @@
 import { noop } from 'es-toolkit';
-import pg from 'pg';
-import { REQUEST_SILENCE_MS, keepAwake, lostAfterSilence } from '../database/silence.ts';
+import type pg from 'pg';
+import {
+  ImpatientClient,
+  REQUEST_SILENCE_MS,
+  keepAsking,
+  lostAfterSilence,
+} from '../database/silence.ts';
 import { BROADCAST_CHANNEL } from './broadcast.ts';
 
 interface ListenerEvents {
@@ -21,7 +26,7 @@ export function createListener(url: string, { onMessage, onLost }: ListenerEvent
   let isListening = false;
 
   async function connect(): Promise<pg.Client> {
-    const client = new pg.Client({
+    const client = new ImpatientClient({
       ...lostAfterSilence(url, REQUEST_SILENCE_MS),
       application_name: 'wagabout listener',
     });
@@ -40,7 +45,7 @@ export function createListener(url: string, { onMessage, onLost }: ListenerEvent
       throw error;
     }
     isListening = true;
-    keepAwake(client);
+    keepAsking(client);
     return client;
   }
 
