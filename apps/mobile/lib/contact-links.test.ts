@@ -3,12 +3,14 @@ import { findContactLinks } from './contact-links';
 const urlsIn = (text) => findContactLinks(text).map(({ url }) => url);
 
 test.each([
-  '512-555-0142',
-  'Call (512) 555 0142, day or night',
-  '+1 512.555.0142',
-  '$500 reward! 5125550142',
-])('finds the number in %j', (text) => {
-  expect(urlsIn(text)).toEqual(['tel:+15125550142', 'sms:+15125550142']);
+  ['512-555-0142', '5125550142'],
+  ['Call (512) 555 0142, day or night', '5125550142'],
+  ['+1 512.555.0142', '+15125550142'],
+  ['$500 reward! 5125550142', '5125550142'],
+  ['Reward $500 512-555-0142', '5125550142'],
+  ['+1\u00a0(512)\u00a0555\u20110142', '+15125550142'],
+])('in %j, finds %s', (text, number) => {
+  expect(urlsIn(text)).toEqual([`tel:${number}`, `sms:${number}`]);
 });
 
 test('finds each of two numbers', () => {

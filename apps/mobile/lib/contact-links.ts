@@ -1,5 +1,8 @@
-import { findPhoneNumbersInText } from 'libphonenumber-js';
 import { find } from 'linkifyjs';
+
+const US_NUMBER = /(?<!\d)(\+?1\W?)?\(?[2-9]\d{2}\W{0,3}\d{3}\W{0,3}\d{4}(?!\d)/;
+const FOREIGN_NUMBER = /\+[2-9](\W?\d){7,14}/;
+const PHONE_NUMBERS = new RegExp(`${FOREIGN_NUMBER.source}|${US_NUMBER.source}`, 'g');
 
 interface ContactLink {
   kind: 'call' | 'text' | 'email';
@@ -10,15 +13,13 @@ interface ContactLink {
 
 /** The ways to reach the phone numbers and email addresses in a report's contact text. */
 export function findContactLinks(contactText: string): ContactLink[] {
-  const byPhone = findPhoneNumbersInText(contactText, { defaultCountry: 'US' }).flatMap(
-    ({ number, startsAt, endsAt }): ContactLink[] => {
-      const to = contactText.slice(startsAt, endsAt);
-      return [
-        { kind: 'call', to, url: `tel:${number.number}` },
-        { kind: 'text', to, url: `sms:${number.number}` },
-      ];
-    },
-  );
+  const byPhone = (contactText.match(PHONE_NUMBERS) ?? []).flatMap((to): ContactLink[] => {
+    const number = to.replace(/[^+\d]/g, '');
+    return [
+      { kind: 'call', to, url: `tel:${number}` },
+      { kind: 'text', to, url: `sms:${number}` },
+    ];
+  });
   const byEmail = find(contactText, 'email').map(({ value, href }): ContactLink => ({
     kind: 'email',
     to: value,
