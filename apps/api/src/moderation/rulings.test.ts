@@ -137,6 +137,20 @@ test('tells the second of two who rule at once that it is settled', async () => 
   expect(refusals).toMatchObject([{ status: 409, body: { code: 'settled' } }]);
 });
 
+test('deletes an account while staff rule on what it posted', { repeats: 8 }, async () => {
+  const [sam, staff] = [await newOwner(), await newStaff()];
+  const report = await flagged('report', await newReport(sam, { dogId: sam.dog.id }));
+  await Promise.all([flagged('dog', sam.dog), flagged('user', sam)]);
+
+  const refusals = await refusalsAmong([
+    uphold(staff, 'dog', sam.dog, { suspend: true }),
+    uphold(staff, 'report', report),
+    sam.delete('/me'),
+  ]);
+
+  expect(refusals.filter(({ status }) => status !== 404)).toEqual([]);
+});
+
 test('lets only one of Verify and Remove through for a pending place', async () => {
   const [staff, place] = [await newStaff(), await newPlace(await newOwner())];
 

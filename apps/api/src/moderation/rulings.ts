@@ -8,7 +8,7 @@ import { penalize } from './penalties.ts';
 import { closeFlags, wasEverFlagged } from './queue-queries.ts';
 import { recordStaffAction } from './staff-actions.ts';
 import { suspendOwner } from './suspensions.ts';
-import { selectTarget, type Case } from './target-queries.ts';
+import { lockTarget, type Case } from './target-queries.ts';
 
 const OWN_CASE = 'You can’t rule on a flag against yourself or your organization.';
 
@@ -21,8 +21,9 @@ export function whyNotUphold(
     return 'Only Wagabout staff can remove another organization’s event.';
   }
   // Or one volunteer could flag any dog and then delete it.
-  if (isSoleFlagger && !isOperator(viewer))
+  if (isSoleFlagger && !isOperator(viewer)) {
     return 'Someone else has to act on a flag that only you raised.';
+  }
   return null;
 }
 
@@ -33,7 +34,7 @@ async function settleFlags(
   status: 'actioned' | 'dismissed',
   through?: string,
 ): Promise<Case> {
-  const target = await selectTarget(db, viewer, flagged);
+  const target = await lockTarget(db, viewer, flagged);
   // Comes first, so that nobody learns whether they have been flagged.
   if (target?.isOwnCase) throw forbidden(OWN_CASE);
   if ((target?.isPrivate && !isOperator(viewer)) || !(await wasEverFlagged(db, flagged))) {
@@ -83,7 +84,7 @@ export function removePlace(
   { reason, status }: PlaceRemoval,
 ): Promise<void> {
   return inTransaction(context, async (context) => {
-    const place = await selectTarget(context.db, viewer, { targetType: 'place', id });
+    const place = await lockTarget(context.db, viewer, { targetType: 'place', id });
     if (!place) throw notFound('This place isn’t on the map.');
     const flags = await closeFlags(context.db, viewer, place, 'actioned');
     if (flags.length > 0 && place.isOwnCase) throw forbidden(OWN_CASE);

@@ -31,13 +31,13 @@ export function suspendOwner(
 ): Promise<void> {
   return inTransaction(context, async (context) => {
     const { db } = context;
-    // Every ruling takes the flags before the target, so two cannot wait for each other.
-    await closeFlags(db, viewer, { targetType: 'user', id }, 'actioned');
     const owner = await lockOwner(context, id);
     if (!canSuspend(viewer, owner.role)) throw forbidden('You can’t suspend this account.');
-    if (owner.suspensionReason !== null)
+    if (owner.suspensionReason !== null) {
       throw conflict('This owner is already suspended.', 'settled');
+    }
 
+    await closeFlags(db, viewer, { targetType: 'user', id }, 'actioned');
     await updateUser(db, id, { suspensionReason: reason });
     // Their alerts and invitations would go on showing what the lists now hide.
     await deleteNotificationsFrom(db, id);

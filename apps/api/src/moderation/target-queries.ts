@@ -1,5 +1,6 @@
 import type { FlagTarget, FlaggedItem, Role } from '@wagabout/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { lockUser } from '../accounts/account-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
 import { isOperator, type Viewer } from '../platform/viewer.ts';
 
@@ -73,15 +74,20 @@ export function isOwnCase(viewer: Viewer): RawBuilder<boolean> {
   return sql`((target.partner_id = ${viewer.partnerId} or (${isTheirs})) is true)`;
 }
 
-export function selectTarget(
+/** Holds its author, so that rulings and the deletion of that account take turns. */
+export async function lockTarget(
   db: Database,
   viewer: Viewer,
   { targetType, id }: FlagTarget,
 ): Promise<(Target & { isOwnCase: boolean }) | undefined> {
-  return db
+  const query = db
     .selectFrom(targets)
     .selectAll()
     .select(isOwnCase(viewer).as('isOwnCase'))
-    .where(({ and }) => and({ targetType, id }))
-    .executeTakeFirst();
+    .where(({ and }) => and({ targetType, id }));
+  const target = await query.executeTakeFirst();
+  if (!target?.authorId) return target;
+
+  await lockUser(db, target.authorId);
+  return query.executeTakeFirst();
 }
