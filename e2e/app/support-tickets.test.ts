@@ -1,5 +1,6 @@
 import { allItems } from '@wagabout/api/testing/client';
-import { newOwner, newStaff } from '@wagabout/api/testing/owners';
+import { markSuspended } from '@wagabout/api/testing/controls';
+import { newOwner, newPartner, newStaff } from '@wagabout/api/testing/owners';
 import { newTicket } from '@wagabout/api/testing/tickets';
 import { field, shown, tap, tapThrough, type } from './support/gestures';
 import { openAppAs } from './support/phone';
@@ -61,4 +62,17 @@ test('staff reply to a ticket, then close it', async () => {
   expect(await allItems(owner, '/tickets')).toMatchObject([
     { status: 'closed', reply: 'Fixed now.' },
   ]);
+});
+
+test('a partner is told that an appeal is not theirs to grant', async () => {
+  const owner = await newOwner();
+  await markSuspended(owner);
+  await newTicket(owner);
+  await openAppAs(await newPartner());
+
+  await tapThrough('More', 'Staff', 'Support tickets');
+
+  expect(
+    await shown('Sam is suspended. Only Wagabout staff can reinstate them.'),
+  ).toBeOnTheScreen();
 });

@@ -30,6 +30,7 @@ const ticketSchema = z.object({
   id: idSchema,
   userId: idSchema,
   ownerName: z.string(),
+  isOwnerSuspended: z.boolean(),
   category: ticketCategorySchema,
   message: z.string(),
   status: ticketStatusSchema,

@@ -4,17 +4,19 @@ import type { Database } from '../platform/database/connection.ts';
 import { newestFirst } from '../platform/database/newest-first.ts';
 import type { Tickets } from '../platform/database/tables.ts';
 
-export type TicketRow = Selectable<Tickets> & { ownerName: string };
+export type TicketRow = Selectable<Tickets> & { ownerName: string; isOwnerSuspended: boolean };
 
-const ownerName = sql<string>`(select display_name from users where id = tickets.user_id)`.as(
-  'ownerName',
-);
+const fromOwner = sql`from users where id = tickets.user_id`;
+const ownerColumns = [
+  sql<string>`(select display_name ${fromOwner})`.as('ownerName'),
+  sql<boolean>`(select suspension_reason is not null ${fromOwner})`.as('isOwnerSuspended'),
+];
 
 export function selectTickets(
   db: Database,
   { userId, status, cursor }: TicketsQuery & { userId?: string },
 ): Promise<TicketRow[]> {
-  let tickets = db.selectFrom('tickets').selectAll().select(ownerName);
+  let tickets = db.selectFrom('tickets').selectAll().select(ownerColumns);
   if (userId) tickets = tickets.where('userId', '=', userId);
   if (status) tickets = tickets.where('status', '=', status);
   return newestFirst(tickets, ['createdAt', 'id'], cursor).execute();
@@ -29,7 +31,7 @@ export function insertTicket(db: Database, ticket: Insertable<Tickets>): Promise
     .insertInto('tickets')
     .values(ticket)
     .returningAll()
-    .returning(ownerName)
+    .returning(ownerColumns)
     .executeTakeFirstOrThrow();
 }
 
@@ -43,6 +45,6 @@ export function updateTicket(
     .set(changes)
     .where('id', '=', id)
     .returningAll()
-    .returning(ownerName)
+    .returning(ownerColumns)
     .executeTakeFirstOrThrow();
 }

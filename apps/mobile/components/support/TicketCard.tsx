@@ -2,6 +2,7 @@ import type { Ticket } from '@wagabout/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -34,6 +35,12 @@ export function TicketCard({ ticket, showsOwner, children }: Props): ReactNode {
       <Text variant="caption" color="muted">
         {joinDetails(showsOwner && ticket.ownerName, formatStamp(ticket.createdAt))}
       </Text>
+      {showsOwner && ticket.isOwnerSuspended && (
+        <Banner
+          icon="pause-circle-outline"
+          message={t('support.staff.fromSuspended', { name: ticket.ownerName })}
+        />
+      )}
       {ticket.reply !== null && (
         <View style={[styles.reply, { backgroundColor: palette.brandSoft }]}>
           <Text variant="captionStrong" color="brand">

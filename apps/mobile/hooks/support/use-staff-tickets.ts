@@ -45,6 +45,7 @@ export function useTicketReply({ id }: Ticket): Editor<TicketReply> {
   return useEditor({
     schema: ticketReplySchema,
     defaults: { reply: '' },
+    draftName: `ticket-reply:${id}`,
     async save(body) {
       await reply({ params: { id }, body });
       toast(t('support.staff.replied'));

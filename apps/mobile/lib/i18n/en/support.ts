@@ -20,6 +20,7 @@ export const support = {
       answered: 'No answered tickets.',
       closed: 'No closed tickets.',
     },
+    fromSuspended: '{{name}} is suspended. Only Wagabout staff can reinstate them.',
     reply: 'Reply',
     replyLabel: 'Your reply',
     replyPlaceholder: 'A ticket takes one reply. {{name}} will be notified.',
