@@ -33,6 +33,14 @@ test('a wider radius finds a farther dog and is saved to the account', async () 
   expect((await sam.get('/me')).body.radiusKm).toBe(11);
 });
 
+test('a dog with no breed shows its age alone', async () => {
+  await neighbor(3, 'Pepper', { breed: '', birthDate: '2020-05-04' });
+
+  await openAppAs(await newOwner());
+
+  expect(await shown(/^\d+ years$/)).toBeOnTheScreen();
+});
+
 test('a filter takes several values', async () => {
   await neighbor(1, 'Waffles', { breed: 'Corgi', size: 'small' });
   await neighbor(2, 'Scout', { breed: 'Beagle', size: 'medium' });
