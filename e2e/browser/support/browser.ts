@@ -3,6 +3,11 @@ import path from 'node:path';
 import { retry } from 'es-toolkit';
 import { chromium } from 'playwright-core';
 
+const PHONES = {
+  320: { height: 640, insets: { top: 20 } },
+  390: { height: 844, insets: { top: 47, bottom: 34 } },
+};
+
 function findChromium() {
   const candidates = process.env.PATH.split(path.delimiter).flatMap((folder) =>
     ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)),
@@ -24,27 +29,31 @@ const named = (page, name) =>
     .last();
 
 /** The preview in a window of a phone's size, with a phone's safe areas. It allows what it is asked. */
-export async function openPreview(browser, url, { width = 390, colorScheme = 'light' } = {}) {
-  const viewport = { width, height: width < 360 ? 640 : 844 };
-  const context = await browser.newContext({
-    viewport,
-    colorScheme,
-    timezoneId: 'America/Chicago',
-  });
-  const page = await context.newPage();
+export async function openPreview(browser, url, look = {}) {
+  const page = await browser.newPage({ timezoneId: 'America/Chicago' });
   page.on('dialog', (dialog) => dialog.accept());
-  const devTools = await context.newCDPSession(page);
-  const insets = width < 360 ? { top: 20 } : { top: 47, bottom: 34 };
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  const devTools = await page.context().newCDPSession(page);
+
+  async function become({ width = 390, colorScheme = 'light' }) {
+    const { height, insets } = PHONES[width];
+    await page.setViewportSize({ width, height });
+    await page.emulateMedia({ colorScheme });
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  }
+
+  await become(look);
   // The first visit waits for the whole app to be bundled.
   await page.goto(url, { timeout: 600_000 });
 
   return {
     page,
+    become,
+    gone: (name) => named(page, name).waitFor({ state: 'hidden' }),
     /** Waits for it, and resolves to its words. */
     shown: (name) => named(page, name).textContent(),
     /** A list draws only the rows near the screen. */
     async scrollTo(name) {
+      const viewport = page.viewportSize();
       await page.mouse.move(viewport.width / 2, viewport.height / 2);
       await retry(async () => {
         await named(page, name)
