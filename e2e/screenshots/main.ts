@@ -9,18 +9,23 @@ const FOLDER = path.join(import.meta.dirname, '../../screenshots');
 /** Long enough for a sheet to rise and a list to lay itself out again. */
 const SETTLE_MS = 400;
 
+/** One thing changes at a time, ending on the look that the tours' steps are written for. */
+const LOOKS = [
+  ['dark', 390],
+  ['dark', 320],
+  ['light', 320],
+  ['light', 390],
+];
+
 async function takePictures(phone, name) {
   await phone.page.waitForTimeout(SETTLE_MS);
   await phone.gone('Loading');
-  // It ends on the wider phone, which the next steps are written for.
-  for (const width of [320, 390]) {
-    for (const colorScheme of ['dark', 'light']) {
-      await phone.become({ width, colorScheme });
-      await phone.page.waitForTimeout(SETTLE_MS);
-      await phone.page.screenshot({
-        path: path.join(FOLDER, `${colorScheme}-${width}`, `${name}.png`),
-      });
-    }
+  for (const [colorScheme, width] of LOOKS) {
+    await phone.become({ colorScheme, width });
+    await phone.page.waitForTimeout(SETTLE_MS);
+    await phone.page.screenshot({
+      path: path.join(FOLDER, `${colorScheme}-${width}`, `${name}.png`),
+    });
   }
 }
 
