@@ -1,7 +1,7 @@
 import { announce } from '@wagabout/api/events/announcements';
-import { createEvent } from '@wagabout/api/events/hosting';
-import { checkGuestIn } from '@wagabout/api/events/roster';
-import { answerEvent } from '@wagabout/api/events/seats';
+import { createEvent } from '@wagabout/api/events/hosting/hosting';
+import { checkGuestIn } from '@wagabout/api/events/guests/roster';
+import { answerEvent } from '@wagabout/api/events/guests/seats';
 import type { Context } from '@wagabout/api/platform/context';
 import type { Viewer } from '@wagabout/api/platform/viewer';
 import { toInstant, toWallClock, type EventFields } from '@wagabout/contract';

@@ -1,4 +1,4 @@
-import { withdrawFromEvents } from '../events/departures.ts';
+import { withdrawFromEvents } from '../events/removals/departures.ts';
 import { discardPhotos } from '../photos/cleanup.ts';
 import { selectUploadedKeys } from '../photos/photo-queries.ts';
 import { inTransaction, type Context } from '../platform/context.ts';

@@ -9,24 +9,24 @@ import type { Area } from '../platform/area.ts';
 import { route } from '../platform/http/route.ts';
 import { timeZoneAt } from '../platform/time-zones.ts';
 import { announce, listAnnouncements } from './announcements.ts';
-import { getCalendarFile } from './calendar-file.ts';
-import { getLinkedCalendarFile, makeCalendarLink } from './calendar-links.ts';
-import { cancelEvent } from './cancelling.ts';
-import { editEvent } from './editing.ts';
 import { getEvent } from './event-view.ts';
-import { createEvent, hostAgain } from './hosting.ts';
-import { inviteMore, listCandidates } from './invitations.ts';
-import { acceptInviteLink, makeInviteLink, revokeInviteLink } from './invite-links.ts';
+import { inviteMore, listCandidates } from './guests/invitations.ts';
+import { acceptInviteLink, makeInviteLink, revokeInviteLink } from './guests/invite-links.ts';
+import { checkGuestIn, getRosterFile, listGuests } from './guests/roster.ts';
+import { answerEvent, removeGuest } from './guests/seats.ts';
+import { cancelEvent } from './hosting/cancelling.ts';
+import { editEvent } from './hosting/editing.ts';
+import { createEvent, hostAgain } from './hosting/hosting.ts';
+import { sendEventRemindersJob } from './hosting/reminders.ts';
 import { listEvents, listEventsAtPlace, listOrganizedEvents, listPartnerEvents } from './lists.ts';
-import { sendEventRemindersJob } from './reminders.ts';
-import { checkGuestIn, getRosterFile, listGuests } from './roster.ts';
-import { answerEvent, removeGuest } from './seats.ts';
+import { getCalendarFile } from './sharing/calendar-file.ts';
+import { getLinkedCalendarFile, makeCalendarLink } from './sharing/calendar-links.ts';
 import {
   getEventPage,
   getInvitePage,
   getPublicCalendarFile,
   getPublicCover,
-} from './share-pages.ts';
+} from './sharing/share-pages.ts';
 
 export const eventsArea: Area = {
   routes: [

@@ -7,7 +7,7 @@ import { PAGE_LIMIT } from '../platform/database/paging.ts';
 import type { RsvpResponse } from '../platform/database/tables.ts';
 import { noBlockBetween } from '../safety/block-rule.ts';
 import { isStanding, type EventRow } from './event-queries.ts';
-import { isDogOfGuest } from './guest-queries.ts';
+import { isDogOfGuest } from './guests/guest-queries.ts';
 
 /** An event, with what one viewer may know of its host and guests. */
 export interface EventView extends EventRow {

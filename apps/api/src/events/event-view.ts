@@ -5,7 +5,7 @@ import type { Settings } from '../platform/settings.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import { canManage, findEvent } from './access.ts';
 import type { EventView } from './event-view-queries.ts';
-import { eventPageUrl, inviteUrl } from './share-urls.ts';
+import { eventPageUrl, inviteUrl } from './sharing/share-urls.ts';
 import { isCheckInOpen, statusOf } from './status.ts';
 
 function shareUrlOf(settings: Settings, viewer: Viewer, event: EventView): string | null {

@@ -4,7 +4,7 @@ import { isWithinKm } from '../platform/database/geo.ts';
 import { isOperator, type Viewer } from '../platform/viewer.ts';
 import { isScheduled } from './event-queries.ts';
 import type { EventList } from './event-view-queries.ts';
-import { isInvolved } from './guest-queries.ts';
+import { isInvolved } from './guests/guest-queries.ts';
 
 const soonestFirst = sql<number>`date_part('epoch', events.starts_at)`;
 const latestFirst = sql<number>`-${soonestFirst}`;

@@ -5,7 +5,7 @@ import type { Context } from '../platform/context.ts';
 import { emit } from '../platform/sockets/broadcast.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import type { EventRow } from './event-queries.ts';
-import { selectGuestIds, selectManagerIds } from './guest-queries.ts';
+import { selectGuestIds, selectManagerIds } from './guests/guest-queries.ts';
 
 type EventNotice = Pick<Notice, 'kind' | 'title' | 'body' | 'actorId'>;
 

@@ -1,7 +1,7 @@
 import type { FlagTargetType, StaffActionKind } from '@wagabout/contract';
 import { sql } from 'kysely';
 import { takeDownDog } from '../dogs/take-down.ts';
-import { takeDownEvent } from '../events/take-down.ts';
+import { takeDownEvent } from '../events/removals/take-down.ts';
 import { notify } from '../notifications/notify.ts';
 import { takeDownPlace } from '../places/take-down.ts';
 import type { Context } from '../platform/context.ts';

@@ -1,6 +1,6 @@
 import type { Page, PageQuery, Role, SuspendedOwner } from '@wagabout/contract';
 import { lockUser, selectAccount, updateUser, type UserRow } from '../accounts/account-queries.ts';
-import { holdEventsOf, resumeEventsOf } from '../events/holds.ts';
+import { holdEventsOf, resumeEventsOf } from '../events/removals/holds.ts';
 import { notify } from '../notifications/notify.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { toPage } from '../platform/database/paging.ts';

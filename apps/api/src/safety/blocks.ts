@@ -2,7 +2,7 @@ import { idSchema, instantSchema } from '@wagabout/contract';
 import type { OwnerCard, Page, PageQuery } from '@wagabout/contract';
 import { z } from 'zod';
 import { selectAccount } from '../accounts/account-queries.ts';
-import { separateInEvents } from '../events/departures.ts';
+import { separateInEvents } from '../events/removals/departures.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { readCursor, toPage } from '../platform/database/paging.ts';
 import { invalid, notFound } from '../platform/errors.ts';

@@ -1,0 +1,89 @@
+import type { Event, GuestParams, GuestResponse, Rsvp } from '@wagabout/contract';
+import { selectDogsOf } from '../../dogs/dog-queries.ts';
+import type { Context } from '../../platform/context.ts';
+import { conflict, forbidden, invalid } from '../../platform/errors.ts';
+import type { Viewer } from '../../platform/viewer.ts';
+import { isHost, withEvent, withManagedEvent } from '../access.ts';
+import type { EventRow } from '../event-queries.ts';
+import type { EventView } from '../event-view-queries.ts';
+import { getEvent } from '../event-view.ts';
+import { emitEventUpdated, notifyOfEvent } from '../notices.ts';
+import { recordIfOfficial } from '../official-record.ts';
+import { requireScheduled, statusOf } from '../status.ts';
+import { describeTime } from '../wording.ts';
+import { promoteWaitlist, updateGuest, upsertAnswer } from './guest-queries.ts';
+import { guestNotFound } from './roster.ts';
+
+/** Call it under the lock that freed the seat, so that nobody can jump the waitlist. */
+export async function fillFreeSeats(context: Context, event: EventRow): Promise<void> {
+  const now = context.clock.now();
+  if (statusOf(event, now) !== 'scheduled') return;
+
+  await notifyOfEvent(context, event, await promoteWaitlist(context.db, event, now), {
+    kind: 'event_seat',
+    title: `You’re going to ${event.title}`,
+    body: `A spot opened up for ${describeTime(event)}.`,
+  });
+}
+
+function responseGranted(event: EventView, asked: Rsvp['response']): GuestResponse {
+  if (asked === 'maybe' || asked === 'no') return asked;
+  if (event.ownResponse === 'going' || event.counts.going < event.capacity) return 'going';
+  if (asked === 'going') throw conflict('Event is full', 'event_full');
+  return 'waitlisted';
+}
+
+async function requireOwnDogs({ db }: Context, viewer: Viewer, dogIds: string[]): Promise<void> {
+  const ownDogs = await selectDogsOf(db, viewer.id);
+  if (!dogIds.every((id) => ownDogs.some((dog) => dog.id === id))) {
+    throw invalid({ dogIds: 'Choose from your own dogs.' });
+  }
+}
+
+export function answerEvent(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  { response, dogIds }: Rsvp,
+): Promise<Event> {
+  return withEvent(context, viewer, id, async (context, event) => {
+    const now = context.clock.now();
+    requireScheduled(event, now);
+    if (event.ownResponse === 'removed') throw forbidden('You can’t join this event.');
+    if (isHost(viewer.id, event) && response !== 'going') {
+      throw invalid({ response: 'You’re the host. If you can’t go, move or cancel the event.' });
+    }
+    if (dogIds) await requireOwnDogs(context, viewer, dogIds);
+
+    await upsertAnswer(context.db, {
+      eventId: id,
+      userId: viewer.id,
+      response: responseGranted(event, response),
+      dogIds,
+      updatedAt: now,
+    });
+    if (event.ownResponse === 'going') await fillFreeSeats(context, event);
+    await emitEventUpdated(context, event);
+    return getEvent(context, viewer, id);
+  });
+}
+
+export function removeGuest(
+  context: Context,
+  viewer: Viewer,
+  { id, userId }: GuestParams,
+): Promise<void> {
+  return withManagedEvent(context, viewer, id, async (context, event) => {
+    if (isHost(userId, event)) throw invalid({ userId: 'The host can’t be removed.' });
+
+    const wasGuest = await updateGuest(context.db, id, userId, {
+      response: 'removed',
+      checkedIn: false,
+      updatedAt: context.clock.now(),
+    });
+    if (!wasGuest) throw guestNotFound();
+    await recordIfOfficial(context, viewer, event, 'guests_changed');
+    await fillFreeSeats(context, event);
+    await emitEventUpdated(context, event, [userId]);
+  });
+}
