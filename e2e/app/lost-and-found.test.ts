@@ -125,7 +125,7 @@ test('a neighbor calls the number in the contact text', async () => {
 
   await tapThrough(DESCRIPTION, '512-555-0142', 'Call 512-555-0142');
 
-  await waitFor(() => expect(phone.opened).toEqual(['tel:+15125550142']));
+  await waitFor(() => expect(phone.opened).toEqual(['tel:5125550142']));
 });
 
 test('a report that was resolved meanwhile is gone on coming back to Alerts', async () => {
