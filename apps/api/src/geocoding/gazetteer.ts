@@ -41,7 +41,7 @@ async function readGazetteer(): Promise<Gazetteer> {
 
 let gazetteer: Promise<Gazetteer> | undefined;
 
-/** Read at first use, and again only if that failed. */
+/** The first use takes seconds, so call it before a transaction opens. A failure is not kept. */
 export function loadGazetteer(): Promise<Gazetteer> {
   gazetteer ??= readGazetteer().catch((error: unknown) => {
     gazetteer = undefined;

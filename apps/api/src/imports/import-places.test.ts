@@ -31,6 +31,12 @@ describe('an OpenStreetMap extract', () => {
     ]);
   });
 
+  test('does not call a dog park off-leash where dogs must be leashed', async () => {
+    const { places } = await importTagged({ leisure: 'dog_park', dog: 'leashed' });
+
+    expect(places).toMatchObject([{ amenities: [] }]);
+  });
+
   test('states the dog tag as the policy', async () => {
     const { places } = await importTagged({ name: 'Merit', amenity: 'cafe', dog: 'outside' });
 

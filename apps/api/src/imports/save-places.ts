@@ -1,5 +1,5 @@
 import type { Point } from '@wagabout/contract';
-import { loadGazetteer } from '../geocoding/gazetteer.ts';
+import { loadGazetteer, type Gazetteer } from '../geocoding/gazetteer.ts';
 import { toTownResult, townAround } from '../geocoding/towns.ts';
 import { insertPlace } from '../places/place-queries.ts';
 import { toPlaceColumns } from '../places/place-rows.ts';
@@ -15,17 +15,18 @@ interface SaveOptions {
 }
 
 /** Most parks come with no address, and a list of them all called "Dog park" says nothing. */
-async function vicinityOf(point: Point): Promise<string> {
-  const town = townAround(await loadGazetteer(), point);
+function vicinityOf(gazetteer: Gazetteer, point: Point): string {
+  const town = townAround(gazetteer, point);
   return town ? `Near ${toTownResult(town).label}` : '';
 }
 
 /** Resolves to how many were new. */
-export function savePlaces(
+export async function savePlaces(
   context: ImportContext,
   places: ImportedPlace[],
   { verified, namesInFile }: SaveOptions,
 ): Promise<number> {
+  const gazetteer = await loadGazetteer();
   return inTransaction(context, async ({ db, clock }) => {
     await lockImports(db);
     let added = 0;
@@ -35,9 +36,9 @@ export function savePlaces(
       if (known?.sourceCredit === null) await insertPlaceImport(db, known.id, place);
       if (known) continue;
 
-      const address = place.address || (await vicinityOf(place.point));
+      const address = place.address || vicinityOf(gazetteer, place.point);
       const { id } = await insertPlace(db, {
-        ...(await toPlaceColumns({ ...place, address })),
+        ...toPlaceColumns(gazetteer, { ...place, address }),
         status: verified ? 'verified' : 'pending',
         sourceCredit: place.sourceCredit,
         createdAt: clock.now(),

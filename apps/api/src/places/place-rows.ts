@@ -1,6 +1,6 @@
 import { searchableName, type Amenity, type Place, type PlaceFields } from '@wagabout/contract';
 import type { Insertable } from 'kysely';
-import { loadGazetteer } from '../geocoding/gazetteer.ts';
+import type { Gazetteer } from '../geocoding/gazetteer.ts';
 import { toSearchWords } from '../geocoding/search-words.ts';
 import { spellOut, townAround } from '../geocoding/towns.ts';
 import type { Places } from '../platform/database/tables.ts';
@@ -16,16 +16,11 @@ export function toPlace(row: PlaceRow): Place {
   };
 }
 
-export async function toPlaceColumns({
-  name,
-  category,
-  point,
-  address = '',
-  policy,
-  amenities,
-}: PlaceFields): Promise<Omit<Insertable<Places>, 'createdAt'>> {
+export function toPlaceColumns(
+  gazetteer: Gazetteer,
+  { name, category, point, address = '', policy, amenities }: PlaceFields,
+): Omit<Insertable<Places>, 'createdAt'> {
   // A search by city also finds the places whose address leaves the city out.
-  const gazetteer = await loadGazetteer();
   const town = townAround(gazetteer, point);
   return {
     name,

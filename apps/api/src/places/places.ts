@@ -1,6 +1,7 @@
 import type { PlaceDetail, PlaceFields } from '@wagabout/contract';
 import { subDays } from 'date-fns/subDays';
 import { isEqual } from 'es-toolkit';
+import { loadGazetteer, type Gazetteer } from '../geocoding/gazetteer.ts';
 import { recordStaffAction } from '../moderation/staff-actions.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { conflict, forbidden, notFound } from '../platform/errors.ts';
@@ -66,7 +67,7 @@ export async function addPlace(
 ): Promise<PlaceDetail> {
   checkName(viewer, fields.name);
   const row = await insertPlace(context.db, {
-    ...(await toPlaceColumns(fields)),
+    ...toPlaceColumns(await loadGazetteer(), fields),
     addedBy: viewer.id,
     createdAt: context.clock.now(),
   });
@@ -76,10 +77,11 @@ export async function addPlace(
 /** The row must be locked. */
 export async function applyChanges(
   { db }: Context,
+  gazetteer: Gazetteer,
   row: PlaceRow,
   changes: Partial<PlaceFields>,
 ): Promise<PlaceRow> {
-  const columns = await toPlaceColumns({ ...toPlace(row), ...changes });
+  const columns = toPlaceColumns(gazetteer, { ...toPlace(row), ...changes });
   if (columns.policy === row.policy && isEqual(columns.amenities, row.amenities)) {
     return updatePlace(db, row.id, columns);
   }
@@ -88,18 +90,19 @@ export async function applyChanges(
   return updatePlace(db, row.id, { ...columns, confirmedAt: null });
 }
 
-export function editPlace(
+export async function editPlace(
   context: Context,
   viewer: Viewer,
   id: string,
   changes: Partial<PlaceFields>,
 ): Promise<PlaceDetail> {
+  const gazetteer = await loadGazetteer();
   return inTransaction(context, async (context) => {
     const row = requireVisible(viewer, await lockPlace(context.db, id));
     if (!canEdit(viewer, row))
       throw forbidden('You can’t edit this place. Suggest an edit instead.');
     checkName(viewer, changes.name);
-    const edited = await applyChanges(context, row, changes);
+    const edited = await applyChanges(context, gazetteer, row, changes);
     if (isStaff(viewer)) {
       await recordStaffAction(context, viewer, 'place_edited', { title: edited.name });
     }

@@ -8,6 +8,7 @@ import type {
 } from '@wagabout/contract';
 import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
+import { loadGazetteer } from '../geocoding/gazetteer.ts';
 import { recordStaffAction } from '../moderation/staff-actions.ts';
 import { notify } from '../notifications/notify.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
@@ -98,10 +99,15 @@ async function settleEdit(
   return { edit, place };
 }
 
-export function acceptEdit(context: Context, viewer: Viewer, id: string): Promise<PlaceDetail> {
+export async function acceptEdit(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<PlaceDetail> {
+  const gazetteer = await loadGazetteer();
   return inTransaction(context, async (context) => {
     const { edit, place } = await settleEdit(context, viewer, id, 'accepted');
-    const row = await applyChanges(context, place, onceAccepted(place, edit));
+    const row = await applyChanges(context, gazetteer, place, onceAccepted(place, edit));
     await notify(context, {
       to: [edit.authorId],
       kind: 'moderation',
