@@ -1,8 +1,9 @@
 import type { OwnerCard } from '@wagabout/contract';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { ownerCardOf } from '../accounts/account-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
-import { PAGE_LIMIT } from '../platform/database/paging.ts';
+import { newestFirst } from '../platform/database/newest-first.ts';
+import type { DB } from '../platform/database/tables.ts';
 import { noBlockBetween } from '../safety/block-rule.ts';
 import type { MessageRow } from './message-queries.ts';
 
@@ -21,42 +22,48 @@ export interface ConversationRow {
 /** A condition on `conversation_members`. */
 export const isUnblocked = noBlockBetween(sql.ref('user_id'), sql.ref('other_user_id'));
 
-function conversationsOf(userId: string): RawBuilder<ConversationRow> {
-  return sql`
-    select conversation_id as id, user_id, unread_count, last_message_at,
-      ${ownerCardOf('other_user_id')} as other_owner,
-      ${isUnblocked} as is_unblocked,
-      exists (select from users where id = other_user_id and suspension_reason is null)
-        as is_other_in_good_standing,
-      (
-        select to_json(messages) from messages
-        where conversation_id = conversation_members.conversation_id order by seq desc limit 1
-      ) as last_message
-    from conversation_members where user_id = ${userId}`;
+const isOtherInGoodStanding = sql<boolean>`exists (
+  select from users where id = other_user_id and suspension_reason is null
+)`;
+
+const lastMessage = sql<MessageRow | null>`(
+  select to_json(messages) from messages
+  where conversation_id = conversation_members.conversation_id order by seq desc limit 1
+)`;
+
+function conversationsOf(
+  db: Database,
+  userId: string,
+): SelectQueryBuilder<DB, 'conversationMembers', ConversationRow> {
+  return db
+    .selectFrom('conversationMembers')
+    .select(['conversationId as id', 'userId', 'unreadCount', 'lastMessageAt'])
+    .select([
+      ownerCardOf('otherUserId').as('otherOwner'),
+      isUnblocked.as('isUnblocked'),
+      isOtherInGoodStanding.as('isOtherInGoodStanding'),
+      lastMessage.as('lastMessage'),
+    ])
+    .where('userId', '=', userId);
 }
 
-export async function selectConversation(
+export function selectConversation(
   db: Database,
   userId: string,
   id: string,
 ): Promise<ConversationRow | undefined> {
-  const query = sql<ConversationRow>`${conversationsOf(userId)} and conversation_id = ${id}`;
-  return (await query.execute(db)).rows[0];
+  return conversationsOf(db, userId).where('conversationId', '=', id).executeTakeFirst();
 }
 
-export async function selectInbox(
+export function selectInbox(
   db: Database,
   userId: string,
-  after?: [lastMessageAt: string, id: string],
+  cursor: string | undefined,
 ): Promise<ConversationRow[]> {
-  const isOnPage = after
-    ? sql`(last_message_at, conversation_id) < (${sql.join(after)})`
-    : sql`last_message_at is not null`;
-  const { rows } = await sql<ConversationRow>`
-    ${conversationsOf(userId)} and ${isOnPage} and ${isUnblocked}
-    order by last_message_at desc, conversation_id desc limit ${PAGE_LIMIT}
-  `.execute(db);
-  return rows;
+  const inbox = conversationsOf(db, userId)
+    .where('lastMessageAt', 'is not', null)
+    .where(isUnblocked);
+  return newestFirst(inbox, ['lastMessageAt', 'conversationId'], cursor).execute();
 }
 
 export async function selectConversationId(

@@ -1,9 +1,7 @@
-import { idSchema, instantSchema } from '@wagabout/contract';
 import type { Conversation, Page, PageQuery } from '@wagabout/contract';
-import { z } from 'zod';
 import { lockUser, selectAccount } from '../accounts/account-queries.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
-import { readCursor, toPage } from '../platform/database/paging.ts';
+import { toPage } from '../platform/database/paging.ts';
 import { invalid, notFound } from '../platform/errors.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import { ownerUnavailable, requireNoBlock } from '../safety/block-rule.ts';
@@ -15,8 +13,6 @@ import {
   type ConversationRow,
 } from './conversation-queries.ts';
 import { toMessage } from './message-view.ts';
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 function toConversation(row: ConversationRow): Conversation {
   const { id, userId, otherOwner, unreadCount } = row;
@@ -47,7 +43,7 @@ export async function listConversations(
   viewer: Viewer,
   { cursor }: PageQuery,
 ): Promise<Page<Conversation>> {
-  const rows = await selectInbox(db, viewer.id, readCursor(sortKeySchema, cursor));
+  const rows = await selectInbox(db, viewer.id, cursor);
   return toPage(rows, toConversation, ({ lastMessageAt, id }) => [lastMessageAt, id]);
 }
 

@@ -1,6 +1,6 @@
-import { sql, type Insertable, type Selectable } from 'kysely';
+import type { Insertable, Selectable } from 'kysely';
 import type { Database } from '../platform/database/connection.ts';
-import { PAGE_LIMIT } from '../platform/database/paging.ts';
+import { newestFirst } from '../platform/database/newest-first.ts';
 import type { EventAnnouncements } from '../platform/database/tables.ts';
 
 export type AnnouncementRow = Selectable<EventAnnouncements>;
@@ -19,9 +19,8 @@ export function insertAnnouncement(
 export function selectAnnouncements(
   db: Database,
   eventId: string,
-  before?: [createdAt: string, id: string],
+  cursor: string | undefined,
 ): Promise<AnnouncementRow[]> {
-  let query = db.selectFrom('eventAnnouncements').selectAll().where('eventId', '=', eventId);
-  if (before) query = query.where(sql<boolean>`(created_at, id) < (${sql.join(before)})`);
-  return query.orderBy('createdAt', 'desc').orderBy('id', 'desc').limit(PAGE_LIMIT).execute();
+  const query = db.selectFrom('eventAnnouncements').selectAll().where('eventId', '=', eventId);
+  return newestFirst(query, ['createdAt', 'id'], cursor).execute();
 }

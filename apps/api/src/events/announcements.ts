@@ -1,8 +1,6 @@
-import { idSchema, instantSchema } from '@wagabout/contract';
 import type { Announcement, Page, PageQuery } from '@wagabout/contract';
-import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
-import { readCursor, toPage } from '../platform/database/paging.ts';
+import { toPage } from '../platform/database/paging.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import { findEvent, withManagedEvent } from './access.ts';
 import {
@@ -12,8 +10,6 @@ import {
 } from './announcement-queries.ts';
 import { emitEventUpdated, tellAttendees } from './notices.ts';
 import { recordIfOfficial } from './official-record.ts';
-
-const cursorSchema = z.tuple([instantSchema, idSchema]);
 
 function toAnnouncement({ id, text, createdAt }: AnnouncementRow): Announcement {
   return { id, text, createdAt: createdAt.toISOString() };
@@ -26,7 +22,7 @@ export async function listAnnouncements(
   { cursor }: PageQuery,
 ): Promise<Page<Announcement>> {
   const event = await findEvent(context, viewer, eventId);
-  const rows = await selectAnnouncements(context.db, event.id, readCursor(cursorSchema, cursor));
+  const rows = await selectAnnouncements(context.db, event.id, cursor);
   return toPage(rows, toAnnouncement, (row) => [row.createdAt, row.id]);
 }
 

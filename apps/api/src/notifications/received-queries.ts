@@ -1,6 +1,8 @@
+import type { PageQuery } from '@wagabout/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../platform/database/connection.ts';
 import { isAnyOf } from '../platform/database/expressions.ts';
+import { newestFirst } from '../platform/database/newest-first.ts';
 import type { DB } from '../platform/database/tables.ts';
 import { noBlockBetween } from '../safety/block-rule.ts';
 import { KIND_THAT_CROSSES_BLOCKS, type NotificationRow } from './notification-queries.ts';
@@ -12,11 +14,16 @@ const LISTS = {
 };
 export type ListName = keyof typeof LISTS;
 
-interface Stretch {
-  since: Date | undefined;
-  before: [createdAt: string, id: string] | undefined;
-  limit: number;
+export interface Stretch extends PageQuery {
+  since?: Date;
+  pageSize: number;
 }
+
+/** An event's reminder has no actor, yet it is still news of that event's host. */
+const ownerBehindIt = sql<string | null>`coalesce(actor_id, (
+  select host_id from events
+  where subject_type = 'event' and events.id = subject_id and partner_id is null
+))`;
 
 function receivedBy(
   db: Database,
@@ -29,7 +36,7 @@ function receivedBy(
     .where('userId', '=', userId)
     .where(LISTS[list])
     .where((eb) =>
-      eb('kind', '=', KIND_THAT_CROSSES_BLOCKS).or(noBlockBetween(userId, eb.ref('actorId'))),
+      eb('kind', '=', KIND_THAT_CROSSES_BLOCKS).or(noBlockBetween(userId, ownerBehindIt)),
     );
 }
 
@@ -37,22 +44,16 @@ export function selectReceived(
   db: Database,
   userId: string,
   list: ListName,
-  { since, before, limit }: Stretch,
+  { since, cursor, pageSize }: Stretch,
 ): Promise<(NotificationRow & { readAt: Date | null })[]> {
-  let received = receivedBy(db, userId, list);
+  let received = receivedBy(db, userId, list).selectAll('notifications').select('readAt');
   if (since) received = received.where('notificationRecipients.createdAt', '>=', since);
-  if (before) {
-    received = received.where(
-      sql<boolean>`(notification_recipients.created_at, notification_id) < (${sql.join(before)})`,
-    );
-  }
-  return received
-    .selectAll('notifications')
-    .select('readAt')
-    .orderBy('notificationRecipients.createdAt', 'desc')
-    .orderBy('notificationId', 'desc')
-    .limit(limit)
-    .execute();
+  return newestFirst(
+    received,
+    ['notificationRecipients.createdAt', 'notificationId'],
+    cursor,
+    pageSize,
+  ).execute();
 }
 
 export function selectUnreadCount(db: Database, userId: string): Promise<{ count: number }> {

@@ -1,9 +1,8 @@
-import { NOTIFICATION_BATCH_SIZE, idSchema, instantSchema } from '@wagabout/contract';
+import { NOTIFICATION_BATCH_SIZE } from '@wagabout/contract';
 import type { Notification, Page, PageQuery } from '@wagabout/contract';
 import { subDays } from 'date-fns/subDays';
-import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
-import { PAGE_SIZE, readCursor, toPage } from '../platform/database/paging.ts';
+import { PAGE_SIZE, toPage } from '../platform/database/paging.ts';
 import type { Job } from '../platform/jobs/job.ts';
 import { emit } from '../platform/sockets/broadcast.ts';
 import type { Viewer } from '../platform/viewer.ts';
@@ -15,6 +14,7 @@ import {
   updateReadThrough,
   updateShown,
   type ListName,
+  type Stretch,
 } from './received-queries.ts';
 
 const DAYS_KEPT = 90;
@@ -22,20 +22,17 @@ const DAYS_KEPT = 90;
 /** Older news stays in Activity, but is no reason to make a phone ring. */
 const DAYS_WORTH_SHOWING = 3;
 
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
-
 async function listReceived(
   { db }: Context,
   viewer: Viewer,
   list: ListName,
-  { cursor, since, pageSize }: PageQuery & { since?: Date; pageSize: number },
+  stretch: Stretch,
 ): Promise<Page<Notification>> {
-  const before = readCursor(sortKeySchema, cursor);
   return toPage(
-    await selectReceived(db, viewer.id, list, { since, before, limit: pageSize + 1 }),
+    await selectReceived(db, viewer.id, list, stretch),
     (row) => toNotification(row, row.readAt),
     (row) => [row.createdAt, row.id],
-    pageSize,
+    stretch.pageSize,
   );
 }
 

@@ -1,15 +1,11 @@
-import { idSchema, instantSchema } from '@wagabout/contract';
 import type { OwnerCard, Page, PageQuery } from '@wagabout/contract';
-import { z } from 'zod';
 import { selectAccount } from '../accounts/account-queries.ts';
 import { separateInEvents } from '../events/removals/departures.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
-import { readCursor, toPage } from '../platform/database/paging.ts';
+import { toPage } from '../platform/database/paging.ts';
 import { invalid, notFound } from '../platform/errors.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import { deleteBlock, insertBlock, selectBlocks } from './block-queries.ts';
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 export async function listBlockedOwners(
   { db }: Context,
@@ -17,7 +13,7 @@ export async function listBlockedOwners(
   { cursor }: PageQuery,
 ): Promise<Page<OwnerCard>> {
   return toPage(
-    await selectBlocks(db, viewer.id, readCursor(sortKeySchema, cursor)),
+    await selectBlocks(db, viewer.id, cursor),
     ({ owner }) => owner,
     ({ owner, createdAt }) => [createdAt, owner.id],
   );
