@@ -1,3 +1,4 @@
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   eventTitles,
   newEvent,
@@ -18,10 +19,13 @@ async function newInvite() {
   return { host, event, link: `wagabout://i/${await newInviteCode(host, event)}` };
 }
 
-test('a link that launches the app opens its event', async () => {
+async function newEventLink() {
   const event = await newEvent(await newOwner(), { description: DESCRIPTION });
+  return `wagabout://e/${event.id}`;
+}
 
-  await openAppAs(await newOwner(), { launchLink: `wagabout://e/${event.id}` });
+test('a link that launches the app opens its event', async () => {
+  await openAppAs(await newOwner(), { launchLink: await newEventLink() });
 
   expect(await shown(DESCRIPTION)).toBeOnTheScreen();
 });
@@ -70,11 +74,17 @@ test('a link that has been followed is not kept for the next start', async () =>
   expect([...phone.stored.values()]).not.toContain(phone.launchLink);
 });
 
-test('an invite link outlasts a session that turns out to have ended', async () => {
-  const { link } = await newInvite();
+test.each([
+  ['an invite link', async () => (await newInvite()).link],
+  ['an event’s link', newEventLink],
+])('%s outlasts a session that turns out to have ended', async (_name, newLink) => {
   const guest = await newOwner();
+  const phone = await openAppAs(guest);
+  await waitFor(() => expect(phone.stored.get('offline-copy')).toContain(guest.id));
+  await screen.unmount();
   await guest.delete('/auth/session');
-  await newPhone({ token: guest.token, subject: guest.subject, launchLink: link }).launch();
+  phone.launchLink = await newLink();
+  await phone.launch();
 
   await tap(SIGN_IN);
 

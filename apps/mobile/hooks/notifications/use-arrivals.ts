@@ -1,8 +1,9 @@
+import { accountEndpoints } from '@wagabout/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useServices } from '@/hooks/app/use-services';
-import { useSessionState } from '@/hooks/app/use-session';
+import { useSession, useSessionState } from '@/hooks/app/use-session';
 import { isRefusal, messageOf } from '@/lib/api/api-error';
 import { destinationOfLink, destinationSchema } from '@/lib/notifications/destination';
 import { useOpenDestination } from './use-open-destination';
@@ -11,27 +12,23 @@ import { useOpenDestination } from './use-open-destination';
 export function useArrivals(): void {
   const { t } = useTranslation();
   const { push, serverUrl } = useServices();
+  const { api } = useSession();
   const { pendingLink, setPendingLink } = useSessionState();
   const { confirm, toast } = useOverlays();
   const open = useOpenDestination();
 
-  /** Resolves to false when the session turns out to have ended. */
-  async function arriveAt(target: unknown): Promise<boolean> {
+  async function arriveAt(target: unknown): Promise<void> {
     const { data: destination } = destinationSchema.safeParse(target);
     try {
       if (destination) await open(destination);
-      return true;
     } catch (error) {
-      if (isRefusal(error)) {
-        toast(error.message);
-        return error.status !== 401;
-      }
+      if (isRefusal(error)) return toast(error.message);
       const triesAgain = await confirm({
         title: t('notifications.links.failed'),
         message: messageOf(error),
         confirmLabel: t('common.tryAgain'),
       });
-      return triesAgain ? arriveAt(target) : true;
+      if (triesAgain) await arriveAt(target);
     }
   }
 
@@ -39,7 +36,12 @@ export function useArrivals(): void {
   useEffect(() => push.onTap((data) => void followTap(data)), [push]);
 
   const followLink = useEffectEvent(async (link: string) => {
-    if (await arriveAt(destinationOfLink(link, serverUrl))) await setPendingLink(null);
+    await arriveAt(destinationOfLink(link, serverUrl));
+    await setPendingLink(null);
+    // Home may have opened from the phone's copy, on a session that has since ended.
+    await api.call(accountEndpoints.get, {}).catch(async (error: unknown) => {
+      if (isRefusal(error) && error.status === 401) await setPendingLink(link);
+    });
   });
   useEffect(() => {
     if (pendingLink) void followLink(pendingLink);
