@@ -158,6 +158,15 @@ test('permission is asked for when the owner first awaits a reply, and not befor
   await waitFor(() => expect(phone.notificationPermission).toBe('granted'));
 });
 
+test('permission is asked for after a first wag', async () => {
+  const { sam } = await newChat();
+  const phone = await openAppAs(sam, { notificationPermission: 'undetermined' });
+
+  await tapThrough('Pepper', 'Wag');
+
+  await waitFor(() => expect(phone.notificationPermission).toBe('granted'));
+});
+
 test('Alerts gives the reason for notifications, and turns them on', async () => {
   const phone = await openAppAs(await newOwner(), { notificationPermission: 'undetermined' });
 

@@ -1,4 +1,11 @@
-import { accountEndpoints } from '@wagabout/contract';
+import {
+  accountEndpoints,
+  eventEndpoints,
+  eventGuestEndpoints,
+  reportEndpoints,
+  ticketEndpoints,
+  wagEndpoints,
+} from '@wagabout/contract';
 import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useEffectEvent } from 'react';
 import { useAccount } from '@/hooks/account/use-account';
@@ -9,10 +16,19 @@ import { usePushPermission } from './use-push-permission';
 
 const HAS_ASKED_KEY = 'asked-for-notifications';
 
+/** Besides a message, these leave the owner waiting to hear from someone. */
+const WRITES_THAT_AWAIT_NEWS: unknown[] = [
+  wagEndpoints.send,
+  eventEndpoints.create,
+  eventGuestEndpoints.rsvp,
+  reportEndpoints.create,
+  ticketEndpoints.create,
+];
+
 /** Asks for permission once the owner awaits a reply, and registers the phone once it is given. */
 export function usePushRegistration(): void {
   const { push } = useServices();
-  const { api, storage } = useSession();
+  const { api, queryClient, storage } = useSession();
   const account = useAccount();
   const { permission, ask } = usePushPermission();
 
@@ -25,6 +41,18 @@ export function usePushRegistration(): void {
   useFrame('message.new', ({ senderId }) => {
     if (senderId === account.id) askOnce().catch(noop);
   });
+
+  const askAfter = useEffectEvent((endpoint: unknown) => {
+    if (WRITES_THAT_AWAIT_NEWS.includes(endpoint)) askOnce().catch(noop);
+  });
+  useEffect(
+    () =>
+      queryClient.getMutationCache().subscribe((event) => {
+        const hasSucceeded = event.type === 'updated' && event.action.type === 'success';
+        if (hasSucceeded) askAfter(event.mutation.meta?.endpoint);
+      }),
+    [queryClient],
+  );
 
   const register = useEffectEvent(async () => {
     const pushId = await push.register();

@@ -31,6 +31,7 @@ export function useWrite<E extends Endpoint>(
   const [idempotencyKey, setIdempotencyKey] = useState(() => randomUUID());
 
   const { mutateAsync } = useMutation({
+    meta: { endpoint },
     mutationFn: (request: RequestOf<E>) =>
       api.call(endpoint, request, endpoint.idempotent && { idempotencyKey }),
     onSettled(_answer, error) {
