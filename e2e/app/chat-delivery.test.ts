@@ -5,6 +5,7 @@ import { block } from '@wagabout/api/testing/safety';
 import {
   dropSocket,
   expectBubbles,
+  holdCatchUp,
   inChat,
   loseReplies,
   loseSends,
@@ -15,23 +16,6 @@ import { expectGone, field, isShown, shown, tap, tapThrough, type } from './supp
 import { openAppAs } from './support/phone';
 
 const textsOf = async (owner, chat) => (await messagesOf(owner, chat)).map(({ text }) => text);
-
-const realFetch = globalThis.fetch;
-afterEach(() => void (globalThis.fetch = realFetch));
-
-/** The server answers each catch-up at once, and the phone hears it only after `release`. */
-function holdCatchUp() {
-  const [answered, released] = [Promise.withResolvers(), Promise.withResolvers()];
-  globalThis.fetch = async (url, options) => {
-    const response = await realFetch(url, options);
-    if (/after=[1-9]/.test(url)) {
-      answered.resolve();
-      await released.promise;
-    }
-    return response;
-  };
-  return { answered: answered.promise, release: released.resolve };
-}
 
 test('the reply to a send is lost, the phone retries, and there is one message', async () => {
   const { sam, chat, phone } = await inChat();
@@ -82,50 +66,6 @@ test('a phone whose clock is an hour off shows the right order', async () => {
   await newMessage(priya, chat, 'Third');
 
   await expectBubbles(['Priya: Hi!', 'You: Second', 'Priya: Third']);
-});
-
-test('a message that arrives during catch-up appears once', async () => {
-  const { priya, chat, phone } = await inChat();
-  await phone.setOnline(false);
-  await newMessage(priya, chat, 'Missed');
-  const catchUp = holdCatchUp();
-  await phone.setOnline(true);
-  await catchUp.answered;
-  await expectGone('Connecting…');
-
-  await newMessage(priya, chat, 'During');
-  await shown('Priya: During');
-  catchUp.release();
-
-  await expectBubbles(['Priya: Hi!', 'Priya: Missed', 'Priya: During']);
-});
-
-test('a live message does not hide those missed while the chat was closed', async () => {
-  const { priya, chat, phone } = await inChat();
-  await tap('Back');
-  await phone.setOnline(false);
-  await newMessage(priya, chat, 'Missed');
-  await phone.setOnline(true);
-  await phone.untilConnected();
-  await newMessage(priya, chat, 'Live');
-
-  await tap('Live');
-
-  await expectBubbles(['Priya: Hi!', 'Priya: Missed', 'Priya: Live']);
-});
-
-test('a catch-up that failed is tried again when the next message arrives', async () => {
-  const { priya, chat, phone } = await inChat();
-  await phone.setOnline(false);
-  await newMessage(priya, chat, 'Missed');
-  globalThis.fetch = () => Promise.reject(new Error('Connection lost'));
-  await phone.setOnline(true);
-  await shown(/^Couldn’t refresh/);
-  globalThis.fetch = realFetch;
-
-  await newMessage(priya, chat, 'Live');
-
-  await expectBubbles(['Priya: Hi!', 'Priya: Missed', 'Priya: Live']);
 });
 
 test('a first message that failed keeps its chat in the sender’s Inbox', async () => {
@@ -209,14 +149,47 @@ test('text over the limit stays in the composer, with the reason', async () => {
   expect(await field('Message')).toHaveDisplayValue('a'.repeat(2001));
 });
 
-test('recent history shows after a cold start with no network', async () => {
+test('"You’re offline" leaves the composer once the phone has reconnected', async () => {
   const { phone } = await inChat();
-  await waitFor(() => expect(phone.stored.get('offline-copy')).toContain(':id/messages'));
-
   await phone.setOnline(false);
-  await phone.restart();
-  await openPriyasChat();
+  await send('See you there');
+  await shown("You're offline — try again");
 
-  await expectBubbles(['Priya: Hi!']);
-  expect(await shown(/^You’re offline\. Last updated/)).toBeOnTheScreen();
+  await phone.setOnline(true);
+
+  await expectGone("You're offline — try again");
+  expect(await field('Message')).toHaveDisplayValue('See you there');
+});
+
+test('with a network but no server, Send does not blame the network', async () => {
+  const { phone } = await inChat();
+  phone.services.openSocket = () => ({ close() {} });
+  dropSocket(phone);
+  await shown('Connecting…');
+
+  await send('See you there');
+
+  expect(await shown(/^Wagabout can’t be reached/)).toBeOnTheScreen();
+});
+
+test('Inbox stops saying "Not sent" of a message that did arrive', async () => {
+  const { sam, chat, phone } = await inChat();
+  loseReplies(phone);
+  await send('Park at ten?');
+  await waitFor(async () => expect(await textsOf(sam, chat)).toHaveLength(2));
+  await tap('Back');
+
+  dropSocket(phone);
+
+  expect(await shown('You: Park at ten?')).toBeOnTheScreen();
+});
+
+test('a photo whose upload the server no longer has is uploaded afresh by Retry', async () => {
+  const { phone } = await inChat();
+  const lapsed = { status: 201, body: JSON.stringify({ key: crypto.randomUUID() }) };
+  phone.services.photos.upload.mockResolvedValueOnce(lapsed);
+
+  await tapThrough('Send a photo', 'Choose from library', 'Retry');
+
+  expect(await shown('You: Photo')).toBeOnTheScreen();
 });

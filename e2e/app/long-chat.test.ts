@@ -5,6 +5,19 @@ import { bubbles, inChat, openPriyasChat } from './support/chat';
 import { isShown, shown, tapThrough, type } from './support/gestures';
 import { openAppAs } from './support/phone';
 
+const TO_LATEST = 'Go to the latest message';
+
+function scrollTo(edge) {
+  const list = screen.container.queryAll(({ type }) => type === 'RCTScrollView').at(-1);
+  return fireEvent.scroll(list, {
+    nativeEvent: {
+      contentOffset: { y: { top: 0, end: 4100 }[edge] },
+      contentSize: { height: 5000 },
+      layoutMeasurement: { height: 900 },
+    },
+  });
+}
+
 const expectKeptOffline = (phone, text) =>
   waitFor(() => expect(phone.stored.get('offline-copy')).toContain(`"${text}"`));
 
@@ -35,19 +48,26 @@ test('scrolling to the top loads earlier messages, back to the first', async () 
   const phone = await openAppAs(sam);
   await openPriyasChat();
   await shown('Priya: Message 60');
-  const list = screen.container.queryAll(({ type }) => type === 'RCTScrollView').at(-1);
 
-  await fireEvent.scroll(list, {
-    nativeEvent: {
-      contentOffset: { y: 0 },
-      contentSize: { height: 5000 },
-      layoutMeasurement: { height: 900 },
-    },
-  });
+  await scrollTo('top');
 
   await expectKeptOffline(phone, 'Message 1');
   expect(isShown('Load earlier messages')).toBe(false);
-  expect(isShown('Go to the latest message')).toBe(true);
+  expect(isShown(TO_LATEST)).toBe(true);
+});
+
+test('what arrives while the owner is scrolled up is counted, and read only at the end', async () => {
+  const { sam, priya, chat } = await inChat();
+  await scrollTo('top');
+
+  await newMessage(priya, chat, 'Down here');
+
+  await waitFor(async () =>
+    expect(await shown(TO_LATEST)).toHaveAccessibilityValue({ text: '1 unread' }),
+  );
+  await waitFor(async () => expect(await unreadOf(sam)).toBe(1));
+  await scrollTo('end');
+  await waitFor(async () => expect(await unreadOf(sam)).toBe(0));
 });
 
 test('in a chat of 5,000, neither typing nor a new message draws another bubble again', async () => {

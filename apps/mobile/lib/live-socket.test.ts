@@ -92,3 +92,42 @@ test('listeners hear when the server ends the session', () => {
 
   expect(onSessionEnded).toHaveBeenCalledTimes(1);
 });
+
+test('waking skips the wait before the next try', () => {
+  const { live, latest, opened } = started();
+  latest().drop();
+
+  live.wake();
+
+  expect(opened).toHaveLength(2);
+});
+
+test('waking lets a slow handshake finish', () => {
+  const { live, opened } = started();
+
+  live.wake();
+
+  expect(opened[0].close).not.toHaveBeenCalled();
+});
+
+test('waking again does not put off giving up a silent socket', () => {
+  const { live, latest } = started();
+  latest().accept();
+
+  live.wake();
+  jest.advanceTimersByTime(9000);
+  live.wake();
+  jest.advanceTimersByTime(1000);
+
+  expect(live.isOpen()).toBe(false);
+});
+
+test('a stopped socket is not woken', () => {
+  const { live, latest, opened } = started();
+  latest().drop();
+  live.stop();
+
+  live.wake();
+
+  expect(opened).toHaveLength(1);
+});

@@ -17,8 +17,10 @@ export interface LiveSocket {
   /** False when the socket is not open, and nothing was sent. */
   send(frame: PhoneFrame): boolean;
   listen(listener: SocketListener): () => void;
-  /** Connects now, or checks that an open socket is alive, and keeps reconnecting from then on. */
+  /** Connects, and keeps reconnecting until it is stopped. */
   start(): void;
+  /** Cuts short the wait for the next ping or the next try. A stopped socket stays stopped. */
+  wake(): void;
   stop(): void;
 }
 
@@ -29,10 +31,17 @@ export function createLiveSocket(open: () => WebSocket): LiveSocket {
   let failures = 0;
   // One timer is enough: the next step is always one of a ping, giving up, or reconnecting.
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let stepOnWaking: (() => void) | undefined;
 
-  function next(step: () => void, afterMs: number): void {
+  function rest(step: () => void, afterMs: number): void {
     clearTimeout(timer);
     timer = setTimeout(step, afterMs);
+    stepOnWaking = step;
+  }
+
+  function awaitAnswer(): void {
+    rest(retryLater, ANSWER_WITHIN_MS);
+    stepOnWaking = undefined;
   }
 
   function send(frame: PhoneFrame): boolean {
@@ -42,11 +51,12 @@ export function createLiveSocket(open: () => WebSocket): LiveSocket {
 
   function ping(): void {
     send({ type: 'ping', data: {} });
-    next(retryLater, ANSWER_WITHIN_MS);
+    awaitAnswer();
   }
 
   function stop(): void {
     clearTimeout(timer);
+    stepOnWaking = undefined;
     if (!socket) return;
     socket.onopen = socket.onmessage = socket.onclose = null;
     socket.close();
@@ -59,22 +69,22 @@ export function createLiveSocket(open: () => WebSocket): LiveSocket {
     stop();
     const longest = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++);
     // Jitter keeps every phone from coming back at the same moment after a restart.
-    next(connect, longest * (0.5 + Math.random() / 2));
+    rest(connect, longest * (0.5 + Math.random() / 2));
   }
 
   function connect(): void {
     stop();
     socket = open();
-    next(retryLater, ANSWER_WITHIN_MS);
+    awaitAnswer();
     socket.onopen = () => {
       isOpen = true;
-      next(ping, PING_AFTER_MS);
+      rest(ping, PING_AFTER_MS);
       for (const listener of listeners) listener.onOpen?.();
     };
     socket.onmessage = ({ data }) => {
       // Not on opening: a server that accepts and then drops us still needs to be backed away from.
       failures = 0;
-      next(ping, PING_AFTER_MS);
+      rest(ping, PING_AFTER_MS);
       const frame = JSON.parse(String(data)) as ServerFrame;
       for (const listener of listeners) listener.onFrame?.(frame);
     };
@@ -92,7 +102,14 @@ export function createLiveSocket(open: () => WebSocket): LiveSocket {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    start: () => (isOpen ? ping() : connect()),
+    start() {
+      failures = 0;
+      connect();
+    },
+    wake() {
+      failures = 0;
+      stepOnWaking?.();
+    },
     stop,
   };
 }

@@ -1,9 +1,10 @@
 import { messageTextSchema } from '@wagabout/contract';
+import { uniq } from 'es-toolkit/array/uniq';
 import { omit } from 'es-toolkit/object/omit';
 import { randomUUID } from 'expo-crypto';
-import { connectionError, messageOf } from '@/lib/api/api-error';
+import { messageOf, noReplyError } from '@/lib/api/api-error';
 import type { Session } from '@/lib/session';
-import { createUnsentStore, type Draft, type UnsentMessage } from './unsent-store';
+import { createUnsentStore, withoutProblems, type Draft, type UnsentMessage } from './unsent-store';
 
 const ANSWER_WITHIN_MS = 10_000;
 
@@ -16,6 +17,7 @@ export interface Outbox {
   remove(clientId: string): void;
   /** Text goes back to the composer, and a photo stays as a failed bubble. */
   takeBack(clientId: string, problem: string): void;
+  unconfirmedChatIds(): string[];
 }
 
 /** Carries each message from the composer to the server's answer. */
@@ -50,12 +52,13 @@ export function createOutbox({ own, socket, api }: Session): Outbox {
   function transmit({ clientId, conversationId, text, imageKey }: UnsentMessage): void {
     const data = { clientId, conversationId, text, imageKey };
     if (!socket.send({ type: 'message.send', data })) {
-      return fail(clientId, connectionError('offline').message);
+      fail(clientId, noReplyError().message);
+      return socket.wake();
     }
     change(clientId, { status: 'sending', problem: undefined });
     const giveUp = (): void => {
       fail(clientId);
-      socket.start(); // Silence suggests a dead socket, so have it checked now.
+      socket.wake(); // Silence suggests a dead socket, so have it checked now.
     };
     answerTimers.set(clientId, setTimeout(giveUp, ANSWER_WITHIN_MS));
   }
@@ -85,7 +88,10 @@ export function createOutbox({ own, socket, api }: Session): Outbox {
     }));
   }
 
-  socket.listen({ onClose: () => answerTimers.forEach((_timer, clientId) => fail(clientId)) });
+  socket.listen({
+    onClose: () => answerTimers.forEach((_timer, clientId) => fail(clientId)),
+    onOpen: () => setState(withoutProblems),
+  });
 
   return {
     setDraft,
@@ -95,8 +101,9 @@ export function createOutbox({ own, socket, api }: Session): Outbox {
       const typed = drafts[conversationId]?.text ?? '';
       const { data: text, error } = messageTextSchema.safeParse(typed);
       if (error || !socket.isOpen()) {
-        const { message: problem } = error?.issues[0] ?? connectionError('offline');
-        return setDraft(conversationId, { text: typed, problem });
+        const { message: problem } = error?.issues[0] ?? noReplyError();
+        setDraft(conversationId, { text: typed, problem });
+        return socket.wake();
       }
       const clientId = randomUUID();
       setState({
@@ -128,7 +135,11 @@ export function createOutbox({ own, socket, api }: Session): Outbox {
 
     takeBack(clientId, problem) {
       const message = find(clientId);
-      if (!message?.text) return fail(clientId, problem);
+      if (!message?.text) {
+        // The server deletes an upload that stays unsent for a day, so Retry uploads it afresh.
+        change(clientId, { imageKey: undefined });
+        return fail(clientId, problem);
+      }
 
       stopWaiting(clientId);
       const { drafts } = getState();
@@ -138,5 +149,7 @@ export function createOutbox({ own, socket, api }: Session): Outbox {
         messages: allBut(clientId),
       });
     },
+
+    unconfirmedChatIds: () => uniq(getState().messages.map((one) => one.conversationId)),
   };
 }

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { MAX_STORED_BYTES, takeWhatFits } from '@/lib/cache/storage-limit';
@@ -28,18 +29,19 @@ export interface UnsentState {
   messages: UnsentMessage[];
 }
 
+/** For when they no longer hold, as "You're offline" does not once the phone has reconnected. */
+export function withoutProblems({ drafts, messages }: UnsentState): UnsentState {
+  return {
+    drafts: mapValues(drafts, ({ text }) => ({ text })),
+    messages: messages.map((message) => ({ ...message, problem: undefined })),
+  };
+}
+
 /** Nothing is on its way after a restart, and nothing is sent again by itself. */
 function restore(saved: UnsentState, current: UnsentState): UnsentState {
-  const drafts = Object.entries(saved.drafts).map(([id, { text }]) => [id, { text }]);
-  const failed = saved.messages.map((message): UnsentMessage => ({
-    ...message,
-    status: 'failed',
-    problem: undefined,
-  }));
-  return {
-    drafts: { ...Object.fromEntries(drafts), ...current.drafts },
-    messages: [...failed, ...current.messages],
-  };
+  const { drafts, messages } = withoutProblems(saved);
+  const failed = messages.map((message): UnsentMessage => ({ ...message, status: 'failed' }));
+  return { drafts: { ...drafts, ...current.drafts }, messages: [...failed, ...current.messages] };
 }
 
 /** One enormous paste stays in memory only, or no draft at all could be read back. */

@@ -40,3 +40,22 @@ export const loseSends = (phone) => jest.spyOn(phone.sockets.at(-1), 'send').moc
 export const loseReplies = (phone) => phone.sockets.at(-1).removeAllListeners('message');
 
 export const dropSocket = (phone) => phone.sockets.at(-1).terminate();
+
+/** The server answers each catch-up at once, and the phone hears it only after `release`. */
+export function holdCatchUp() {
+  const [answered, released] = [Promise.withResolvers(), Promise.withResolvers()];
+  const realFetch = fetch;
+  const network = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    const response = await realFetch(url, options);
+    if (/after=[1-9]/.test(url)) {
+      answered.resolve();
+      await released.promise;
+    }
+    return response;
+  });
+  function release() {
+    network.mockRestore();
+    released.resolve();
+  }
+  return { answered: answered.promise, release };
+}

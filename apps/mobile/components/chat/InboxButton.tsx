@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { useStack } from '@/hooks/app/use-stack';
 import { useUnreadCounts } from '@/hooks/chat/use-unread-counts';
+import { unreadInWords } from '@/lib/chat/wording';
 
 export function InboxButton({ floating }: { floating?: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function InboxButton({ floating }: { floating?: boolean }): ReactNode {
       icon="chatbubbles-outline"
       label={t('chat.inbox')}
       count={unread}
-      accessibilityValue={{ text: unread > 0 ? t('chat.unread', { number: unread }) : undefined }}
+      accessibilityValue={unreadInWords(unread)}
       floating={floating}
       onPress={() => stack.navigate('Inbox')}
     />

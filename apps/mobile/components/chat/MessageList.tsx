@@ -13,7 +13,8 @@ import { Spinner } from '@/components/ui/Spinner';
 import { TextButton } from '@/components/ui/TextButton';
 import { usePress } from '@/hooks/app/use-press';
 import type { History } from '@/hooks/chat/use-history';
-import { nameOf } from '@/lib/chat/wording';
+import { useMarkRead } from '@/hooks/chat/use-mark-read';
+import { nameOf, unreadInWords } from '@/lib/chat/wording';
 import type { UnsentMessage } from '@/stores/unsent-store';
 import { size, space } from '@/theme/tokens';
 import { MessageRow } from './MessageRow';
@@ -29,8 +30,16 @@ function ChatScrollView(props: ScrollViewProps): ReactElement {
   return <KeyboardChatScrollView {...props} offset={useBottomBarSlack()} />;
 }
 
-function isAScreenFromEnd(scroll: NativeScrollEvent): boolean {
-  return scroll.contentSize.height - scroll.contentOffset.y > 2 * scroll.layoutMeasurement.height;
+type Position = 'atEnd' | 'nearEnd' | 'farUp';
+
+function positionOf({
+  contentSize,
+  contentOffset,
+  layoutMeasurement,
+}: NativeScrollEvent): Position {
+  const screensBelow = (contentSize.height - contentOffset.y) / layoutMeasurement.height - 1;
+  if (screensBelow > 1) return 'farUp';
+  return screensBelow > CHAT_SCROLLING.autoscrollToBottomThreshold ? 'nearEnd' : 'atEnd';
 }
 
 function Earlier({ history }: { history: History }): ReactNode {
@@ -50,10 +59,11 @@ interface Props {
 export function MessageList({ conversation, history, unsent }: Props): ReactNode {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<Item>>(null);
-  const [isFarUp, setIsFarUp] = useState(false);
+  const [position, setPosition] = useState<Position>('atEnd');
   const loadEarlier = usePress(history.loadEarlier);
   const messages = history.data ?? [];
   const items = [...messages, ...unsent];
+  const unread = useMarkRead(conversation.id, messages, position === 'atEnd');
 
   // Sending brings the owner back to the end, from however far up they were.
   const unsentBefore = useRef(unsent.length);
@@ -99,16 +109,18 @@ export function MessageList({ conversation, history, unsent }: Props): ReactNode
         }
         onStartReached={loadEarlier.press}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setIsFarUp(isAScreenFromEnd(nativeEvent))}
+        onScroll={({ nativeEvent }) => setPosition(positionOf(nativeEvent))}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {isFarUp && (
+      {(position === 'farUp' || unread > 0) && (
         <View style={styles.toLatest}>
           <RoundButton
             icon="chevron-down"
             label={t('chat.latest')}
+            count={unread}
+            accessibilityValue={unreadInWords(unread)}
             floating
             onPress={() => void list.current?.scrollToEnd()}
           />

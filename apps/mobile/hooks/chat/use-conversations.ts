@@ -9,10 +9,14 @@ import { useUnfinishedIds } from './use-outbox';
 
 const WHOLE_INBOX = { query: {} };
 
+export function useInbox(): PagedRead<Conversation> {
+  return usePagedRead(chatEndpoints.list, WHOLE_INBOX, { keepOffline: true });
+}
+
 /** The server's list, under any chat whose first message has yet to leave this phone. */
 export function useConversations(): PagedRead<Conversation> {
   const { api } = useSession();
-  const inbox = usePagedRead(chatEndpoints.list, WHOLE_INBOX, { keepOffline: true });
+  const inbox = useInbox();
   const unlistedIds = useUnfinishedIds().filter((id) => inbox.data?.every((one) => one.id !== id));
   const unlisted = useQueries({
     queries: unlistedIds.map((id) => ({

@@ -3,27 +3,24 @@ import { useEffect, useEffectEvent } from 'react';
 import { useSession } from '@/hooks/app/use-session';
 import { useFrame } from '@/hooks/server/use-frame';
 import { useRefresh } from '@/hooks/server/use-write';
-import { historyKey, useAddToHistory } from './use-history';
+import { useInbox } from './use-conversations';
+import { useHistories } from './use-histories';
 import { useOutbox } from './use-outbox';
 
 const INBOX_READS = [chatEndpoints.list, chatEndpoints.unread];
 
 /** Keeps Inbox, every history on the phone and the unsent bubbles in step with the socket. */
 export function useLiveChats(): void {
-  const { socket, queryClient } = useSession();
+  const { socket } = useSession();
   const refresh = useRefresh();
-  const addToHistory = useAddToHistory();
+  const histories = useHistories();
   const outbox = useOutbox();
+  // Read behind every screen, so that it is current when the network goes.
+  useInbox();
 
   useFrame('message.new', (message) => {
     refresh(INBOX_READS);
-    const queryKey = historyKey(message.conversationId);
-    const history = queryClient.getQueryState(queryKey);
-    if (!history) return;
-
-    addToHistory(message.conversationId, [message]);
-    // Adding clears the error of a catch-up that failed, though its messages are still missing.
-    if (history.error) void queryClient.invalidateQueries({ queryKey });
+    histories.receive(message);
   });
 
   useFrame('message.rejected', ({ clientId, message }) => {
@@ -34,6 +31,10 @@ export function useLiveChats(): void {
   useFrame('conversation.read', () => refresh(INBOX_READS));
 
   // Only a read that starts after the socket has opened is sure to leave no gap before its frames.
-  const catchUp = useEffectEvent(() => refresh([...INBOX_READS, chatEndpoints.messages]));
+  const catchUp = useEffectEvent(() => {
+    refresh([...INBOX_READS, chatEndpoints.messages]);
+    // A message that reads "Not sent" may have arrived, with only its answer lost.
+    for (const id of outbox.unconfirmedChatIds()) histories.catchUp(id);
+  });
   useEffect(() => socket.listen({ onOpen: () => catchUp() }), [socket]);
 }

@@ -13,7 +13,7 @@ export function useSocketConnection(): void {
   useEffect(() => {
     if (!isOnline) return;
     socket.start();
-    const stopWatchingFocus = focusManager.subscribe((isInFront) => isInFront && socket.start());
+    const stopWatchingFocus = focusManager.subscribe((isInFront) => isInFront && socket.wake());
     return () => {
       stopWatchingFocus();
       socket.stop();

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import type { ErrorBody } from '@wagabout/contract';
 import { t } from 'i18next';
 
@@ -18,6 +19,11 @@ export class ApiError extends Error {
 
 export function connectionError(code: 'offline' | 'unreachable'): ApiError {
   return new ApiError(null, { code, message: t(`common.errors.${code}`) });
+}
+
+/** Blames the phone's network when it has none, and otherwise the way to the server. */
+export function noReplyError(): ApiError {
+  return connectionError(onlineManager.isOnline() ? 'unreachable' : 'offline');
 }
 
 /** The server said no, so asking again would get the same answer. */

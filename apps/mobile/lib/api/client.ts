@@ -4,7 +4,7 @@ import type { Endpoint, PhotoSize, RequestOf, ResponseOf } from '@wagabout/contr
 import { attempt } from 'es-toolkit/util/attempt';
 import type { Services } from '@/services/services';
 import { pathOf, type AnyRequest } from './address';
-import { ApiError, connectionError } from './api-error';
+import { ApiError, connectionError, noReplyError } from './api-error';
 
 const CALL_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -50,7 +50,7 @@ async function overNetwork<Result>(
     return await transfer(controller.signal);
   } catch (error) {
     if (error instanceof ApiError) throw error;
-    throw connectionError(onlineManager.isOnline() ? 'unreachable' : 'offline');
+    throw noReplyError();
   } finally {
     clearTimeout(timer);
   }

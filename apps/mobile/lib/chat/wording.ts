@@ -10,6 +10,10 @@ export function nameOf({ otherOwner }: Conversation): string {
   return otherOwner?.displayName ?? t('chat.deletedUser');
 }
 
+export function unreadInWords(unread: number): { text?: string } {
+  return { text: unread > 0 ? t('chat.unread', { number: unread }) : undefined };
+}
+
 export function dayOf({ createdAt }: Message): string {
   return isToday(createdAt) ? t('chat.today') : formatStamp(createdAt);
 }

@@ -7,7 +7,6 @@ import { StaleBanner, UnloadedScreen } from '@/components/ui/ReadStates';
 import { Screen } from '@/components/ui/Screen';
 import { useConversation } from '@/hooks/chat/use-conversations';
 import { useHistory } from '@/hooks/chat/use-history';
-import { useMarkRead } from '@/hooks/chat/use-mark-read';
 import { useUnsentMessages } from '@/hooks/chat/use-outbox';
 import type { ScreenProps } from '@/lib/routes';
 import { space } from '@/theme/tokens';
@@ -18,7 +17,6 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
   // Read side by side, so that a bubble turns from unsent to sent within one render.
   const history = useHistory(conversationId);
   const unsent = useUnsentMessages(conversationId);
-  useMarkRead(conversationId, conversation.data && history.data);
 
   if (!conversation.data) return <UnloadedScreen read={conversation} />;
   return (
