@@ -60,6 +60,9 @@ export async function isPhotoVisibleTo(
   const dogIsFlagged = sql`exists (
     select from flags where target_type = 'dog' and target_id = dogs.id and status = 'open'
   )`;
+  const reporterIsSuspended = sql`exists (
+    select from users where id = reports.reporter_id and suspension_reason is not null
+  )`;
   const row = await db
     .selectFrom('photos')
     .select('key')
@@ -68,7 +71,7 @@ export async function isPhotoVisibleTo(
       eb.or([
         eb('uploaderId', '=', viewer.id),
         isOnDog(isStaff(viewer) ? sql`listed or ${dogIsFlagged}` : sql`listed`),
-        isOnReport(sql`status <> 'removed'`),
+        isOnReport(sql`status <> 'removed' and (${isStaff(viewer)} or not ${reporterIsSuspended})`),
         isOnPublicRecord,
         isInMessage(isOperator(viewer) ? sql`${isMember} or ${messageIsFlagged}` : isMember),
       ]),

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { inTransaction } from '../platform/context.ts';
-import { finishJobs, runJob, setServerTime } from '../testing/controls.ts';
+import { finishJobs, markSuspended, runJob, setServerTime } from '../testing/controls.ts';
 import { hoursFromNow } from '../testing/events.ts';
 import { activityOf } from '../testing/notifications.ts';
 import { newOwner } from '../testing/owners.ts';
@@ -119,6 +119,15 @@ test('a report resolved before its job runs alerts nobody', async () => {
   const { id } = await newReport(reporter);
 
   await reporter.post(`/reports/${id}/resolve`);
+
+  expect(await alertsOf(neighbor)).toEqual([]);
+});
+
+test('a report whose reporter is suspended before its job runs alerts nobody', async () => {
+  const [reporter, neighbor] = [await newOwner(), await newOwner()];
+  await newReport(reporter);
+
+  await markSuspended(reporter);
 
   expect(await alertsOf(neighbor)).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { allItems } from '../testing/client.ts';
 import { markSuspended } from '../testing/controls.ts';
 import { hoursFromNow } from '../testing/events.ts';
-import { newOwner } from '../testing/owners.ts';
+import { newOwner, newPartner } from '../testing/owners.ts';
 import { kmNorth } from '../testing/points.ts';
 import { newReport, newReports, postReport } from '../testing/reports.ts';
 import { block } from '../testing/safety.ts';
@@ -87,6 +87,16 @@ test('a suspended owner’s reports are not listed', async () => {
   await markSuspended(reporter);
 
   expect(await allItems(await newOwner(), '/reports')).toEqual([]);
+});
+
+test('the photo on a suspended owner’s report is served to staff alone', async () => {
+  const reporter = await newOwner();
+  const photo = `/media/${(await newReport(reporter)).photoKey}`;
+
+  await markSuspended(reporter);
+
+  expect((await (await newOwner()).get(photo)).status).toBe(404);
+  expect((await (await newPartner()).get(photo)).status).toBe(200);
 });
 
 test('blank contact text is no contact text', async () => {

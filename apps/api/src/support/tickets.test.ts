@@ -72,6 +72,15 @@ test('a closed ticket takes no reply', async () => {
   expect((await answer(staff, ticket)).body.message).toBe('This ticket is already closed.');
 });
 
+test('the second to close a ticket is told that it is closed', async () => {
+  const ticket = await newTicket(await newOwner());
+  await close(await newStaff(), ticket);
+
+  expect((await close(await newPartner(), ticket)).body.message).toBe(
+    'This ticket is already closed.',
+  );
+});
+
 test('staff list tickets by status', async () => {
   const [owner, staff] = [await newOwner({ displayName: 'Priya' }), await newStaff()];
   await close(staff, await newTicket(owner));
