@@ -7,7 +7,7 @@ import {
 } from '@wagabout/api/testing/events';
 import { newDog, newOwner } from '@wagabout/api/testing/owners';
 import { openEventAs } from './support/events';
-import { expectGone, isShown, shown, tap, tapThrough } from './support/gestures';
+import { expectGone, isShown, shown, tap, tapThrough, type } from './support/gestures';
 
 let host;
 beforeEach(async () => {
@@ -129,4 +129,19 @@ test('offline, an event that was only ever listed still opens', async () => {
 
   await shown('The big table in the yard.');
   expect(isShown(/^You’re offline. Last updated/)).toBe(true);
+});
+
+test('a dog renamed by way of the guest list has its new name there', async () => {
+  await watchAsGuest();
+  await tap('2 going');
+  await shown('Host · Pepper');
+  await tapThrough('Biscuit', 'Edit dog');
+  await type('Name', 'Waffles');
+
+  await tap('Save');
+  await expectGone('Save');
+  await tap('Back');
+
+  await shown('Host · Pepper');
+  expect(await shown('Waffles')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { newOwner, newPartner, newStaff } from '@wagabout/api/testing/owners';
 import { newPlace, verifiedPlace } from '@wagabout/api/testing/places';
 import { newFlag } from '@wagabout/api/testing/safety';
 import { newTicket } from '@wagabout/api/testing/tickets';
-import { isShown, setSwitch, shown, tap, tapThrough, type } from './support/gestures';
+import { expectGone, isShown, setSwitch, shown, tap, tapThrough, type } from './support/gestures';
 import { openAppAs } from './support/phone';
 
 async function openStaff(staff, ...path) {
@@ -185,4 +185,30 @@ test('operator staff reinstate an owner, and the record says who did', async () 
 
   expect(await shown('Reinstated an owner')).toBeOnTheScreen();
   expect(await shown(/^Morgan · Wagabout · \d/)).toBeOnTheScreen();
+});
+
+test('a flagged event that staff have corrected is corrected in the queue', async () => {
+  const staff = await newStaff();
+  await flagged('event', await newOfficialEvent(staff));
+  await openStaff(staff, 'Moderation', 'Flagged (1)', 'Edit or cancel the event', 'Edit event');
+  await type('Title', 'Adoption day');
+
+  await tap('Save');
+  await expectGone('Save');
+  await tap('Back');
+
+  await shown('Edit or cancel the event');
+  expect(await shown('Adoption day')).toBeOnTheScreen();
+});
+
+test('suspending an owner from their chat closes it to replies', async () => {
+  const [staff, sam] = [await newStaff(), await newOwner()];
+  await chatWith(staff, sam);
+  await openAppAs(staff);
+  await tapThrough('Inbox', 'Sam', 'More actions', 'Suspend Sam');
+  await type('Reason', 'Selling puppies');
+
+  await tap('Suspend owner');
+
+  expect(await shown('You can’t reply to this chat.')).toBeOnTheScreen();
 });

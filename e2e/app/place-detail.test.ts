@@ -148,3 +148,13 @@ test('a shared link opens the place', async () => {
 
   expect(await shown(place.policy)).toBeOnTheScreen();
 });
+
+test('the flag that takes a place off the map also takes it off its sender’s screen', async () => {
+  const place = await newPlace(await newOwner());
+  for (let flags = 0; flags < 2; flags++) await newFlag(await newOwner(), 'place', place);
+  await openDetail(await newOwner(), place);
+
+  await tapThrough('Report wrong info', 'Closed for good', 'Send report');
+
+  expect(await shown(/^This place isn’t on the map/)).toBeOnTheScreen();
+});

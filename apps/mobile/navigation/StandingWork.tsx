@@ -1,6 +1,6 @@
 import { useLocationSync } from '@/hooks/account/use-location-sync';
 import { useLiveChats } from '@/hooks/chat/use-live-chats';
-import { useWagUpdates } from '@/hooks/dogs/use-wag-updates';
+import { useLiveWags } from '@/hooks/dogs/use-live-wags';
 import { useLiveEvents } from '@/hooks/events/use-live-events';
 import { useArrivals } from '@/hooks/notifications/use-arrivals';
 import { useLiveActivity } from '@/hooks/notifications/use-live-activity';
@@ -11,15 +11,21 @@ import { useSocketConnection } from '@/hooks/server/use-socket-connection';
 
 /** What runs behind every screen once an owner is Home. A component, so it re-renders no tab. */
 export function StandingWork(): null {
-  useLocationSync();
+  // The socket, and the screens that it keeps current
   useSocketConnection();
-  useLiveChats();
-  usePlacesAroundOwner({ keepFresh: true });
-  useLiveEvents();
-  useWagUpdates();
-  useArrivals();
   useLiveActivity();
-  usePushDelivery();
+  useLiveChats();
+  useLiveEvents();
+  useLiveWags();
+
+  // Where the owner is
+  useLocationSync();
+  usePlacesAroundOwner({ keepFresh: true });
+
+  // System notifications and links
   usePushRegistration();
+  usePushDelivery();
+  useArrivals();
+
   return null;
 }

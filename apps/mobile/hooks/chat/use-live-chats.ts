@@ -3,11 +3,10 @@ import { useEffect, useEffectEvent } from 'react';
 import { useSession } from '@/hooks/app/use-session';
 import { useFrame } from '@/hooks/server/use-frame';
 import { useRefresh } from '@/hooks/server/use-write';
+import { INBOX_READS } from '@/lib/cache/outdated-reads';
 import { useInbox } from './use-conversations';
 import { useHistories } from './use-histories';
 import { useOutbox } from './use-outbox';
-
-const INBOX_READS = [chatEndpoints.list, chatEndpoints.unread];
 
 /** Keeps Inbox, every history on the phone and the unsent bubbles in step with the socket. */
 export function useLiveChats(): void {

@@ -5,9 +5,7 @@ import { useAccount } from '@/hooks/account/use-account';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { useWrite } from '@/hooks/server/use-write';
-import { DOG_PROFILE_READS } from './dog-reads';
-
-const OUTDATED = [dogEndpoints.mine, ...DOG_PROFILE_READS];
+import { DOG_READS } from '@/lib/cache/outdated-reads';
 
 const NEW_DOG = { name: '', breed: '', birthDate: null, bio: '', photoKeys: [], visible: true };
 
@@ -19,9 +17,9 @@ export function useDogEditor(dog: Dog | undefined, onSaved?: () => void): DogEdi
   const { t } = useTranslation();
   const { confirm } = useOverlays();
   const isOnboarding = useAccount().onboardingStep !== 'done';
-  const createDog = useWrite(dogEndpoints.create, [...OUTDATED, accountEndpoints.get]);
-  const updateDog = useWrite(dogEndpoints.update, OUTDATED);
-  const removeDog = useWrite(dogEndpoints.remove, OUTDATED);
+  const createDog = useWrite(dogEndpoints.create, [...DOG_READS, accountEndpoints.get]);
+  const updateDog = useWrite(dogEndpoints.update, DOG_READS);
+  const removeDog = useWrite(dogEndpoints.remove, DOG_READS);
 
   const editor = useEditor({
     schema: dogFieldsSchema,

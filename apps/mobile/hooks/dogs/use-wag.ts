@@ -6,7 +6,7 @@ import { useServices } from '@/hooks/app/use-services';
 import { useSession } from '@/hooks/app/use-session';
 import { useOpenChat } from '@/hooks/chat/use-open-chat';
 import { useWrite } from '@/hooks/server/use-write';
-import { DOG_PROFILE_READS } from './dog-reads';
+import { WAG_READS } from '@/lib/cache/outdated-reads';
 import { useChooseWagger } from './use-choose-wagger';
 
 /** Returns a function that wags at a dog. After a mutual wag, it offers to open Chat. */
@@ -17,7 +17,7 @@ export function useWag(): (dogId: string, onSent?: () => void) => Promise<void> 
   const { confirm, toast } = useOverlays();
   const chooseWagger = useChooseWagger();
   const openChat = useOpenChat();
-  const sendWag = useWrite(wagEndpoints.send, DOG_PROFILE_READS);
+  const sendWag = useWrite(wagEndpoints.send, WAG_READS);
 
   async function offerChat(from: Dog, { name, owner }: DogProfile): Promise<void> {
     const names = { from: from.name, to: name, owner: owner.displayName };

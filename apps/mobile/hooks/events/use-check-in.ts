@@ -2,8 +2,8 @@ import type { InfiniteData } from '@tanstack/react-query';
 import { eventGuestEndpoints, type Guest, type Page } from '@wagabout/contract';
 import { useSession } from '@/hooks/app/use-session';
 import { useWrite } from '@/hooks/server/use-write';
+import { EVENT_READS } from '@/lib/cache/outdated-reads';
 import { keyOf } from '@/lib/cache/query-keys';
-import { EVENT_READS } from './event-reads';
 
 type Roster = InfiniteData<Page<Guest>>;
 

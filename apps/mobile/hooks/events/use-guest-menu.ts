@@ -5,8 +5,8 @@ import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
 import { useOpenChat } from '@/hooks/chat/use-open-chat';
 import { useWrite } from '@/hooks/server/use-write';
+import { EVENT_READS } from '@/lib/cache/outdated-reads';
 import type { MenuAction } from '@/stores/overlay-store';
-import { EVENT_READS } from './event-reads';
 
 /** Returns a function that opens a guest's menu, or nothing when there is nothing to see or do. */
 export function useGuestMenu(event: Event, guest: Guest): (() => Promise<void>) | undefined {

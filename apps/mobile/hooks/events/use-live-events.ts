@@ -1,7 +1,7 @@
 import { announcementEndpoints } from '@wagabout/contract';
 import { useFrame } from '@/hooks/server/use-frame';
 import { useRefresh } from '@/hooks/server/use-write';
-import { EVENT_READS } from './event-reads';
+import { EVENT_READS } from '@/lib/cache/outdated-reads';
 
 export function useLiveEvents(): void {
   const refresh = useRefresh();

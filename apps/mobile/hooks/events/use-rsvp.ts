@@ -5,8 +5,8 @@ import { useOverlays } from '@/hooks/app/use-overlays';
 import { useServices } from '@/hooks/app/use-services';
 import { useWrite } from '@/hooks/server/use-write';
 import { isRefusal } from '@/lib/api/api-error';
+import { EVENT_READS } from '@/lib/cache/outdated-reads';
 import { mayAttend } from '@/lib/events/event-facts';
-import { EVENT_READS } from './event-reads';
 import { useKeepEvent } from './use-event';
 
 export interface RsvpControls {

@@ -1,11 +1,12 @@
 import { StackActions } from '@react-navigation/native';
-import { eventEndpoints, invitationEndpoints } from '@wagabout/contract';
+import { invitationEndpoints } from '@wagabout/contract';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
 import { useOpenChat } from '@/hooks/chat/use-open-chat';
 import { useWrite } from '@/hooks/server/use-write';
+import { EVENT_READS } from '@/lib/cache/outdated-reads';
 import type { Destination } from '@/lib/notifications/destination';
 import type { Routes } from '@/lib/routes';
 
@@ -15,10 +16,7 @@ export function useOpenDestination(): (destination: Destination) => Promise<void
   const stack = useStack();
   const { toast } = useOverlays();
   const openChat = useOpenChat();
-  const acceptInvite = useWrite(invitationEndpoints.acceptLink, [
-    eventEndpoints.list,
-    eventEndpoints.get,
-  ]);
+  const acceptInvite = useWrite(invitationEndpoints.acceptLink, EVENT_READS);
 
   function show<Name extends keyof Routes>(name: Name, params: Routes[Name]): void {
     const top = stack.getState().routes.at(-1);

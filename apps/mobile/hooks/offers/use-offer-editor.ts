@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { useWrite } from '@/hooks/server/use-write';
+import { OFFER_READS } from '@/lib/cache/outdated-reads';
 import { offerFormSchema, toOfferForm, type OfferForm } from '@/lib/offer-form';
-
-const OFFER_READS = [offerEndpoints.managed, offerEndpoints.running];
 
 interface OfferEditor extends Editor<OfferForm, OfferFields> {
   remove(offer: Offer): Promise<void>;

@@ -2,9 +2,9 @@ import { accountEndpoints, partnerEndpoints, partnerFieldsSchema } from '@wagabo
 import type { Partner, PartnerFields } from '@wagabout/contract';
 import { useState } from 'react';
 import { z } from 'zod';
-import { EVENT_READS } from '@/hooks/events/event-reads';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { useWrite } from '@/hooks/server/use-write';
+import { EVENT_READS } from '@/lib/cache/outdated-reads';
 import { changedFields } from '@/lib/changed-fields';
 
 const schema = partnerFieldsSchema.extend({

@@ -9,7 +9,7 @@ import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { useWrite } from '@/hooks/server/use-write';
-import { PLACE_READS } from './place-reads';
+import { PLACE_READS } from '@/lib/cache/outdated-reads';
 import { useDuplicateCheck, type Duplicate } from './use-duplicate-check';
 
 const NEW_PLACE = { name: '', address: '', policy: '', amenities: [] };

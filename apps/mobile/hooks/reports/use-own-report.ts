@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
 import { useWrite } from '@/hooks/server/use-write';
+import { REPORT_READS } from '@/lib/cache/outdated-reads';
 import { formatDate } from '@/lib/format';
-import { REPORT_READS } from './use-reports';
 
 interface OwnReport {
   renew(): Promise<void>;

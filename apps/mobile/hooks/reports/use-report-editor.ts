@@ -10,9 +10,9 @@ import { useMyDogs } from '@/hooks/dogs/use-my-dogs';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { useOrigin } from '@/hooks/map/use-origin';
 import { useWrite } from '@/hooks/server/use-write';
+import { REPORT_READS } from '@/lib/cache/outdated-reads';
 import { blankReportForm, reportFormSchema, type ReportForm } from '@/lib/report-form';
 import { describeDog } from '@/lib/report-words';
-import { REPORT_READS } from './use-reports';
 
 export interface ReportEditor extends Editor<ReportForm, ReportFields> {
   type: ReportFields['type'];

@@ -5,9 +5,7 @@ import { useFrame } from '@/hooks/server/use-frame';
 import { usePagedRead, useRead, type PagedRead, type Read } from '@/hooks/server/use-read';
 import { useRefresh } from '@/hooks/server/use-write';
 import { isRefusal } from '@/lib/api/api-error';
-
-/** What a write to a report outdates. */
-export const REPORT_READS = [reportEndpoints.nearby, reportEndpoints.mine, reportEndpoints.get];
+import { REPORT_READS } from '@/lib/cache/outdated-reads';
 
 /** The owner's own reports, wherever they are, and then everyone else's nearby. */
 function useListedReports({ enabled }: { enabled: boolean }): PagedRead<Report> {

@@ -10,7 +10,7 @@ import { keyOf } from '@/lib/cache/query-keys';
 export function useRefresh(): (endpoints: Endpoint[]) => void {
   const queryClient = useQueryClient();
   return (endpoints) => {
-    for (const endpoint of endpoints) {
+    for (const endpoint of new Set(endpoints)) {
       const queryKey = keyOf(endpoint);
       // A first load that is under way would otherwise be kept, though it may predate the change.
       void queryClient

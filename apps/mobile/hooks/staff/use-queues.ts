@@ -2,9 +2,9 @@ import { moderationEndpoints, placeReviewEndpoints } from '@wagabout/contract';
 import type { FlaggedItem, PendingPlace, SuggestedEdit } from '@wagabout/contract';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/hooks/app/use-overlays';
-import { PLACE_READS } from '@/hooks/places/place-reads';
 import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
 import { useRefresh, useWrite } from '@/hooks/server/use-write';
+import { PLACE_READS } from '@/lib/cache/outdated-reads';
 
 type QueueOf<Item, Action extends string> = { queue: PagedRead<Item> } & Record<
   Action,

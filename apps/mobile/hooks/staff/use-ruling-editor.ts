@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { useWrite } from '@/hooks/server/use-write';
+import { RULING_READS } from '@/lib/cache/outdated-reads';
 import { outcomeOf, type RulingCase } from '@/lib/staff/ruling-case';
-import { RULING_READS } from './ruling-reads';
 
 export function useRulingEditor(subject: RulingCase): Editor<Ruling> {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
 import { useWrite } from '@/hooks/server/use-write';
-import { RULING_READS } from './ruling-reads';
+import { RULING_READS } from '@/lib/cache/outdated-reads';
 
 interface SuspendedOwners {
   owners: PagedRead<SuspendedOwner>;

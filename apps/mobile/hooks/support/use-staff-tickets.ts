@@ -1,4 +1,4 @@
-import { moderationEndpoints, ticketEndpoints, ticketReplySchema } from '@wagabout/contract';
+import { ticketEndpoints, ticketReplySchema } from '@wagabout/contract';
 import type { Ticket, TicketReply, TicketStatus } from '@wagabout/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +6,7 @@ import { useOverlays } from '@/hooks/app/use-overlays';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
 import { useWrite } from '@/hooks/server/use-write';
-
-const TICKET_READS = [ticketEndpoints.all, ticketEndpoints.mine, moderationEndpoints.counts];
+import { TICKET_READS } from '@/lib/cache/outdated-reads';
 
 interface StaffTickets {
   tickets: PagedRead<Ticket>;

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InviteeChooser } from '@/components/events/InviteeChooser';
 import { useOverlays } from '@/hooks/app/use-overlays';
-import { EVENT_READS } from '@/hooks/events/event-reads';
 import { useWrite } from '@/hooks/server/use-write';
+import { EVENT_READS } from '@/lib/cache/outdated-reads';
 import type { ScreenProps } from '@/lib/routes';
 
 export function InviteMoreScreen({ route, navigation }: ScreenProps<'InviteMore'>): ReactNode {
