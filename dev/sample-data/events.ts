@@ -1,4 +1,4 @@
-import { announce } from '@wagabout/api/events/announcements';
+import { announce } from '@wagabout/api/events/hosting/announcements';
 import { createEvent } from '@wagabout/api/events/hosting/hosting';
 import { checkGuestIn } from '@wagabout/api/events/guests/roster';
 import { answerEvent } from '@wagabout/api/events/guests/seats';

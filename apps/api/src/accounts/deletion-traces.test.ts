@@ -3,7 +3,13 @@ import { expect, test } from 'vitest';
 import { chatWith, newMessage } from '../testing/chat.ts';
 import { bodyOf } from '../testing/client.ts';
 import { finishJobs, giveRole } from '../testing/controls.ts';
-import { newEvent, newOfficialEvent, newPrivateEvent, rsvp } from '../testing/events.ts';
+import {
+  newCalendarCode,
+  newEvent,
+  newOfficialEvent,
+  newPrivateEvent,
+  rsvp,
+} from '../testing/events.ts';
 import { flagged, reinstate, suspend, uphold } from '../testing/moderation.ts';
 import { matchNames } from '../testing/nearby.ts';
 import { newOffer } from '../testing/offers.ts';
@@ -38,6 +44,7 @@ async function goOut(leaver, friend, staff) {
   bodyOf(await leaver.post(`/places/${place.id}/confirm`));
   bodyOf(await rsvp(friend, await newPrivateEvent(leaver, [friend]), 'going'));
   bodyOf(await rsvp(leaver, await newPrivateEvent(friend, [leaver]), 'going'));
+  await newCalendarCode(leaver, await newEvent(friend));
   await newFlag(friend, 'event', await newEvent(leaver), { reason: 'Zebulon never comes' });
 }
 

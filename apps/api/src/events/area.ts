@@ -8,12 +8,12 @@ import {
 import type { Area } from '../platform/area.ts';
 import { route } from '../platform/http/route.ts';
 import { timeZoneAt } from '../platform/time-zones.ts';
-import { announce, listAnnouncements } from './announcements.ts';
 import { getEvent } from './event-view.ts';
 import { inviteMore, listCandidates } from './guests/invitations.ts';
 import { acceptInviteLink, makeInviteLink, revokeInviteLink } from './guests/invite-links.ts';
 import { checkGuestIn, getRosterFile, listGuests } from './guests/roster.ts';
 import { answerEvent, removeGuest } from './guests/seats.ts';
+import { announce, listAnnouncements } from './hosting/announcements.ts';
 import { cancelEvent } from './hosting/cancelling.ts';
 import { editEvent } from './hosting/editing.ts';
 import { createEvent, hostAgain } from './hosting/hosting.ts';

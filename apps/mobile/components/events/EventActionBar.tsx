@@ -15,9 +15,6 @@ export function AnswerButtons({ event, rsvp }: Props): ReactNode {
   const { t } = useTranslation();
   const current = event.rsvp?.response;
   const responses = [current === 'waitlisted' ? current : 'going', 'maybe', 'no'] as const;
-  // An organizer's main action is in the bar below.
-  const suggested = event.canManage ? null : 'going';
-  const highlighted = responses.find((response) => response === current) ?? suggested;
 
   return (
     <ButtonRow>
@@ -25,7 +22,7 @@ export function AnswerButtons({ event, rsvp }: Props): ReactNode {
         <Button
           key={response}
           label={t(`events.rsvp.${response}`)}
-          variant={response === highlighted ? 'primary' : 'secondary'}
+          variant={response === current ? 'primary' : 'secondary'}
           icon={response === current ? 'checkmark' : undefined}
           selected={response === current}
           onPress={() => rsvp.answer(response)}

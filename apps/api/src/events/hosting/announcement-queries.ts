@@ -1,7 +1,7 @@
 import type { Insertable, Selectable } from 'kysely';
-import type { Database } from '../platform/database/connection.ts';
-import { newestFirst } from '../platform/database/newest-first.ts';
-import type { EventAnnouncements } from '../platform/database/tables.ts';
+import type { Database } from '../../platform/database/connection.ts';
+import { newestFirst } from '../../platform/database/newest-first.ts';
+import type { EventAnnouncements } from '../../platform/database/tables.ts';
 
 export type AnnouncementRow = Selectable<EventAnnouncements>;
 

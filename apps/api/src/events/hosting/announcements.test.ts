@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { allItems } from '../testing/client.ts';
-import { newEvent, newGuest } from '../testing/events.ts';
-import { noticesOf } from '../testing/notifications.ts';
-import { newOwner } from '../testing/owners.ts';
-import { serverForTests } from '../testing/server.ts';
+import { allItems } from '../../testing/client.ts';
+import { newEvent, newGuest } from '../../testing/events.ts';
+import { noticesOf } from '../../testing/notifications.ts';
+import { newOwner } from '../../testing/owners.ts';
+import { serverForTests } from '../../testing/server.ts';
 
 serverForTests();
 

@@ -1,15 +1,15 @@
 import type { Announcement, Page, PageQuery } from '@wagabout/contract';
-import type { Context } from '../platform/context.ts';
-import { toPage } from '../platform/database/paging.ts';
-import type { Viewer } from '../platform/viewer.ts';
-import { findEvent, withManagedEvent } from './access.ts';
+import type { Context } from '../../platform/context.ts';
+import { toPage } from '../../platform/database/paging.ts';
+import type { Viewer } from '../../platform/viewer.ts';
+import { findEvent, withManagedEvent } from '../access.ts';
+import { emitEventUpdated, tellAttendees } from '../notices.ts';
+import { recordIfOfficial } from '../official-record.ts';
 import {
   insertAnnouncement,
   selectAnnouncements,
   type AnnouncementRow,
 } from './announcement-queries.ts';
-import { emitEventUpdated, tellAttendees } from './notices.ts';
-import { recordIfOfficial } from './official-record.ts';
 
 function toAnnouncement({ id, text, createdAt }: AnnouncementRow): Announcement {
   return { id, text, createdAt: createdAt.toISOString() };
