@@ -1,9 +1,16 @@
-import { execFile } from 'node:child_process';
 import path from 'node:path';
-import { promisify } from 'node:util';
-import { deserialize } from 'node:v8';
-import type { Point } from '@wagabout/contract';
-import type { StreetAddress } from './street-address.ts';
+import { wordsOf, type Point } from '@wagabout/contract';
+import { once, uniqBy } from 'es-toolkit';
+import { cachedOutputOf } from './cached-output.ts';
+import { nameKey } from './spellings.ts';
+import { toStreetAddress, type StreetAddress } from './street-address.ts';
+
+/**
+ * The data packages hold the whole world, and a process never gives back the 300 MB that importing
+ * them takes. So this script picks out the United States in a process of its own.
+ */
+const US_DATA_SCRIPT = path.join(import.meta.dirname, 'print-us-data.ts');
+const CACHE_FOLDER = path.join(import.meta.dirname, '../../.cache');
 
 /** The middle of a town or a ZIP code, under the town's name. */
 export interface Locality extends Point {
@@ -28,24 +35,41 @@ export interface Gazetteer {
   addresses: StreetAddress[];
 }
 
-/**
- * The data packages hold the whole world, and a process never gives back the 300 MB that importing
- * them takes. So another process picks out the United States, and exits.
- */
-async function readGazetteer(): Promise<Gazetteer> {
-  const script = path.join(import.meta.dirname, 'write-gazetteer.ts');
-  const options = { encoding: 'buffer', maxBuffer: Infinity } as const;
-  const { stdout } = await promisify(execFile)(process.execPath, [script], options);
-  return deserialize(stdout) as Gazetteer;
+/** What the script prints. */
+export interface UsData {
+  /** Largest first. */
+  cities: Omit<Town, 'key'>[];
+  postcodes: [postcode: string, locality: Locality][];
+  stateNames: [code: string, name: string][];
+  addresses: { line: string; point: Point; town: string; state: string; postcode: string }[];
 }
 
-let gazetteer: Promise<Gazetteer> | undefined;
-
-/** The first use takes seconds, so call it before a transaction opens. A failure is not kept. */
-export function loadGazetteer(): Promise<Gazetteer> {
-  gazetteer ??= readGazetteer().catch((error: unknown) => {
-    gazetteer = undefined;
-    throw error;
-  });
-  return gazetteer;
+function toTown({ name, state, lat, lng }: Locality, population: number): Town {
+  return { name, state, lat, lng, population, key: nameKey(wordsOf(name)) };
 }
+
+function toGazetteer({ cities, postcodes, stateNames, addresses }: UsData): Gazetteer {
+  const towns = uniqBy(
+    [
+      ...cities.map((city) => toTown(city, city.population)),
+      ...postcodes.map(([, locality]) => toTown(locality, 0)),
+    ],
+    ({ key, state }) => `${key} ${state}`,
+  );
+  return {
+    towns,
+    townsByInitial: Map.groupBy(towns, ({ key }) => key.charAt(0)),
+    postcodes: new Map(postcodes),
+    stateNames: new Map(stateNames),
+    addresses: addresses.map(({ line, point, ...locality }) => ({
+      ...toStreetAddress(line, point),
+      ...locality,
+    })),
+  };
+}
+
+/** The server calls this before it listens, so no request has to wait for it. */
+export const loadGazetteer = once(async (): Promise<Gazetteer> => {
+  const json = await cachedOutputOf(US_DATA_SCRIPT, CACHE_FOLDER);
+  return toGazetteer(JSON.parse(json) as UsData);
+});
