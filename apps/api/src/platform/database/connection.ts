@@ -25,8 +25,8 @@ export function connect(url: string, silenceMs = 0): Connection {
     ...lostAfterSilence(url, silenceMs),
     Client: ImpatientClient,
     max: POOL_SIZE,
-    // One high cost estimate would have PostgreSQL spend 500 ms compiling a 2 ms query.
-    options: '-c jit=off',
+    // One high cost estimate would have PostgreSQL compile a 2 ms query, or fork workers for it.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
     types,
   });
   // A cut connection fails its own query. Left unheard, its error event would end the process.
