@@ -87,7 +87,7 @@ test.each([
     newStaff,
     'Owners reported this place, so it’s off the map until staff decide.',
   ],
-  ['an owner that it is gone', newOwner, 'This place isn’t on the map any more.'],
+  ['an owner that it is gone', newOwner, 'This place isn’t on the map anymore.'],
 ])('a place with three flags tells %s', async (_, newViewer, words) => {
   const place = await newPlace(await newOwner());
   for (let flags = 0; flags < 3; flags++) await newFlag(await newOwner(), 'place', place);

@@ -1,4 +1,4 @@
-import type { OwnerCard, Role } from '@wagabout/contract';
+import type { OwnerCard } from '@wagabout/contract';
 import { sql, type RawBuilder, type Selectable, type Updateable } from 'kysely';
 import type { Database } from '../platform/database/connection.ts';
 import type { Users } from '../platform/database/tables.ts';
@@ -48,21 +48,9 @@ export function clearLastPointsBefore(db: Database, cutoff: Date): Promise<UserR
     .execute();
 }
 
-/** Makes one owner's requests take turns, for a limit that counts their rows. */
+/** Locks the owner's row until the transaction ends, so that their requests take turns. */
 export async function lockUser(db: Database, userId: string): Promise<void> {
   await db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
-}
-
-export async function upsertPartner(db: Database, name: string, role: Role): Promise<string> {
-  const { id } = await db
-    .insertInto('partners')
-    .values({ name, isOperator: role === 'staff' })
-    .onConflict((conflict) =>
-      conflict.expression(sql`lower(name)`).doUpdateSet({ name: sql`partners.name` }),
-    )
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
 }
 
 /** The card of the owner whose id is in that column, or null when the column is. */

@@ -1,12 +1,16 @@
 import type { Account, AccountChanges, Point } from '@wagabout/contract';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { toPoint } from '../platform/database/geo.ts';
-import { signedOut } from '../platform/errors.ts';
+import { notFound, signedOut, type Refusal } from '../platform/errors.ts';
 import { timeZoneAt } from '../platform/time-zones.ts';
 import { isStaff, type Viewer } from '../platform/viewer.ts';
 import { requireDecentWords } from '../safety/word-filter.ts';
 import { selectAccount, updateUser, type AccountRow, type UserRow } from './account-queries.ts';
 import { originOf, refreshPublicPoint } from './origin.ts';
+
+export function ownerNotFound(): Refusal {
+  return notFound('This owner isn’t on Wagabout anymore.');
+}
 
 function onboardingStepOf(row: UserRow): Account['onboardingStep'] {
   if (row.displayName === '' || row.homeLat === null) return 'profile';

@@ -16,7 +16,7 @@ function recordsOf(userId: string): RawBuilder<string> {
   ))`;
 }
 
-export async function deleteFlagsAbout(db: Database, userId: string): Promise<void> {
+export async function deleteFlagsAboutOwner(db: Database, userId: string): Promise<void> {
   const hosted = db
     .selectFrom('events')
     .select('id')
@@ -26,8 +26,8 @@ export async function deleteFlagsAbout(db: Database, userId: string): Promise<vo
   await db.deleteFrom('flags').where('targetId', 'in', hosted).execute();
 }
 
-/** Also those that nobody else received, since their words were written for this owner. */
-export async function deleteNotificationsAbout(db: Database, userId: string): Promise<void> {
+/** Also deletes those that only this owner received, since their text may name the owner. */
+export async function deleteNotificationsAboutOwner(db: Database, userId: string): Promise<void> {
   const theirsAlone = sql<string>`(
     select notification_id from notification_recipients as theirs
     where user_id = ${userId} and not exists (
@@ -37,16 +37,6 @@ export async function deleteNotificationsAbout(db: Database, userId: string): Pr
   )`;
   await db.deleteFrom('notifications').where('subjectId', '=', recordsOf(userId)).execute();
   await db.deleteFrom('notifications').where('id', 'in', theirsAlone).execute();
-}
-
-/** Those whose other member is gone already, which nobody could read again. */
-export async function deleteConversationsLeftTo(db: Database, userId: string): Promise<void> {
-  const left = db
-    .selectFrom('conversationMembers')
-    .select('conversationId')
-    .where('userId', '=', userId)
-    .where('otherUserId', 'is', null);
-  await db.deleteFrom('conversations').where('id', 'in', left).execute();
 }
 
 export async function detachImagesSentBy(db: Database, userId: string): Promise<void> {

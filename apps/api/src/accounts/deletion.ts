@@ -6,9 +6,8 @@ import { isAnyOf } from '../platform/database/expressions.ts';
 import { publish, sessionEndedBroadcast } from '../platform/sockets/broadcast.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import {
-  deleteConversationsLeftTo,
-  deleteFlagsAbout,
-  deleteNotificationsAbout,
+  deleteFlagsAboutOwner,
+  deleteNotificationsAboutOwner,
   deleteUser,
   detachImagesSentBy,
   lockDeletions,
@@ -20,9 +19,8 @@ export function deleteAccount(context: Context, { id: userId }: Viewer): Promise
     const { db } = context;
     await lockDeletions(db);
     await withdrawFromEvents(context, userId);
-    await deleteFlagsAbout(db, userId);
-    await deleteNotificationsAbout(db, userId);
-    await deleteConversationsLeftTo(db, userId);
+    await deleteFlagsAboutOwner(db, userId);
+    await deleteNotificationsAboutOwner(db, userId);
     await detachImagesSentBy(db, userId);
 
     const photoKeys = await selectUploadedKeys(db, userId);

@@ -1,7 +1,8 @@
 import type { Role } from '@wagabout/contract';
+import { upsertPartner } from '../partners/partner-queries.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { invalid, notFound } from '../platform/errors.ts';
-import { updateUser, upsertPartner } from './account-queries.ts';
+import { updateUser } from './account-queries.ts';
 
 const OPERATOR_NAME = 'Wagabout';
 
@@ -9,7 +10,7 @@ export function isOperatorName(name: string): boolean {
   return name.toLowerCase() === OPERATOR_NAME.toLowerCase();
 }
 
-function organisationNameFor(role: Role, partnerName = ''): string | undefined {
+function organizationNameFor(role: Role, partnerName = ''): string | undefined {
   if (role === 'owner') return undefined;
   if (role === 'staff') return OPERATOR_NAME;
 
@@ -28,7 +29,7 @@ export function grantRole(
   partnerName?: string,
 ): Promise<void> {
   return inTransaction(context, async ({ db }) => {
-    const name = organisationNameFor(role, partnerName);
+    const name = organizationNameFor(role, partnerName);
     const partnerId = name ? await upsertPartner(db, name, role) : null;
     const user = await updateUser(db, userId, { role, partnerId });
     if (!user) throw notFound('No account has this id.');

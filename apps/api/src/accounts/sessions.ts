@@ -49,7 +49,7 @@ export async function authenticate(
   const session = token ? await selectSession(db, hashToken(token)) : undefined;
   if (!session || session.lastUsedAt <= subDays(now, SESSION_IDLE_DAYS)) throw signedOut();
 
-  // At most one write an hour, so that reads stay reads.
+  // At most once an hour, so that most requests write nothing.
   if (session.lastUsedAt < subHours(now, 1)) await touchSession(db, session.sessionId, now);
   return { ...session, origin: originOf(session, now) };
 }

@@ -1,8 +1,9 @@
 import type { Conversation, Page, PageQuery } from '@wagabout/contract';
 import { lockUser, selectAccount } from '../accounts/account-queries.ts';
+import { ownerNotFound } from '../accounts/accounts.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { toPage } from '../platform/database/paging.ts';
-import { invalid, notFound } from '../platform/errors.ts';
+import { invalid, notFound, type Refusal } from '../platform/errors.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import { ownerUnavailable, requireNoBlock } from '../safety/block-rule.ts';
 import {
@@ -13,6 +14,10 @@ import {
   type ConversationRow,
 } from './conversation-queries.ts';
 import { toMessage } from './message-view.ts';
+
+export function conversationNotFound(): Refusal {
+  return notFound('This chat isn’t available.');
+}
 
 function toConversation(row: ConversationRow): Conversation {
   const { id, userId, otherOwner, unreadCount } = row;
@@ -33,7 +38,7 @@ export async function getConversation(
   id: string,
 ): Promise<Conversation> {
   const row = await selectConversation(db, viewer.id, id);
-  if (!row) throw notFound('This chat isn’t available.');
+  if (!row) throw conversationNotFound();
   if (!row.isUnblocked) throw ownerUnavailable();
   return toConversation(row);
 }
@@ -55,7 +60,7 @@ function startConversation(context: Context, viewer: Viewer, otherId: string): P
     if (startedMeanwhile) return startedMeanwhile;
 
     const other = await selectAccount(db, otherId);
-    if (!other) throw notFound('This owner isn’t available.');
+    if (!other) throw ownerNotFound();
     if (other.suspensionReason !== null) throw ownerUnavailable();
     await requireNoBlock(db, viewer.id, otherId);
     await rateLimiter.count('conversations', viewer.id);

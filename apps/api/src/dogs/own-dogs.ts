@@ -37,7 +37,7 @@ export async function listOwnDogs({ db }: Context, viewer: Viewer): Promise<Page
 export function addDog(context: Context, viewer: Viewer, fields: DogFields): Promise<Dog> {
   return inTransaction(context, async (context) => {
     const { db, clock } = context;
-    // This also locks the owner's row, so two requests cannot both take the last place.
+    // This also locks the owner's row, so two requests cannot both pass the limit.
     if (!(await updateUser(db, viewer.id, { hasAddedDog: true }))) throw signedOut();
     await checkFields(context, viewer, fields);
     const dogs = await selectDogsOf(db, viewer.id);
@@ -64,4 +64,9 @@ export function editDog(
 
 export async function removeDog({ db }: Context, viewer: Viewer, id: string): Promise<void> {
   if (!(await deleteOwnDog(db, viewer.id, id))) throw dogNotFound();
+}
+
+export async function areOwnDogs({ db }: Context, viewer: Viewer, ids: string[]): Promise<boolean> {
+  const ownDogs = await selectDogsOf(db, viewer.id);
+  return ids.every((id) => ownDogs.some((dog) => dog.id === id));
 }

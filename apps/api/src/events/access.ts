@@ -1,7 +1,6 @@
-import { canActFor } from '../partners/partners.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { forbidden, notFound, type Refusal } from '../platform/errors.ts';
-import type { Viewer } from '../platform/viewer.ts';
+import { canActFor, type Viewer } from '../platform/viewer.ts';
 import { lockEvent, type EventRow } from './event-queries.ts';
 import { selectEventView, type EventView } from './event-view-queries.ts';
 

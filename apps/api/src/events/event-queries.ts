@@ -1,6 +1,6 @@
 import { sql, type Insertable, type RawBuilder, type Selectable, type Updateable } from 'kysely';
 import type { Database } from '../platform/database/connection.ts';
-import type { Events, Places } from '../platform/database/tables.ts';
+import type { Events } from '../platform/database/tables.ts';
 
 export type EventRow = Selectable<Events>;
 export type PublicEventRow = EventRow & { partnerName: string | null };
@@ -93,17 +93,5 @@ export function takeDueReminder(
     .where('id', '=', due)
     .returningAll()
     .returning(isStanding.as('isStanding'))
-    .executeTakeFirst();
-}
-
-export function selectListedPlace(
-  db: Database,
-  id: string,
-): Promise<Pick<Selectable<Places>, 'name' | 'address' | 'lat' | 'lng'> | undefined> {
-  return db
-    .selectFrom('places')
-    .select(['name', 'address', 'lat', 'lng'])
-    .where('id', '=', id)
-    .where('listed', '=', true)
     .executeTakeFirst();
 }

@@ -44,7 +44,7 @@ export function organizedList(now: Date, viewer: Viewer, when: OrganizedQuery['w
     : { where: sql`not ${isScheduled(now)} and ${isTheirs}`, sortKey: latestFirst };
 }
 
-/** More seconds than lie between any two dates. */
+/** Shifts a sort key into another section. It is more seconds than lie between any two dates. */
 const SECTION_GAP = 1e12;
 
 /** Invitations come first, then what is upcoming, then what is over. */

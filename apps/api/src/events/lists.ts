@@ -10,7 +10,7 @@ import { selectEventViews, type EventList } from './event-view-queries.ts';
 import { toEvent } from './event-view.ts';
 import { discoverList, mineList, organizedList, partnerList, placeList } from './list-queries.ts';
 
-const cursorSchema = z.tuple([z.number(), idSchema]);
+const sortKeySchema = z.tuple([z.number(), idSchema]);
 
 async function readPage(
   context: Context,
@@ -22,7 +22,7 @@ async function readPage(
     context.db,
     viewer.id,
     list,
-    readCursor(cursorSchema, cursor),
+    readCursor(sortKeySchema, cursor),
   );
   return toPage(
     rows,

@@ -1,11 +1,12 @@
 import { guestResponseSchema, type GuestResponse } from '@wagabout/contract';
 import { union } from 'es-toolkit';
 import { notify, type Notice } from '../notifications/notify.ts';
+import { selectStaffIds } from '../partners/partner-queries.ts';
 import type { Context } from '../platform/context.ts';
 import { emit } from '../platform/sockets/broadcast.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import type { EventRow } from './event-queries.ts';
-import { selectGuestIds, selectManagerIds } from './guests/guest-queries.ts';
+import { selectGuestIds } from './guests/guest-queries.ts';
 
 type EventNotice = Pick<Notice, 'kind' | 'title' | 'body' | 'actorId'>;
 
@@ -40,14 +41,19 @@ export async function tellAttendees(
   await notifyOfEvent(context, event, to, { ...notice, actorId: actorIdOf(viewer, event) });
 }
 
-/** Has the phones of its host or organizers, and of any others named, read the event again. */
+async function managerIdsOf({ db }: Context, { partnerId, hostId }: EventRow): Promise<string[]> {
+  if (partnerId) return selectStaffIds(db, partnerId);
+  return hostId ? [hostId] : [];
+}
+
+/** Tells the phones of its host or organizers, and of any others named, to read the event again. */
 export async function emitToManagers(
-  { db }: Context,
+  context: Context,
   event: EventRow,
   otherIds: string[] = [],
 ): Promise<void> {
-  const userIds = union(await selectManagerIds(db, event), otherIds);
-  await emit(db, userIds, { type: 'event.updated', data: { eventId: event.id } });
+  const userIds = union(await managerIdsOf(context, event), otherIds);
+  await emit(context.db, userIds, { type: 'event.updated', data: { eventId: event.id } });
 }
 
 /** The same, for a change that its guests can see too. */

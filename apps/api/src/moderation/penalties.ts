@@ -1,8 +1,9 @@
 import type { FlagTargetType, StaffActionKind } from '@wagabout/contract';
-import { sql } from 'kysely';
+import { compact } from 'es-toolkit';
 import { takeDownDog } from '../dogs/take-down.ts';
 import { takeDownEvent } from '../events/removals/take-down.ts';
 import { notify } from '../notifications/notify.ts';
+import { selectStaffIds } from '../partners/partner-queries.ts';
 import { takeDownPlace } from '../places/take-down.ts';
 import type { Context } from '../platform/context.ts';
 import type { Viewer } from '../platform/viewer.ts';
@@ -51,7 +52,7 @@ export async function penalize(
   const penalty = PENALTIES[target.targetType];
   await penalty.takeDown?.(context, target.id);
   await notify(context, {
-    to: authorId ? [authorId] : sql`users.partner_id = ${partnerId}`,
+    to: partnerId ? await selectStaffIds(context.db, partnerId) : compact([authorId]),
     kind: 'moderation',
     title: penalty.headline(title),
     body: reason,

@@ -3,7 +3,7 @@ import type { FlagTarget, OwnerCard, QueuedFlag, WaitingCounts } from '@wagabout
 import { sql, type RawBuilder } from 'kysely';
 import { ownerCardOf } from '../accounts/account-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
-import { PAGE_LIMIT } from '../platform/database/paging.ts';
+import { PAGE_LIMIT, type TimeKey } from '../platform/database/paging.ts';
 import { isOperator, type Viewer } from '../platform/viewer.ts';
 import { isOwnCase, targets, type Case } from './target-queries.ts';
 
@@ -71,7 +71,7 @@ export async function selectFlagged(
   db: Database,
   viewer: Viewer,
   now: Date,
-  after: [createdAt: string, flagId: string] | undefined,
+  after: TimeKey | undefined,
 ): Promise<FlaggedRow[]> {
   const { rows } = await sql<FlaggedRow>`
     select target.*, ${ownerCardOf('target.authorId')} as author,

@@ -1,14 +1,10 @@
-import { idSchema, instantSchema } from '@wagabout/contract';
 import type { FlaggedItem, Page, PageQuery, WaitingCounts } from '@wagabout/contract';
-import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
-import { readCursor, toPage } from '../platform/database/paging.ts';
+import { readTimeCursor, toPage } from '../platform/database/paging.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import { selectFlagged, selectWaitingCounts, type FlaggedRow } from './queue-queries.ts';
 import { whyNotUphold } from './rulings.ts';
 import { canSuspend } from './suspensions.ts';
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 function toFlaggedItem(viewer: Viewer, row: FlaggedRow): FlaggedItem {
   return {
@@ -30,7 +26,7 @@ export async function listFlagged(
   { cursor }: PageQuery,
 ): Promise<Page<FlaggedItem>> {
   return toPage(
-    await selectFlagged(db, viewer, clock.now(), readCursor(sortKeySchema, cursor)),
+    await selectFlagged(db, viewer, clock.now(), readTimeCursor(cursor)),
     (row) => toFlaggedItem(viewer, row),
     (row) => [row.firstFlaggedAt, row.firstFlagId],
   );

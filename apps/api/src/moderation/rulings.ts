@@ -1,9 +1,9 @@
 import type { FlagTarget, PlaceRemoval, Ruling } from '@wagabout/contract';
-import { canActFor } from '../partners/partners.ts';
+import { placeNotFound } from '../places/places.ts';
 import { requireStatus } from '../places/review.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { conflict, forbidden, invalid, notFound } from '../platform/errors.ts';
-import { isOperator, type Viewer } from '../platform/viewer.ts';
+import { canActFor, isOperator, type Viewer } from '../platform/viewer.ts';
 import { penalize } from './penalties.ts';
 import { closeFlags, wasEverFlagged } from './queue-queries.ts';
 import { recordStaffAction } from './staff-actions.ts';
@@ -85,7 +85,7 @@ export function removePlace(
 ): Promise<void> {
   return inTransaction(context, async (context) => {
     const place = await lockTarget(context.db, viewer, { targetType: 'place', id });
-    if (!place) throw notFound('This place isn’t on the map.');
+    if (!place) throw placeNotFound();
     const flags = await closeFlags(context.db, viewer, place, 'actioned');
     if (flags.length > 0 && place.isOwnCase) throw forbidden(OWN_CASE);
     await requireStatus(context, viewer, id, status);

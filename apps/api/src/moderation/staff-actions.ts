@@ -1,8 +1,7 @@
 import type { Page, PageQuery, StaffAction, StaffActionKind } from '@wagabout/contract';
-import { invariant } from 'es-toolkit';
 import type { Context } from '../platform/context.ts';
 import { toPage } from '../platform/database/paging.ts';
-import type { Viewer } from '../platform/viewer.ts';
+import { partnerIdOf, type Viewer } from '../platform/viewer.ts';
 import { insertStaffAction, selectStaffActions } from './staff-action-queries.ts';
 
 interface ActionDetails {
@@ -16,12 +15,12 @@ interface ActionDetails {
 /** Call it inside the transaction that makes the change. */
 export async function recordStaffAction(
   { db, clock }: Context,
-  { id: actorId, partnerId }: Viewer,
+  viewer: Viewer,
   kind: StaffActionKind,
   details: ActionDetails,
 ): Promise<void> {
-  invariant(partnerId, 'Staff always act for an organization.');
-  await insertStaffAction(db, { ...details, kind, actorId, partnerId, createdAt: clock.now() });
+  const actor = { actorId: viewer.id, partnerId: partnerIdOf(viewer) };
+  await insertStaffAction(db, { ...details, ...actor, kind, createdAt: clock.now() });
 }
 
 export async function listStaffActions(

@@ -18,7 +18,3 @@ export function selectSuspended(db: Database, cursor: string | undefined): Promi
   const query = db.selectFrom(suspended.as('suspended')).selectAll();
   return newestFirst(query, ['suspendedAt', 'id'], cursor).execute();
 }
-
-export async function deleteNotificationsFrom(db: Database, actorId: string): Promise<void> {
-  await db.deleteFrom('notifications').where('actorId', '=', actorId).execute();
-}

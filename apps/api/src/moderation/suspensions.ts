@@ -1,15 +1,17 @@
 import type { Page, PageQuery, Role, SuspendedOwner } from '@wagabout/contract';
 import { lockUser, selectAccount, updateUser, type UserRow } from '../accounts/account-queries.ts';
+import { ownerNotFound } from '../accounts/accounts.ts';
 import { holdEventsOf, resumeEventsOf } from '../events/removals/holds.ts';
+import { deleteNotificationsFrom } from '../notifications/notification-queries.ts';
 import { notify } from '../notifications/notify.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { toPage } from '../platform/database/paging.ts';
-import { conflict, forbidden, notFound } from '../platform/errors.ts';
+import { conflict, forbidden } from '../platform/errors.ts';
 import { publish, sessionEndedBroadcast } from '../platform/sockets/broadcast.ts';
 import { isOperator, type Viewer } from '../platform/viewer.ts';
 import { closeFlags } from './queue-queries.ts';
 import { recordStaffAction } from './staff-actions.ts';
-import { deleteNotificationsFrom, selectSuspended } from './suspension-queries.ts';
+import { selectSuspended } from './suspension-queries.ts';
 
 /** Operator staff must lose the role first, so that one of them cannot lock out the rest. */
 export function canSuspend(viewer: Viewer, role: Role | null): boolean {
@@ -19,7 +21,7 @@ export function canSuspend(viewer: Viewer, role: Role | null): boolean {
 async function lockOwner({ db }: Context, id: string): Promise<UserRow> {
   await lockUser(db, id);
   const owner = await selectAccount(db, id);
-  if (!owner) throw notFound('This owner isn’t on Wagabout anymore.');
+  if (!owner) throw ownerNotFound();
   return owner;
 }
 

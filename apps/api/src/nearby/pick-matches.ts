@@ -42,7 +42,7 @@ export async function pickMatches(
     return rows.map((row) => row.id);
   }
 
-  // An owner with no candidates comes here on every request, so they are spared the full search.
+  // An empty pick is not stored and so repeats on every request. This keeps it to one search.
   const [anyCandidate] = await find({ except: [] }, 1);
   if (!anyCandidate) return [];
 

@@ -8,7 +8,7 @@ import { noBlockBetween } from '../safety/block-rule.ts';
 
 export type NotificationRow = Selectable<Notifications>;
 
-/** A lost dog matters more than a quarrel. */
+/** Lost and found alerts reach even owners who have blocked each other. */
 export const KIND_THAT_CROSSES_BLOCKS = 'alert';
 
 export async function insertNotification(
@@ -71,4 +71,12 @@ export async function deleteNotificationsAbout(
     .where('kind', '=', kind)
     .where('subjectId', '=', subjectId)
     .execute();
+}
+
+export async function deleteNotificationsFrom(db: Database, actorId: string): Promise<void> {
+  await db.deleteFrom('notifications').where('actorId', '=', actorId).execute();
+}
+
+export async function deleteNotificationsBefore(db: Database, cutoff: Date): Promise<void> {
+  await db.deleteFrom('notifications').where('createdAt', '<', cutoff).execute();
 }

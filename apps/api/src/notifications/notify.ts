@@ -22,7 +22,7 @@ export interface Notice {
   actorId?: string;
 }
 
-/** Past this many recipients, a broadcast leaves each process to look up its own. */
+/** A broadcast lists at most this many ids. With more, each process looks its recipients up. */
 const MAX_RECIPIENTS_NAMED = 100;
 
 export function toNotification(row: NotificationRow, readAt: Date | null): Notification {

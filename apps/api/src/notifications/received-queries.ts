@@ -95,7 +95,3 @@ export async function updateShown(
     .where('shownAt', 'is', null)
     .execute();
 }
-
-export async function deleteNotificationsBefore(db: Database, cutoff: Date): Promise<void> {
-  await db.deleteFrom('notifications').where('createdAt', '<', cutoff).execute();
-}

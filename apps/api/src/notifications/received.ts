@@ -6,9 +6,9 @@ import { PAGE_SIZE, toPage } from '../platform/database/paging.ts';
 import type { Job } from '../platform/jobs/job.ts';
 import { emit } from '../platform/sockets/broadcast.ts';
 import type { Viewer } from '../platform/viewer.ts';
+import { deleteNotificationsBefore } from './notification-queries.ts';
 import { toNotification } from './notify.ts';
 import {
-  deleteNotificationsBefore,
   selectReceived,
   selectUnreadCount,
   updateReadThrough,

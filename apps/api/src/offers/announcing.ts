@@ -1,12 +1,8 @@
-import { sql } from 'kysely';
 import { deleteNotificationsAbout } from '../notifications/notification-queries.ts';
 import { notify } from '../notifications/notify.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { EVERY_MINUTE, type Job } from '../platform/jobs/job.ts';
-import { markOffersAnnounced, updateOffer } from './offer-queries.ts';
-
-/** `notify` leaves out those who have not turned offers on. */
-const EVERY_OWNER = sql<boolean>`true`;
+import { EVERY_OWNER, markOffersAnnounced, updateOffer } from './offer-queries.ts';
 
 /** Each new offer queues it. The schedule catches those that start later. */
 export const announceOffersJob: Job = {

@@ -10,6 +10,9 @@ const partnerName = sql<string>`(select name from partners where id = offers.par
   'partnerName',
 );
 
+/** `notify` leaves out those who have not turned offers on. */
+export const EVERY_OWNER = sql<boolean>`true`;
+
 export function isRunning(now: Date): RawBuilder<boolean> {
   return sql<boolean>`(starts_at <= ${now} and ends_at > ${now})`;
 }
@@ -27,18 +30,8 @@ export function selectOffers(
   return newestFirst(offers, ['startsAt', 'id'], cursor).execute();
 }
 
-export function lockOffer(
-  db: Database,
-  viewer: Viewer,
-  id: string,
-): Promise<(Selectable<Offers> & { mayEdit: boolean }) | undefined> {
-  return db
-    .selectFrom('offers')
-    .selectAll()
-    .select(isManagedBy(viewer).as('mayEdit'))
-    .where('id', '=', id)
-    .forUpdate()
-    .executeTakeFirst();
+export function lockOffer(db: Database, id: string): Promise<Selectable<Offers> | undefined> {
+  return db.selectFrom('offers').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
 }
 
 export function insertOffer(db: Database, offer: Insertable<Offers>): Promise<OfferRow> {

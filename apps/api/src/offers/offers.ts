@@ -1,12 +1,11 @@
 import type { Offer, OfferFields, Page, PageQuery } from '@wagabout/contract';
 import { isAfter } from 'date-fns/isAfter';
-import { invariant } from 'es-toolkit';
 import { recordStaffAction } from '../moderation/staff-actions.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { toPage } from '../platform/database/paging.ts';
 import { forbidden, invalid, notFound } from '../platform/errors.ts';
 import { enqueue } from '../platform/jobs/job.ts';
-import type { Viewer } from '../platform/viewer.ts';
+import { canActFor, partnerIdOf, type Viewer } from '../platform/viewer.ts';
 import { announceOffersJob, withdrawAnnouncement } from './announcing.ts';
 import {
   deleteOffer,
@@ -57,9 +56,11 @@ async function lockManagedOffer(
   viewer: Viewer,
   id: string,
 ): Promise<Period & { title: string }> {
-  const offer = await lockOffer(db, viewer, id);
+  const offer = await lockOffer(db, id);
   if (!offer) throw notFound('This offer was deleted.');
-  if (!offer.mayEdit) throw forbidden('This offer belongs to another organization.');
+  if (!canActFor(viewer, offer.partnerId)) {
+    throw forbidden('This offer belongs to another organization.');
+  }
   return offer;
 }
 
@@ -82,12 +83,11 @@ export async function listManagedOffers(
 export function addOffer(context: Context, viewer: Viewer, fields: OfferFields): Promise<Offer> {
   return inTransaction(context, async (context) => {
     const { db, clock } = context;
-    invariant(viewer.partnerId, 'Staff always act for an organization.');
     requireEndAfterStart(fields);
 
     const row = await insertOffer(db, {
       ...fields,
-      partnerId: viewer.partnerId,
+      partnerId: partnerIdOf(viewer),
       createdBy: viewer.id,
     });
     await recordStaffAction(context, viewer, 'offer_added', { title: row.title });

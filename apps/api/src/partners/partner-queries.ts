@@ -1,4 +1,4 @@
-import type { PartnerCard } from '@wagabout/contract';
+import type { PartnerCard, Role } from '@wagabout/contract';
 import { sql, type RawBuilder, type Selectable, type Updateable } from 'kysely';
 import type { Database } from '../platform/database/connection.ts';
 import type { Partners } from '../platform/database/tables.ts';
@@ -17,6 +17,27 @@ export async function isNameOfAnother(db: Database, id: string, name: string): P
     .where('id', '<>', id)
     .executeTakeFirst();
   return other !== undefined;
+}
+
+export async function selectStaffIds(db: Database, partnerId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('users')
+    .select('id')
+    .where('partnerId', '=', partnerId)
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export async function upsertPartner(db: Database, name: string, role: Role): Promise<string> {
+  const { id } = await db
+    .insertInto('partners')
+    .values({ name, isOperator: role === 'staff' })
+    .onConflict((conflict) =>
+      conflict.expression(sql`lower(name)`).doUpdateSet({ name: sql`partners.name` }),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
 }
 
 export async function updatePartner(

@@ -4,14 +4,9 @@ import { recordStaffAction } from '../moderation/staff-actions.ts';
 import { requireOwnPhotos } from '../photos/photos.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { forbidden, invalid, notFound } from '../platform/errors.ts';
-import { isOperator, type Viewer } from '../platform/viewer.ts';
+import { canActFor, isOperator, type Viewer } from '../platform/viewer.ts';
 import { requireDecentWords } from '../safety/word-filter.ts';
 import { isNameOfAnother, selectPartner, updatePartner } from './partner-queries.ts';
-
-/** A partner's own staff act for it, and so do Wagabout's. */
-export function canActFor(viewer: Viewer, partnerId: string): boolean {
-  return isOperator(viewer) || viewer.partnerId === partnerId;
-}
 
 export async function getPartner({ db }: Context, viewer: Viewer, id: string): Promise<Partner> {
   const row = await selectPartner(db, id);

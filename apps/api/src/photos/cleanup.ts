@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import type { Expression, SqlBool } from 'kysely';
 import { inTransaction, type Context } from '../platform/context.ts';
 import type { Database } from '../platform/database/connection.ts';
-import { EVERY_MINUTE, enqueue, type Job } from '../platform/jobs/job.ts';
+import { EVERY_MINUTE, enqueue, repeatUntilDone, type Job } from '../platform/jobs/job.ts';
 import { PHOTO_SIZES, fileNameOf } from './file-names.ts';
 import { discardUnusedPhotos, takeDiscardedKeys, uploadedBefore } from './photo-queries.ts';
 
@@ -21,10 +21,7 @@ async function removeSomeFiles({ db, media }: Context): Promise<boolean> {
 export const removePhotoFilesJob: Job = {
   name: 'remove-photo-files',
   schedule: EVERY_MINUTE,
-  async run(context) {
-    let mayBeMore = true;
-    while (mayBeMore) mayBeMore = await inTransaction(context, removeSomeFiles);
-  },
+  run: (context) => repeatUntilDone(context, removeSomeFiles),
 };
 
 /** Of these photos, deletes the ones that no record shows. Call it inside a transaction. */

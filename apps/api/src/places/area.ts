@@ -11,7 +11,7 @@ import { getMap } from './map.ts';
 import { listNearest } from './nearest.ts';
 import { addPlace, confirmPlace, editPlace, getPlace } from './places.ts';
 import { listPendingPlaces, verifyPlace } from './review.ts';
-import { renderPlacePage } from './share-page.ts';
+import { getPlacePage } from './share-page.ts';
 import { acceptEdit, declineEdit, listSuggestedEdits, suggestEdit } from './suggested-edits.ts';
 
 export const placesArea: Area = {
@@ -35,7 +35,7 @@ export const placesArea: Area = {
     route(placeEndpoints.suggestEdit, ({ context, viewer, params, body }) =>
       suggestEdit(context, viewer, params.id, body),
     ),
-    route(placeEndpoints.sharePage, ({ context, params }) => renderPlacePage(context, params.id)),
+    route(placeEndpoints.sharePage, ({ context, params }) => getPlacePage(context, params.id)),
 
     route(placeReviewEndpoints.pending, ({ context, query }) => listPendingPlaces(context, query)),
     route(placeReviewEndpoints.verify, ({ context, viewer, params }) =>

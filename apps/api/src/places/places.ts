@@ -4,7 +4,7 @@ import { isEqual } from 'es-toolkit';
 import { loadGazetteer, type Gazetteer } from '../geocoding/gazetteer.ts';
 import { recordStaffAction } from '../moderation/staff-actions.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
-import { conflict, forbidden, notFound } from '../platform/errors.ts';
+import { conflict, forbidden, notFound, type Refusal } from '../platform/errors.ts';
 import { isStaff, type Viewer } from '../platform/viewer.ts';
 import { requireDecentWords } from '../safety/word-filter.ts';
 import {
@@ -23,9 +23,13 @@ import { toPlace, toPlaceColumns } from './place-rows.ts';
 
 const DAYS_BETWEEN_CONFIRMATIONS = 30;
 
+export function placeNotFound(): Refusal {
+  return notFound('This place isn’t on the map anymore.');
+}
+
 export function requireVisible(viewer: Viewer, row: PlaceRow | undefined): PlaceRow {
   if (row && (row.listed || isStaff(viewer))) return row;
-  throw notFound('This place isn’t on the map any more.');
+  throw placeNotFound();
 }
 
 function canEdit(viewer: Viewer, row: PlaceRow): boolean {

@@ -16,7 +16,7 @@ const AMENITY_LABELS: Record<Amenity, string> = {
   waste_bags: 'Waste bags',
 };
 
-export async function renderPlacePage({ db, settings }: Context, id: string): Promise<FileReply> {
+export async function getPlacePage({ db, settings }: Context, id: string): Promise<FileReply> {
   const row = idSchema.safeParse(id).success ? await selectPlace(db, id) : undefined;
   if (!row?.listed) {
     return renderNotice(settings, {

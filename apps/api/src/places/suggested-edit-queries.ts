@@ -2,7 +2,7 @@ import type { OwnerCard } from '@wagabout/contract';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import { ownerCardOf } from '../accounts/account-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
-import { PAGE_LIMIT } from '../platform/database/paging.ts';
+import { PAGE_LIMIT, type TimeKey } from '../platform/database/paging.ts';
 import type { SuggestedEditStatus, SuggestedEdits } from '../platform/database/tables.ts';
 import type { PlaceRow } from './place-queries.ts';
 
@@ -40,7 +40,7 @@ export async function closeOpenEdits(
 
 export function selectOpenEdits(
   db: Database,
-  after: [createdAt: string, id: string] | undefined,
+  after: TimeKey | undefined,
 ): Promise<QueuedEditRow[]> {
   const query = db
     .selectFrom('suggestedEdits as edits')

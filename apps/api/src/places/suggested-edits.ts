@@ -1,4 +1,3 @@
-import { idSchema, instantSchema } from '@wagabout/contract';
 import type {
   Page,
   PageQuery,
@@ -7,12 +6,11 @@ import type {
   SuggestedEditFields,
 } from '@wagabout/contract';
 import { isEqual } from 'es-toolkit';
-import { z } from 'zod';
 import { loadGazetteer } from '../geocoding/gazetteer.ts';
 import { recordStaffAction } from '../moderation/staff-actions.ts';
 import { notify } from '../notifications/notify.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
-import { readCursor, toPage } from '../platform/database/paging.ts';
+import { readTimeCursor, toPage } from '../platform/database/paging.ts';
 import { conflict, invalid, notFound } from '../platform/errors.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import { lockPlace, type PlaceRow } from './place-queries.ts';
@@ -26,8 +24,6 @@ import {
   type EditRow,
   type QueuedEditRow,
 } from './suggested-edit-queries.ts';
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 function ifChanged<Value>(current: Value, suggested: Value | undefined): Value | null {
   return suggested === undefined || isEqual(current, suggested) ? null : suggested;
@@ -78,7 +74,7 @@ export async function listSuggestedEdits(
   { db }: Context,
   { cursor }: PageQuery,
 ): Promise<Page<SuggestedEdit>> {
-  const rows = await selectOpenEdits(db, readCursor(sortKeySchema, cursor));
+  const rows = await selectOpenEdits(db, readTimeCursor(cursor));
   return toPage(rows, toSuggestedEdit, (row) => [row.suggestedAt, row.editId]);
 }
 
@@ -90,7 +86,7 @@ async function settleEdit(
 ): Promise<{ edit: EditRow; place: PlaceRow }> {
   const { db } = context;
   const edit = await selectEdit(db, id);
-  if (!edit) throw notFound('This suggestion isn’t here any more.');
+  if (!edit) throw notFound('This suggestion isn’t here anymore.');
   const place = requireVisible(viewer, await lockPlace(db, edit.placeId));
   if ((await closeOpenEdits(db, { id }, status)) === 0) {
     throw conflict('This suggestion has already been settled.', 'settled');

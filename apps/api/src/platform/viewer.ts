@@ -1,4 +1,5 @@
 import type { Access, Point, Role } from '@wagabout/contract';
+import { invariant } from 'es-toolkit';
 import { forbidden } from './errors.ts';
 
 /** The signed-in owner who is making a request. */
@@ -7,7 +8,7 @@ export interface Viewer {
   sessionId: string;
   displayName: string;
   role: Role;
-  /** The organisation that staff and partners act for. */
+  /** The organization that staff and partners act for. */
   partnerId: string | null;
   /** Null until they have given a home or a location. */
   origin: Point | null;
@@ -22,6 +23,16 @@ export function isStaff(viewer: Pick<Viewer, 'role'>): boolean {
 
 export function isOperator(viewer: Pick<Viewer, 'role'>): boolean {
   return viewer.role === 'staff';
+}
+
+/** A partner's own staff act for it, and so do Wagabout's. */
+export function canActFor(viewer: Viewer, partnerId: string): boolean {
+  return isOperator(viewer) || viewer.partnerId === partnerId;
+}
+
+export function partnerIdOf(staff: Viewer): string {
+  invariant(staff.partnerId, 'Staff always act for an organization.');
+  return staff.partnerId;
 }
 
 export function requireAccess(viewer: Viewer, access: Access): void {

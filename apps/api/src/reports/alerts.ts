@@ -1,6 +1,6 @@
 import { notify } from '../notifications/notify.ts';
-import { inTransaction, type Context } from '../platform/context.ts';
-import { EVERY_MINUTE, type Job } from '../platform/jobs/job.ts';
+import type { Context } from '../platform/context.ts';
+import { EVERY_MINUTE, repeatUntilDone, type Job } from '../platform/jobs/job.ts';
 import {
   deleteExpiredAlerts,
   isInAlertRange,
@@ -41,10 +41,7 @@ async function sendNextAlert(context: Context): Promise<boolean> {
 export const sendAlertsJob: Job = {
   name: 'send-alerts',
   schedule: EVERY_MINUTE,
-  async run(context) {
-    let mayBeMore = true;
-    while (mayBeMore) mayBeMore = await inTransaction(context, sendNextAlert);
-  },
+  run: (context) => repeatUntilDone(context, sendNextAlert),
 };
 
 /** An alert carries the reporter's contact, which others may see only while the report is open. */

@@ -3,7 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { max } from 'date-fns/max';
 import { lockUser } from '../accounts/account-queries.ts';
-import { selectDogsOf } from '../dogs/dog-queries.ts';
+import { areOwnDogs } from '../dogs/own-dogs.ts';
 import { deleteNotificationsAbout } from '../notifications/notification-queries.ts';
 import { requireOwnPhotos } from '../photos/photos.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
@@ -26,20 +26,21 @@ const LIFE_HOURS = REPORT_LIMITS.lifeDays * 24;
 const CLOCK_DRIFT_MINUTES = 10;
 
 async function checkFields(
-  { db, clock }: Context,
+  context: Context,
   viewer: Viewer,
   { photoKey, lastSeenAt, dogId }: ReportFields,
 ): Promise<void> {
+  const { db, clock } = context;
   if (new Date(lastSeenAt) > addMinutes(clock.now(), CLOCK_DRIFT_MINUTES)) {
     throw invalid({ lastSeenAt: 'The last-seen time can’t be in the future.' });
   }
-  if (dogId && !(await selectDogsOf(db, viewer.id)).some((dog) => dog.id === dogId)) {
+  if (dogId && !(await areOwnDogs(context, viewer, [dogId]))) {
     throw invalid({ dogId: 'Choose one of your own dogs.' });
   }
   await requireOwnPhotos(db, viewer.id, [photoKey], 'photoKey');
 }
 
-/** Call it with the owner locked, so that two requests cannot both take the last place. */
+/** Call it with the owner locked, so that two requests cannot both pass the limit. */
 async function requireRoomForReport({ db, clock }: Context, viewer: Viewer): Promise<void> {
   if ((await countOpenReports(db, viewer.id, clock.now())) >= REPORT_LIMITS.open) {
     throw overLimit(

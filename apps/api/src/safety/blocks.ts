@@ -1,9 +1,10 @@
 import type { OwnerCard, Page, PageQuery } from '@wagabout/contract';
 import { selectAccount } from '../accounts/account-queries.ts';
+import { ownerNotFound } from '../accounts/accounts.ts';
 import { separateInEvents } from '../events/removals/departures.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { toPage } from '../platform/database/paging.ts';
-import { invalid, notFound } from '../platform/errors.ts';
+import { invalid } from '../platform/errors.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import { deleteBlock, insertBlock, selectBlocks } from './block-queries.ts';
 
@@ -24,7 +25,7 @@ export function blockOwner(context: Context, viewer: Viewer, userId: string): Pr
 
   return inTransaction(context, async (context) => {
     const { db, clock } = context;
-    if (!(await selectAccount(db, userId))) throw notFound('This owner isn’t available.');
+    if (!(await selectAccount(db, userId))) throw ownerNotFound();
     await insertBlock(db, { blockerId: viewer.id, blockedId: userId, createdAt: clock.now() });
     await separateInEvents(context, viewer.id, userId);
   });

@@ -1,5 +1,6 @@
 import type { Flag, FlagFields } from '@wagabout/contract';
 import { selectAccount } from '../accounts/account-queries.ts';
+import { conversationNotFound } from '../chat/conversations.ts';
 import { findEvent } from '../events/access.ts';
 import { selectPlace } from '../places/place-queries.ts';
 import { requireVisible } from '../places/places.ts';
@@ -45,11 +46,11 @@ export function raiseFlag(context: Context, viewer: Viewer, fields: FlagFields):
     const { conversationId, ...flag } = fields;
 
     const target = await findTarget(context, viewer, fields);
-    if (!target) throw notFound('This isn’t available any more.');
+    if (!target) throw notFound('This isn’t available anymore.');
     if (target.ownerId === viewer.id)
       throw invalid({ targetId: 'You can’t report what’s your own.' });
     if (conversationId && !(await isChatBetween(db, conversationId, viewer.id, flag.targetId))) {
-      throw notFound('This chat isn’t available.');
+      throw conversationNotFound();
     }
 
     const row = await upsertFlag(db, { ...flag, reporterId: viewer.id, createdAt: clock.now() });

@@ -4,10 +4,20 @@ import type { MatchPayload } from 'obscenity';
 import { invalid } from '../platform/errors.ts';
 
 /** Breeds, people and places whose whole name is on the list of obscenities. */
-const REAL_WORDS = /^(bich|cockers?|cumm?ing?s?|dick(s|y|ies)?|fagin|felch|fu|hooker|negros?|scat)$/;
-const REAL_PHRASES = ['cock a poo', 'cock & bull', 'dyke marsh', 'pussy cat', 'pussy willow', 'shit tzu', 'shit zu', 'van dyke'];
+const REAL_WORDS =
+  /^(bich|cockers?|cumm?ing?s?|dick(s|y|ies)?|fagin|felch|fu|hooker|negros?|scat)$/;
+const REAL_PHRASES = [
+  'cock a poo',
+  'cock & bull',
+  'dyke marsh',
+  'pussy cat',
+  'pussy willow',
+  'shit tzu',
+  'shit zu',
+  'van dyke',
+];
 
-/** An obscenity stays one with these around it. Among other letters it is chance: Scunthorpe. */
+/** A match counts only with these around it. Inside another word, as in Scunthorpe, it is chance. */
 const STARTS = /^(bull|dip|dog|dumb|horse|jack|mother)?$/i;
 const ENDINGS = /^(e?s|ed|ers?|ing?|t?y|t?ies|bag|face|g?ot|head|hole|star|s?ucker|wad)?s?$/i;
 const NEVER_BY_CHANCE = /fuck|nigg/i;

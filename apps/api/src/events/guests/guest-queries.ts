@@ -111,14 +111,3 @@ export async function selectGuestIds(
     .execute();
   return rows.map((row) => row.userId);
 }
-
-/** The staff of the partner that it belongs to, or else its host. */
-export async function selectManagerIds(db: Database, event: EventRow): Promise<string[]> {
-  if (!event.partnerId) return event.hostId ? [event.hostId] : [];
-  const rows = await db
-    .selectFrom('users')
-    .select('id')
-    .where('partnerId', '=', event.partnerId)
-    .execute();
-  return rows.map((row) => row.id);
-}

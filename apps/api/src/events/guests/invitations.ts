@@ -14,7 +14,7 @@ import { requireScheduled } from '../status.ts';
 import { describeTime } from '../wording.ts';
 import { countInvitable, insertInvitations, selectCandidates } from './invitation-queries.ts';
 
-const cursorSchema = z.tuple([z.string().regex(/^\P{Cc}*$/u), idSchema]);
+const sortKeySchema = z.tuple([z.string().regex(/^\P{Cc}*$/u), idSchema]);
 
 export async function listCandidates(
   context: Context,
@@ -26,7 +26,7 @@ export async function listCandidates(
   const rows = await selectCandidates(context.db, viewer.id, {
     search: q,
     exceptGuestsOf: eventId,
-    after: readCursor(cursorSchema, cursor),
+    after: readCursor(sortKeySchema, cursor),
   });
   return toPage(
     rows,
@@ -35,7 +35,7 @@ export async function listCandidates(
   );
 }
 
-/** The guests of the event that this one was copied from can be invited whatever their dogs. */
+/** When hosting again, the earlier event's guests can be invited even if their dogs are hidden. */
 export async function sendInvitations(
   context: Context,
   viewer: Viewer,

@@ -1,13 +1,11 @@
 import { guestResponseSchema } from '@wagabout/contract';
-import type { Guest, GuestParams, GuestResponse, GuestsQuery, Page } from '@wagabout/contract';
-import { stringify } from 'csv-stringify/sync';
+import type { Guest, GuestParams, GuestsQuery, Page } from '@wagabout/contract';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { ROWS_TO_FETCH, readCursor, toPage } from '../../platform/database/paging.ts';
 import { conflict, notFound, type Refusal } from '../../platform/errors.ts';
-import type { FileReply } from '../../platform/http/route.ts';
 import type { Viewer } from '../../platform/viewer.ts';
-import { canManage, findEvent, findManagedEvent, isHost, withManagedEvent } from '../access.ts';
+import { canManage, findEvent, isHost, withManagedEvent } from '../access.ts';
 import type { EventRow } from '../event-queries.ts';
 import { ATTENDING, emitToManagers, EVERY_RESPONSE } from '../notices.ts';
 import { recordIfOfficial } from '../official-record.ts';
@@ -15,15 +13,7 @@ import { isCheckInOpen } from '../status.ts';
 import { updateGuest } from './guest-queries.ts';
 import { selectRoster, type RosterRow } from './roster-queries.ts';
 
-const ANSWER_LABELS: Record<GuestResponse, string> = {
-  going: 'Going',
-  maybe: 'Maybe',
-  waitlisted: 'Waitlist',
-  pending: 'Unanswered',
-  no: 'No',
-};
-
-const cursorSchema = z.tuple([guestResponseSchema, z.int32()]);
+const sortKeySchema = z.tuple([guestResponseSchema, z.int32()]);
 
 export function guestNotFound(): Refusal {
   return notFound('This owner isn’t on the guest list.');
@@ -48,7 +38,7 @@ export async function listGuests(
     // The host still sees a suspended guest, to be able to free their seat.
     hideSuspended: !isManager,
     search: q,
-    after: readCursor(cursorSchema, cursor),
+    after: readCursor(sortKeySchema, cursor),
     limit: ROWS_TO_FETCH,
   });
   return toPage(
@@ -77,30 +67,4 @@ export function checkGuestIn(
     await recordIfOfficial(context, viewer, event, 'guests_changed');
     return toGuest(event, row);
   });
-}
-
-export async function getRosterFile(
-  context: Context,
-  viewer: Viewer,
-  id: string,
-): Promise<FileReply> {
-  await findManagedEvent(context, viewer, id);
-
-  const rows = await selectRoster(context.db, viewer.id, id, { responses: EVERY_RESPONSE });
-  const records = rows.map((row) => [
-    row.displayName,
-    row.dogs.map((dog) => dog.name).join(', '),
-    ANSWER_LABELS[row.response],
-    row.checkedIn ? 'Yes' : 'No',
-  ]);
-  return {
-    content: stringify([['Name', 'Dogs', 'Answer', 'Checked in'], ...records], {
-      // Excel reads a file as UTF-8 only when it starts with the byte order mark.
-      bom: true,
-      escape_formulas: true,
-      quoted: true,
-      record_delimiter: 'windows',
-    }),
-    headers: { 'content-disposition': 'attachment; filename="attendees.csv"' },
-  };
 }

@@ -1,5 +1,5 @@
 import type { Event, GuestParams, GuestResponse, Rsvp } from '@wagabout/contract';
-import { selectDogsOf } from '../../dogs/dog-queries.ts';
+import { areOwnDogs } from '../../dogs/own-dogs.ts';
 import type { Context } from '../../platform/context.ts';
 import { conflict, forbidden, invalid } from '../../platform/errors.ts';
 import type { Viewer } from '../../platform/viewer.ts';
@@ -33,13 +33,6 @@ function responseGranted(event: EventView, asked: Rsvp['response']): GuestRespon
   return 'waitlisted';
 }
 
-async function requireOwnDogs({ db }: Context, viewer: Viewer, dogIds: string[]): Promise<void> {
-  const ownDogs = await selectDogsOf(db, viewer.id);
-  if (!dogIds.every((id) => ownDogs.some((dog) => dog.id === id))) {
-    throw invalid({ dogIds: 'Choose from your own dogs.' });
-  }
-}
-
 export function answerEvent(
   context: Context,
   viewer: Viewer,
@@ -53,7 +46,9 @@ export function answerEvent(
     if (isHost(viewer.id, event) && response !== 'going') {
       throw invalid({ response: 'You’re the host. If you can’t go, move or cancel the event.' });
     }
-    if (dogIds) await requireOwnDogs(context, viewer, dogIds);
+    if (dogIds && !(await areOwnDogs(context, viewer, dogIds))) {
+      throw invalid({ dogIds: 'Choose from your own dogs.' });
+    }
 
     await upsertAnswer(context.db, {
       eventId: id,

@@ -2,13 +2,14 @@ import { findEventProblems } from '@wagabout/contract';
 import type { Event, EventChanges, EventFields } from '@wagabout/contract';
 import { isEqual } from 'es-toolkit';
 import { requireOwnPhotos } from '../../photos/photos.ts';
+import { selectPlace } from '../../places/place-queries.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { invalid } from '../../platform/errors.ts';
 import { timeZoneAt } from '../../platform/time-zones.ts';
 import type { Viewer } from '../../platform/viewer.ts';
 import { requireDecentWords } from '../../safety/word-filter.ts';
-import { selectListedPlace, type EventRow } from '../event-queries.ts';
+import type { EventRow } from '../event-queries.ts';
 
 type Venue = Pick<Event, 'venueName' | 'address' | 'point'>;
 
@@ -30,7 +31,7 @@ type EventColumns = Pick<
   | 'link'
 >;
 
-/** The whole event as it would be. A new point takes nothing over from the old venue. */
+/** The event with the changes made. A new point drops the old place, venue name and address. */
 export function withChanges(event: Event, changes: EventChanges): EventFields {
   const isMoved = changes.point !== undefined && !isEqual(changes.point, event.point);
   return { ...event, ...(isMoved && { placeId: null, venueName: null, address: '' }), ...changes };
@@ -46,8 +47,9 @@ async function findVenue(
   // Guests were told of the venue as it was, so a later edit of the place does not move it.
   if (placeId === earlier?.placeId) return earlier;
 
-  const place = await selectListedPlace(db, placeId);
-  return place && { venueName: place.name, address: place.address, point: place };
+  const place = await selectPlace(db, placeId);
+  if (!place?.listed) return undefined;
+  return { venueName: place.name, address: place.address, point: place };
 }
 
 export function requireNoProblems(fields: EventFields, now: Date, saved?: Event): void {
@@ -55,7 +57,7 @@ export function requireNoProblems(fields: EventFields, now: Date, saved?: Event)
   if (Object.keys(problems).length > 0) throw invalid(problems);
 }
 
-/** What `earlier` already has is taken as it is, such as a cover that a colleague uploaded. */
+/** Checks only what differs from `earlier`, so a cover that a colleague uploaded can stay. */
 export async function toColumns(
   { db }: Context,
   viewer: Viewer,

@@ -1,7 +1,7 @@
 import { isEqual } from 'date-fns/isEqual';
 import { subHours } from 'date-fns/subHours';
-import { inTransaction, type Context } from '../../platform/context.ts';
-import type { Job } from '../../platform/jobs/job.ts';
+import type { Context } from '../../platform/context.ts';
+import { repeatUntilDone, type Job } from '../../platform/jobs/job.ts';
 import { takeDueReminder, type EventRow } from '../event-queries.ts';
 import { selectGuestIds } from '../guests/guest-queries.ts';
 import { ATTENDING, notifyOfEvent } from '../notices.ts';
@@ -21,7 +21,7 @@ export function reminderTimeAfterEdit(event: EventRow, start: Date, now: Date): 
   return reminderTimeFor(start, now) ?? (event.remindAt ? now : null);
 }
 
-/** False when none was due. */
+/** Resolves to false when no reminder is due. */
 async function sendNextReminder(context: Context): Promise<boolean> {
   const { db, clock } = context;
   const event = await takeDueReminder(db, clock.now());
@@ -40,9 +40,5 @@ async function sendNextReminder(context: Context): Promise<boolean> {
 export const sendEventRemindersJob: Job = {
   name: 'send-event-reminders',
   schedule: '*/5 * * * *',
-  async run(context) {
-    // A transaction for each event, so that a long sweep holds up nobody's RSVP.
-    let wasDue = true;
-    while (wasDue) wasDue = await inTransaction(context, sendNextReminder);
-  },
+  run: (context) => repeatUntilDone(context, sendNextReminder),
 };

@@ -1,6 +1,6 @@
-import type { Page } from '@wagabout/contract';
+import { idSchema, instantSchema, type Page } from '@wagabout/contract';
 import { sql } from 'kysely';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { invalid } from '../errors.ts';
 
 export const PAGE_SIZE = 20;
@@ -8,7 +8,7 @@ export const PAGE_SIZE = 20;
 /** A query asks for one row more than a page, to learn whether another page follows. */
 export const ROWS_TO_FETCH = PAGE_SIZE + 1;
 
-/** The same in a statement's text. As a parameter, it would keep a plan from being reused. */
+/** The same number as SQL text, since a limit that is a parameter keeps a plan from being reused. */
 export const PAGE_LIMIT = sql.lit(ROWS_TO_FETCH);
 
 /** The sort key of the last row that the caller has, or undefined for the first page. */
@@ -22,6 +22,15 @@ export function readCursor<Key>(
   } catch {
     throw invalid({ cursor: 'This cursor did not come from this list.' });
   }
+}
+
+/** The sort key of a list that is in order of time. The id settles ties. */
+export type TimeKey = [time: string, id: string];
+
+const timeKeySchema = z.tuple([instantSchema, idSchema]);
+
+export function readTimeCursor(cursor: string | undefined): TimeKey | undefined {
+  return readCursor(timeKeySchema, cursor);
 }
 
 export function toPage<Row, Item>(

@@ -5,7 +5,7 @@ import pg from 'pg';
 /** Less than a phone waits, so that it hears our 503. */
 export const REQUEST_SILENCE_MS = 8000;
 
-/** One statement of a job may write a row forevery owner. */
+/** One statement of a job may write a row for every owner. */
 export const JOB_SILENCE_MS = 5 * 60_000;
 
 /** After this, PostgreSQL frees the locks of a server that has gone. */

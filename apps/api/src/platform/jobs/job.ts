@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Context } from '../context.ts';
+import { inTransaction, type Context } from '../context.ts';
 import type { Database } from '../database/connection.ts';
 
 export const EVERY_MINUTE = '* * * * *';
@@ -18,4 +18,13 @@ export interface Job {
 /** Runs a job ahead of its schedule. Inside a transaction, that is once the transaction commits. */
 export async function enqueue(db: Database, job: Job): Promise<void> {
   await sql`select graphile_worker.add_job(${job.name})`.execute(db);
+}
+
+/** Runs the step until it finds nothing to do, each time in a short transaction of its own. */
+export async function repeatUntilDone(
+  context: Context,
+  step: (context: Context) => Promise<boolean>,
+): Promise<void> {
+  let foundWork = true;
+  while (foundWork) foundWork = await inTransaction(context, step);
 }
