@@ -14,7 +14,6 @@ export interface MenuItem {
   label: string;
   icon?: IconName;
   destructive?: boolean;
-  selected?: boolean;
 }
 
 /** An item that does something once it is picked. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RoundButton } from '@/components/ui/RoundButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { Bar } from '@/components/ui/TopBar';
 import { useAccount } from '@/hooks/account/use-account';
 import { useDeleteAccount } from '@/hooks/account/use-delete-account';
@@ -14,13 +14,12 @@ import { radius, space } from '@/theme/tokens';
 export function OnboardingBar({ step }: { step: number }): ReactNode {
   const { t } = useTranslation();
   const { brand, hairline } = usePalette();
-  const { choose } = useOverlays();
+  const { showMenu } = useOverlays();
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
   const steps = useAccount().role === 'owner' ? [1, 2] : [1];
 
-  async function openMenu(): Promise<void> {
-    const item = await choose(t('account.onboarding.menu'), [
+  function openMenu(): Promise<void> { return showMenu(t('account.onboarding.menu'), [
       { label: t('more.signOut.action'), icon: 'log-out-outline', run: signOut },
       {
         label: t('account.remove.action'),
@@ -29,7 +28,6 @@ export function OnboardingBar({ step }: { step: number }): ReactNode {
         run: deleteAccount,
       },
     ]);
-    await item?.run();
   }
 
   return (
@@ -47,7 +45,7 @@ export function OnboardingBar({ step }: { step: number }): ReactNode {
           />
         ))}
       </View>
-      <RoundButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={openMenu} />
+      <MenuButton onPress={openMenu} />
     </Bar>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/photos/Avatar';
-import { RoundButton } from '@/components/ui/RoundButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
@@ -50,14 +50,12 @@ function OtherOwner({ conversation }: Props): ReactNode {
 export function ChatHeader({ conversation }: Props): ReactNode {
   const { id, otherOwner } = conversation;
   const { t } = useTranslation();
-  const showMenu = useChatMenu(id);
+  const openMenu = useChatMenu(id);
   return (
     <TopBar title={<OtherOwner conversation={conversation} />}>
       {otherOwner && (
-        <RoundButton
-          icon="ellipsis-horizontal"
-          label={t('common.moreActions')}
-          onPress={() => showMenu(otherOwner)}
+        <MenuButton
+          onPress={() => openMenu(otherOwner)}
         />
       )}
     </TopBar>

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { useCopy } from '@/hooks/app/use-copy';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { usePress } from '@/hooks/app/use-press';
 import { useServices } from '@/hooks/app/use-services';
@@ -31,16 +32,11 @@ interface Props {
 export const TextBubble = memo(function TextBubble({ text, isMine, senderName }: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { sharing } = useServices();
-  const { choose, toast } = useOverlays();
+  const { showMenu } = useOverlays();
+const copy = useCopy();
   const color = isMine ? 'onBrand' : 'text';
 
-  const menu = usePress(async () => {
-    const copy = { label: t('chat.copy'), icon: 'copy-outline' } as const;
-    if (!(await choose(t('chat.composer.label'), [copy]))) return;
-    await sharing.copyText(text);
-    toast(t('chat.copied'));
-  });
+  const menu = usePress(() => showMenu(t('chat.composer.label'), [{ label: t('chat.copy'), icon: 'copy-outline', run: () => copy(text, t('chat.copied')) }]));
 
   return (
     <Pressable

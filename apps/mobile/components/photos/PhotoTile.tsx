@@ -9,6 +9,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import type { PhotoSlot, PhotoSlots } from '@/hooks/photos/use-photo-slots';
+import type { MenuAction } from '@/stores/overlay-store';
 import { usePalette } from '@/theme/palette';
 import { radius, size, space } from '@/theme/tokens';
 import { Photo } from './Photo';
@@ -21,24 +22,14 @@ interface Props {
 
 export function PhotoTile({ slot, index, photos }: Props): ReactNode {
   const { t } = useTranslation();
-  const { choose } = useOverlays();
+  const { showMenu } = useOverlays();
   const scrim = [StyleSheet.absoluteFill, styles.centered, { backgroundColor: usePalette().scrim }];
   const name = t('photos.numbered', { number: index + 1 });
 
-  async function openMenu(): Promise<void> {
-    const makeFirst = {
-      label: t('photos.makeFirst'),
-      icon: 'star-outline',
-      run: photos.makeFirst,
-    } as const;
-    const remove = {
-      label: t('photos.remove'),
-      icon: 'trash-outline',
-      destructive: true,
-      run: photos.remove,
-    } as const;
-    const choice = await choose(name, index === 0 ? [remove] : [makeFirst, remove]);
-    choice?.run(slot);
+  function openMenu(): Promise<void> {
+const makeFirst: MenuAction = { label: t('photos.makeFirst'), icon: 'star-outline', run: () => photos.makeFirst(slot) };
+const remove: MenuAction = { label: t('photos.remove'), icon: 'trash-outline', destructive: true, run: () => photos.remove(slot) };
+return showMenu(name, index === 0 ? [remove] : [makeFirst, remove]);
   }
 
   return (

@@ -8,18 +8,15 @@ import { useSafetyActions } from '@/hooks/safety/use-safety-actions';
 export function useChatMenu(conversationId: string): (owner: OwnerCard) => Promise<void> {
   const { t } = useTranslation();
   const stack = useStack();
-  const { choose } = useOverlays();
+  const { showMenu } = useOverlays();
   const safetyActions = useSafetyActions();
 
-  return async (owner) => {
-    const item = await choose(owner.displayName, [
+  return (owner) => showMenu(owner.displayName, [
       {
         label: t('chat.invite'),
-        icon: 'calendar-outline' as const,
+        icon: 'calendar-outline',
         run: () => stack.navigate('EventEditor', { invitee: owner }),
       },
       ...safetyActions(owner, { conversationId }),
     ]);
-    await item?.run();
-  };
 }

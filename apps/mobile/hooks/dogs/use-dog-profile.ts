@@ -40,7 +40,7 @@ export function useDogProfile({ dogId, fromList }: Routes['DogProfile']): DogPro
   const read = useProfileRead({ dogId, fromList });
   const account = useAccount();
   const stack = useStack();
-  const { choose } = useOverlays();
+  const { showMenu } = useOverlays();
   const openChat = useOpenChat();
   const safetyActions = useSafetyActions();
   const { data: matches = [] } = useMatches();
@@ -54,9 +54,6 @@ export function useDogProfile({ dogId, fromList }: Routes['DogProfile']): DogPro
       const dog = photoKey ? { id, name, photoKey } : null;
       stack.navigate('EventEditor', { invitee: { ...owner, dog } });
     },
-    async openMenu({ name, owner }) {
-      const action = await choose(name, safetyActions(owner, { dogId }));
-      await action?.run();
-    },
+    openMenu: ({ name, owner }) => showMenu(name, safetyActions(owner, { dogId })),
   };
 }

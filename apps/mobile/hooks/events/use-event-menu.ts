@@ -14,7 +14,7 @@ type Offered = MenuAction | false | null;
 export function useEventMenu(event: Event): () => Promise<void> {
   const { t } = useTranslation();
   const stack = useStack();
-  const { choose, confirm, toast } = useOverlays();
+  const { showMenu, confirm, toast } = useOverlays();
   const openChat = useOpenChat();
   const cancelEvent = useWrite(eventEndpoints.cancel, EVENT_READS);
   const revokeLink = useWrite(invitationEndpoints.revokeLink, [eventEndpoints.get]);
@@ -72,8 +72,5 @@ export function useEventMenu(event: Event): () => Promise<void> {
     },
   ];
 
-  return async () => {
-    const item = await choose(event.title, compact(event.canManage ? forHost : forGuest));
-    await item?.run();
-  };
+  return () => showMenu(event.title, compact(event.canManage ? forHost : forGuest));
 }

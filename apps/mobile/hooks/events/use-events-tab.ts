@@ -18,7 +18,7 @@ export interface EventsTab {
 export function useEventsTab(): EventsTab {
   const { t } = useTranslation();
   const stack = useStack();
-  const { choose } = useOverlays();
+  const { showMenu } = useOverlays();
   const { partnerName } = useAccount();
   const [view, setView] = useState<EventsQuery['view']>('discover');
   const [officialOnly, setOfficialOnly] = useState(false);
@@ -28,15 +28,10 @@ export function useEventsTab(): EventsTab {
   async function host(): Promise<void> {
     if (!partnerName) return stack.navigate('EventEditor');
 
-    const kind = await choose(t('events.create'), [
-      {
-        label: t('events.kinds.official', { name: partnerName }),
-        icon: 'ribbon-outline',
-        official: true,
-      },
-      { label: t('events.kinds.own'), icon: 'paw-outline', official: false },
-    ]);
-    if (kind) stack.navigate('EventEditor', { official: kind.official });
+    await showMenu(t('events.create'), [
+{ label: t('events.kinds.official', { name: partnerName }), icon: 'ribbon-outline', run: () => stack.navigate('EventEditor', { official: true }) },
+{ label: t('events.kinds.own'), icon: 'paw-outline', run: () => stack.navigate('EventEditor') },
+]);
   }
 
   const toggleOfficial = (): void => setOfficialOnly(!officialOnly);

@@ -13,7 +13,7 @@ export function useGuestMenu(event: Event, guest: Guest): (() => Promise<void>) 
   const { t } = useTranslation();
   const stack = useStack();
   const account = useAccount();
-  const { choose, confirm } = useOverlays();
+  const { showMenu, confirm } = useOverlays();
   const openChat = useOpenChat();
   const removeGuest = useWrite(eventGuestEndpoints.remove, EVENT_READS);
   const params = { id: event.id, userId: guest.id };
@@ -51,8 +51,7 @@ export function useGuestMenu(event: Event, guest: Guest): (() => Promise<void>) 
   }
 
   async function open(): Promise<void> {
-    const item = items.length === 1 ? items[0] : await choose(name, items);
-    await item?.run();
+    await (items.length === 1 ? items[0]?.run() : showMenu(name, items));
   }
 
   return items.length > 0 ? open : undefined;

@@ -3,7 +3,6 @@ import { useCopy } from '@/hooks/app/use-copy';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useServices } from '@/hooks/app/use-services';
 import { findContactLinks } from '@/lib/contact-links';
-import type { MenuAction } from '@/stores/overlay-store';
 
 const ICONS = { call: 'call-outline', text: 'chatbox-outline', email: 'mail-outline' } as const;
 
@@ -11,11 +10,10 @@ const ICONS = { call: 'call-outline', text: 'chatbox-outline', email: 'mail-outl
 export function useContactMenu(): (contactText: string) => Promise<void> {
   const { t } = useTranslation();
   const { links } = useServices();
-  const { choose } = useOverlays();
+  const { showMenu } = useOverlays();
   const copy = useCopy();
 
-  return async (contactText) => {
-    const picked = await choose<MenuAction>(t('reports.contact.title'), [
+  return (contactText) => showMenu(t('reports.contact.title'), [
       ...findContactLinks(contactText).map(({ kind, to, url }) => ({
         label: t(`reports.contact.${kind}`, { to }),
         icon: ICONS[kind],
@@ -27,6 +25,4 @@ export function useContactMenu(): (contactText: string) => Promise<void> {
         run: () => copy(contactText, t('reports.contact.copied')),
       },
     ]);
-    await picked?.run();
-  };
 }

@@ -4,6 +4,7 @@ import { DogFacts } from '@/components/dogs/DogFacts';
 import { DogGallery } from '@/components/dogs/DogGallery';
 import { WagButton } from '@/components/dogs/WagButton';
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { StaleBanner, UnloadedScreen } from '@/components/ui/ReadStates';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { BottomBar, Screen, ScrollBody } from '@/components/ui/Screen';
@@ -32,9 +33,7 @@ export function DogProfileScreen({ navigation, route }: ScreenProps<'DogProfile'
             onPress={() => navigation.navigate('DogEditor', { dog })}
           />
         ) : (
-          <RoundButton
-            icon="ellipsis-horizontal"
-            label={t('common.moreActions')}
+          <MenuButton
             floating
             onPress={() => openMenu(dog)}
           />

@@ -13,6 +13,7 @@ import { GuestsSummary } from '@/components/events/GuestsSummary';
 import { PointMap } from '@/components/map/PointMap';
 import { Photo } from '@/components/photos/Photo';
 import { RowCard } from '@/components/ui/Card';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { StaleBanner, UnloadedScreen } from '@/components/ui/ReadStates';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
@@ -81,9 +82,7 @@ function EventDetail({ event, read }: { event: Event; read: Read<Event> }): Reac
             onPress={sharing.shareInvite}
           />
         )}
-        <RoundButton
-          icon="ellipsis-horizontal"
-          label={t('common.moreActions')}
+        <MenuButton
           floating
           onPress={openMenu}
         />

@@ -16,10 +16,9 @@ export function MenuSheet({ title, items, answer }: Props): ReactNode {
   return (
     <Sheet title={title} onClose={() => answer(null)}>
       <RowCard>
-        {items.map(({ label, icon, destructive, selected }, index) => (
+        {items.map(({ label, icon, destructive }, index) => (
           <Tappable
             key={index}
-            aria-selected={selected}
             onPress={() => answer(index)}
             style={styles.item}
           >
@@ -27,7 +26,6 @@ export function MenuSheet({ title, items, answer }: Props): ReactNode {
             <Text color={destructive ? 'danger' : 'text'} style={styles.label}>
               {label}
             </Text>
-            {selected && <Icon name="checkmark" color="brand" />}
           </Tappable>
         ))}
       </RowCard>
