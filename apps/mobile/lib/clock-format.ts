@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { formatTime } from './format';
 
-/** No zone changed its clocks on this day, so it has every time. */
+/** A day with no clock change in any zone, so that every time of day exists on it. */
 const PLAIN_DAY = '2020-01-15';
 
 /** "Sat, Mar 13" for `2027-03-13`, unless another date-fns pattern is given. */

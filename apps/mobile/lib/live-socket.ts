@@ -5,7 +5,7 @@ const LONGEST_RETRY_MS = 30_000;
 const PING_AFTER_MS = 25_000;
 const ANSWER_WITHIN_MS = 10_000;
 
-export interface SocketListener {
+interface SocketListener {
   onOpen?(): void;
   onFrame?(frame: ServerFrame): void;
   onClose?(): void;

@@ -1,6 +1,6 @@
-export type PhotoSource = 'camera' | 'library';
+type PhotoSource = 'camera' | 'library';
 
-export interface Upload {
+interface Upload {
   uri: string;
   url: string;
   headers: Record<string, string>;

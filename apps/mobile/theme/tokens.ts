@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radius = { sm: 10, md: 14, card: 16, round: 999 } as const;
 

@@ -13,7 +13,7 @@ import { useRead } from '@/hooks/server/use-read';
 import { messageOf } from '@/lib/api/api-error';
 
 const SHORTEST_SEARCH = 2;
-const MOST_SUGGESTIONS = 5;
+const MAX_SUGGESTIONS = 5;
 
 interface SuggestionsProps {
   typed: string;
@@ -33,7 +33,7 @@ function Suggestions({ typed, onChoose }: SuggestionsProps): ReactNode {
   }
   if (!data) return <Row leading={<Spinner />} title={t('common.loading')} />;
   if (data.items.length === 0) return <Row title={t('account.profile.noCity')} />;
-  return data.items.slice(0, MOST_SUGGESTIONS).map((city, index) => (
+  return data.items.slice(0, MAX_SUGGESTIONS).map((city, index) => (
     <Fragment key={city.label}>
       {index > 0 && <Hairline />}
       <Row

@@ -10,7 +10,7 @@ import { useOverlays } from '@/hooks/app/use-overlays';
 import { usePalette } from '@/theme/palette';
 import { radius, space } from '@/theme/tokens';
 
-/** How far along the owner is, and their ways out. */
+/** A progress bar, and a menu with Sign out and Delete account. */
 export function OnboardingBar({ step }: { step: number }): ReactNode {
   const { t } = useTranslation();
   const { brand, hairline } = usePalette();
@@ -19,7 +19,8 @@ export function OnboardingBar({ step }: { step: number }): ReactNode {
   const deleteAccount = useDeleteAccount();
   const steps = useAccount().role === 'owner' ? [1, 2] : [1];
 
-  function openMenu(): Promise<void> { return showMenu(t('account.onboarding.menu'), [
+  function openMenu(): Promise<void> {
+    return showMenu(t('account.onboarding.menu'), [
       { label: t('more.signOut.action'), icon: 'log-out-outline', run: signOut },
       {
         label: t('account.remove.action'),

@@ -11,7 +11,7 @@ import { useIsOnline } from '@/hooks/app/use-is-online';
 import { useStack } from '@/hooks/app/use-stack';
 import { useChatMenu } from '@/hooks/chat/use-chat-menu';
 import { useIsSocketOpen } from '@/hooks/server/use-is-socket-open';
-import { nameOf } from '@/lib/chat/wording';
+import { nameOf } from '@/lib/chat/chat-words';
 import { size, space } from '@/theme/tokens';
 
 interface Props {
@@ -53,11 +53,7 @@ export function ChatHeader({ conversation }: Props): ReactNode {
   const openMenu = useChatMenu(id);
   return (
     <TopBar title={<OtherOwner conversation={conversation} />}>
-      {otherOwner && (
-        <MenuButton
-          onPress={() => openMenu(otherOwner)}
-        />
-      )}
+      {otherOwner && <MenuButton onPress={() => openMenu(otherOwner)} />}
     </TopBar>
   );
 }

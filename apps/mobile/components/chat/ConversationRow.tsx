@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/account/use-account';
 import { useStack } from '@/hooks/app/use-stack';
 import { useDraft, useUnsentMessages } from '@/hooks/chat/use-outbox';
-import { nameOf } from '@/lib/chat/wording';
+import { nameOf } from '@/lib/chat/chat-words';
 import { formatStamp } from '@/lib/format';
 import type { ColorName } from '@/theme/palette';
 import { space } from '@/theme/tokens';

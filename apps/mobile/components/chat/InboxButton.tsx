@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { useStack } from '@/hooks/app/use-stack';
 import { useUnreadCounts } from '@/hooks/chat/use-unread-counts';
-import { unreadInWords } from '@/lib/chat/wording';
+import { unreadInWords } from '@/lib/chat/chat-words';
 
 export function InboxButton({ floating }: { floating?: boolean }): ReactNode {
   const { t } = useTranslation();

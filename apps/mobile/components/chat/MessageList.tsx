@@ -14,7 +14,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { usePress } from '@/hooks/app/use-press';
 import type { History } from '@/hooks/chat/use-history';
 import { useMarkRead } from '@/hooks/chat/use-mark-read';
-import { nameOf, unreadInWords } from '@/lib/chat/wording';
+import { nameOf, unreadInWords } from '@/lib/chat/chat-words';
 import type { UnsentMessage } from '@/stores/unsent-store';
 import { size, space } from '@/theme/tokens';
 import { MessageRow } from './MessageRow';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/account/use-account';
-import { dayOf, nameOf, timeUnder } from '@/lib/chat/wording';
+import { dayOf, nameOf, timeUnder } from '@/lib/chat/chat-words';
 import { space } from '@/theme/tokens';
 import { PhotoBubble } from './PhotoBubble';
 import { TextBubble } from './TextBubble';

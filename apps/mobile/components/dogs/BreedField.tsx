@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { TextField } from '@/components/ui/forms/TextField';
 import { TextButton } from '@/components/ui/TextButton';
-import { suggestBreeds } from '@/lib/breeds';
+import { suggestBreeds } from '@/lib/dogs/breeds';
 import { space } from '@/theme/tokens';
 
 export function BreedField({ control }: { control: Control<DogFields> }): ReactNode {

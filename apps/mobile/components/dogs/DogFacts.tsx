@@ -7,7 +7,7 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { formatAge } from '@/lib/dog-age';
+import { formatAge } from '@/lib/dogs/dog-age';
 import { formatKm, joinDetails } from '@/lib/format';
 import { size, space } from '@/theme/tokens';
 import { DogPills } from './DogPills';

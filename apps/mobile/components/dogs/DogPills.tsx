@@ -6,7 +6,7 @@ import { Wrap } from '@/components/ui/Wrap';
 
 interface Props {
   dog: DogProfile;
-  /** A wag takes the place of the energy, so that a row's pills keep to one line. */
+  /** Leaves out the energy pill when there is a wag pill, so that they fit on one line. */
   brief?: boolean;
   isMatch?: boolean;
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Photo } from '@/components/photos/Photo';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { formatAge } from '@/lib/dog-age';
+import { formatAge } from '@/lib/dogs/dog-age';
 import { formatKm, joinDetails } from '@/lib/format';
 import { radius, space } from '@/theme/tokens';
 import { DogPills } from './DogPills';

@@ -9,10 +9,10 @@ import { FilterChip } from './FilterChip';
 
 interface Props {
   nearby: Nearby;
-  onEditRadius(): void;
+  onChooseRadius(): void;
 }
 
-export function NearbyFilters({ nearby, onEditRadius }: Props): ReactNode {
+export function NearbyFilters({ nearby, onChooseRadius }: Props): ReactNode {
   const { t } = useTranslation();
   const { radiusKm, filters, setFilters } = nearby;
   return (
@@ -21,7 +21,7 @@ export function NearbyFilters({ nearby, onEditRadius }: Props): ReactNode {
         label={t('dogs.radius.within', { distance: formatKm(radiusKm) })}
         selected
         opensMenu
-        onPress={onEditRadius}
+        onPress={onChooseRadius}
       />
       <FilterChip
         title={t('myDogs.fields.size')}

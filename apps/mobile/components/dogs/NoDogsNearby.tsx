@@ -9,10 +9,10 @@ import { portraits } from '@/theme/portraits';
 
 interface Props {
   nearby: Nearby;
-  onEditRadius(): void;
+  onChooseRadius(): void;
 }
 
-export function NoDogsNearby({ nearby, onEditRadius }: Props): ReactNode {
+export function NoDogsNearby({ nearby, onChooseRadius }: Props): ReactNode {
   const { t } = useTranslation();
   const { isFiltered, radiusKm, clearFilters, inviteFriend } = nearby;
   return (
@@ -26,7 +26,7 @@ export function NoDogsNearby({ nearby, onEditRadius }: Props): ReactNode {
         <Button label={t('dogs.nearby.inviteFriend')} icon="share-outline" onPress={inviteFriend} />
       )}
       {radiusKm < RADIUS_KM.max && (
-        <TextButton label={t('dogs.nearby.widen')} onPress={onEditRadius} />
+        <TextButton label={t('dogs.nearby.widen')} onPress={onChooseRadius} />
       )}
     </BlankSlate>
   );

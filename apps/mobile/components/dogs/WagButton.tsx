@@ -15,7 +15,7 @@ import { useWag } from '@/hooks/dogs/use-wag';
 const SWING_DEGREES = [-7, 7, -5, 5, -2, 0];
 const SWING_MS = 80;
 
-/** Swings like a tail when the wag is sent. It stays tappable, to say that today's is spent. */
+/** Swings like a tail when the wag is sent. A second tap explains the daily limit. */
 export function WagButton({ dog: { id, wags } }: { dog: DogProfile }): ReactNode {
   const { t } = useTranslation();
   const wag = useWag();

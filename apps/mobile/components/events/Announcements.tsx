@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { useStack } from '@/hooks/app/use-stack';
 import type { PagedRead } from '@/hooks/server/use-read';
 import { formatAgo } from '@/lib/format';
-import { ShowMore } from './ShowMore';
 
 interface Props {
   event: Event;

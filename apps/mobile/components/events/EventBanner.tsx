@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 
-/** Where the event, or the owner's answer to it, stands, when that needs saying. */
+/** Says that the event is over or off, or that the owner is invited or on the waitlist. */
 export function EventBanner({ event: { status, rsvp } }: { event: Event }): ReactNode {
   const { t } = useTranslation();
   if (status === 'cancelled') {

@@ -40,7 +40,7 @@ function HostRow({ event: { partner, host, canManage } }: { event: Event }): Rea
   );
 }
 
-/** When, where and who, and the two things to do about them. */
+/** The time, venue and host, with Add to calendar and Directions. */
 export function EventFacts({ event }: { event: Event }): ReactNode {
   const { t } = useTranslation();
   const stack = useStack();

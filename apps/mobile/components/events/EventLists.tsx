@@ -2,7 +2,7 @@ import { DISCOVER_DAYS } from '@wagabout/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApproximateLocationBanner } from '@/components/account/ApproximateLocationBanner';
-import { RadiusSheet } from '@/components/dogs/RadiusSheet';
+import { RadiusSheet } from '@/components/account/RadiusSheet';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';

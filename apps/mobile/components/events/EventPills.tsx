@@ -62,7 +62,7 @@ export function GlancePills({ event }: Props): ReactNode {
   );
 }
 
-/** What an organizer wants to know instead. */
+/** The guest counts that an organizer's list shows in place of `GlancePills`. */
 export function CountPills({ event }: Props): ReactNode {
   const { t } = useTranslation();
   const checkedIn = event.hostCounts?.checkedIn ?? 0;

@@ -1,19 +1,14 @@
-import { eventEndpoints } from '@wagabout/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { usePagedRead } from '@/hooks/server/use-read';
+import { ShowMore } from '@/components/ui/ShowMore';
+import { useEventsAtPlace } from '@/hooks/events/use-event-lists';
 import { EventRow } from './EventRow';
-import { ShowMore } from './ShowMore';
 
-export function EventsAtPlace({ placeId: id }: { placeId: string }): ReactNode {
+export function EventsAtPlace({ placeId }: { placeId: string }): ReactNode {
   const { t } = useTranslation();
-  const events = usePagedRead(
-    eventEndpoints.atPlace,
-    { params: { id }, query: {} },
-    { keepOffline: true },
-  );
+  const events = useEventsAtPlace(placeId);
   if (!events.data?.length) return null;
 
   return (

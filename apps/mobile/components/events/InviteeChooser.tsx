@@ -1,4 +1,4 @@
-import { invitationEndpoints, type OwnerCard } from '@wagabout/contract';
+import type { OwnerCard } from '@wagabout/contract';
 import { xorBy } from 'es-toolkit/array/xorBy';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { Pinned, Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { TopBar } from '@/components/ui/TopBar';
 import { useDebounced } from '@/hooks/app/use-debounced';
-import { usePagedRead } from '@/hooks/server/use-read';
+import { useInviteCandidates } from '@/hooks/events/use-invitations';
 import { portraits } from '@/theme/portraits';
 
 interface Props {
@@ -34,11 +34,7 @@ export function InviteeChooser({
   const [chosen, setChosen] = useState(chosenBefore);
   const [search, setSearch] = useState('');
   const q = useDebounced(search.trim());
-  const candidates = usePagedRead(
-    invitationEndpoints.candidates,
-    { query: { q, eventId } },
-    { keepPrevious: true },
-  );
+  const candidates = useInviteCandidates(eventId, q);
 
   return (
     <Screen>

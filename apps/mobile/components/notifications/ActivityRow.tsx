@@ -27,7 +27,7 @@ export function ActivityRow({ notification, open, wagBack }: Props): ReactNode {
         <Text variant="strong">{title}</Text>
         {body ? (
           // A row that opens nothing is the only place where its words can be read in full.
-          <Text variant="secondary" color="muted" numberOfLines={open && 3}>
+          <Text variant="secondary" color="muted" numberOfLines={open ? 3 : undefined}>
             {body}
           </Text>
         ) : null}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/ui/Card';
 import { LinkField, ParagraphField, TextField } from '@/components/ui/forms/TextField';
 import { WallClockField } from '@/components/ui/forms/WallClockField';
-import type { OfferForm } from '@/lib/offer-form';
+import type { OfferForm } from '@/lib/offers/offer-form';
 
 export function OfferFormFields({
   control,

@@ -6,7 +6,7 @@ import { PinPicker } from '@/components/map/PinPicker';
 import { RowCard } from '@/components/ui/Card';
 import { WallClockField } from '@/components/ui/forms/WallClockField';
 import { toPhoneClock } from '@/lib/phone-clock';
-import type { ReportForm } from '@/lib/report-form';
+import type { ReportForm } from '@/lib/reports/report-form';
 
 interface Props {
   control: Control<ReportForm, unknown, ReportFields>;

@@ -6,7 +6,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { Wrap } from '@/components/ui/Wrap';
 import { formatKm, joinDetails } from '@/lib/format';
-import { describeExpiry, describeSighting } from '@/lib/report-words';
+import { describeExpiry, describeSighting } from '@/lib/reports/report-words';
 import { radius, space } from '@/theme/tokens';
 import { ReportPills } from './ReportPills';
 

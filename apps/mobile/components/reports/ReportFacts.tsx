@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Wrap } from '@/components/ui/Wrap';
 import { useContactMenu } from '@/hooks/reports/use-contact-menu';
 import { formatKm, formatMoment, joinDetails } from '@/lib/format';
-import { describeExpiry, describeSighting } from '@/lib/report-words';
+import { describeExpiry, describeSighting } from '@/lib/reports/report-words';
 import { ReportPills } from './ReportPills';
 
 export function ReportFacts({ report, isOwn }: { report: Report; isOwn: boolean }): ReactNode {

@@ -1,11 +1,11 @@
 import type { QueuedFlag } from '@wagabout/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Inset } from '@/components/ui/Inset';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { formatAgo, joinDetails } from '@/lib/format';
 import { EvidencePhotos } from './EvidencePhotos';
-import { Inset } from './QueueCard';
 
 export function FlagReason({ flag }: { flag: QueuedFlag }): ReactNode {
   const { t } = useTranslation();

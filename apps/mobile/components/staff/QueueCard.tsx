@@ -6,9 +6,8 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { Row } from '@/components/ui/Row';
 import { useStack } from '@/hooks/app/use-stack';
 import { joinDetails } from '@/lib/format';
-import { usePalette, type ColorName } from '@/theme/palette';
 import { pins } from '@/theme/pins';
-import { radius, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 
 /** One item of a queue: a row that names it, then its content and buttons. */
 export function QueueCard({
@@ -47,12 +46,6 @@ export function PlaceQueueCard({
   return <QueueCard heading={heading}>{children}</QueueCard>;
 }
 
-/** A tinted block inside a card. */
-export function Inset({ ground, children }: { ground: ColorName; children: ReactNode }): ReactNode {
-  return <View style={[styles.inset, { backgroundColor: usePalette()[ground] }]}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
   body: { gap: space.md, padding: space.lg, paddingTop: 0 },
-  inset: { flexGrow: 1, gap: space.xs, padding: space.md, borderRadius: radius.sm },
 });

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { Inset } from '@/components/ui/Inset';
 import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
 import { useSuggestedEdits } from '@/hooks/staff/use-queues';
 import { formatAgo } from '@/lib/format';
 import { space } from '@/theme/tokens';
-import { Inset, PlaceQueueCard } from './QueueCard';
+import { PlaceQueueCard } from './QueueCard';
 
 const SIDES = [
   { side: 'now', ground: 'floor', ink: 'muted' },

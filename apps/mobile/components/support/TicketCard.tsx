@@ -1,15 +1,14 @@
 import type { Ticket } from '@wagabout/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
+import { Inset } from '@/components/ui/Inset';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Wrap } from '@/components/ui/Wrap';
 import { formatStamp, joinDetails } from '@/lib/format';
-import { usePalette } from '@/theme/palette';
-import { radius, space } from '@/theme/tokens';
 
 const STATUS_TONES = { open: 'notice', answered: 'brand', closed: undefined } as const;
 
@@ -22,7 +21,6 @@ interface Props {
 
 export function TicketCard({ ticket, showsOwner, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
   return (
     <Card>
       <Wrap>
@@ -42,12 +40,12 @@ export function TicketCard({ ticket, showsOwner, children }: Props): ReactNode {
         />
       )}
       {ticket.reply !== null && (
-        <View style={[styles.reply, { backgroundColor: palette.brandSoft }]}>
+        <Inset ground="brandSoft">
           <Text variant="captionStrong" color="brand">
             {t('support.replyFrom')}
           </Text>
           <Text selectable>{ticket.reply}</Text>
-        </View>
+        </Inset>
       )}
       {children}
     </Card>
@@ -56,5 +54,4 @@ export function TicketCard({ ticket, showsOwner, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   category: { flexGrow: 1 },
-  reply: { gap: space.xs, padding: space.md, borderRadius: radius.sm },
 });

@@ -7,11 +7,11 @@ import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { ParagraphField } from '@/components/ui/forms/TextField';
 import { Segments } from '@/components/ui/Segments';
-import { useTicketForm } from '@/hooks/support/use-ticket-form';
+import { useTicketEditor } from '@/hooks/support/use-ticket-editor';
 
 export function TicketForm({ onSent }: { onSent(): void }): ReactNode {
   const { t } = useTranslation();
-  const { form, problem, submit } = useTicketForm(onSent);
+  const { form, problem, submit } = useTicketEditor(onSent);
   const { field: category } = useController({ control: form.control, name: 'category' });
 
   return (

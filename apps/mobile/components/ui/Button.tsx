@@ -47,13 +47,16 @@ export function Button({ label, variant = 'primary', icon, selected, ...props }:
   );
 }
 
+/** How much of a row its buttons share evenly. The rest goes to the gaps and the longer labels. */
+const ROW_PERCENT = 78;
+
 /** Buttons side by side, which stack when their words do not fit. */
 export function ButtonRow({ children }: { children: ReactNode[] }): ReactNode {
   const buttons = children.filter(Boolean);
   return (
     <View style={styles.row}>
       {buttons.map((button, index) => (
-        <View key={index} style={[styles.cell, { minWidth: `${78 / buttons.length}%` }]}>
+        <View key={index} style={[styles.cell, { minWidth: `${ROW_PERCENT / buttons.length}%` }]}>
           {button}
         </View>
       ))}

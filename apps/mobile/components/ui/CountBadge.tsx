@@ -4,7 +4,7 @@ import { usePalette } from '@/theme/palette';
 import { radius, space } from '@/theme/tokens';
 import { Text } from './Text';
 
-const MOST_SHOWN = 99;
+const MAX_SHOWN = 99;
 
 export function CountBadge({ count }: { count: number }): ReactNode {
   const palette = usePalette();
@@ -12,7 +12,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
   return (
     <View style={[styles.badge, { backgroundColor: palette.brand }]}>
       <Text variant="captionStrong" color="onBrand" maxFontSizeMultiplier={1.2}>
-        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+        {count > MAX_SHOWN ? `${MAX_SHOWN}+` : count}
       </Text>
     </View>
   );

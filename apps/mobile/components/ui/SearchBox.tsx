@@ -13,17 +13,10 @@ interface Props {
   placeholder?: string;
   value: string;
   onChange(text: string): void;
-  autoFocus?: boolean;
 }
 
 /** A search row. It goes in a `RowCard`, alone or above its results. */
-export function SearchBox({
-  label,
-  placeholder = label,
-  value,
-  onChange,
-  autoFocus,
-}: Props): ReactNode {
+export function SearchBox({ label, placeholder = label, value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.box}>
@@ -33,7 +26,6 @@ export function SearchBox({
         placeholder={placeholder}
         value={value}
         onChangeText={onChange}
-        autoFocus={autoFocus}
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}

@@ -3,7 +3,7 @@ import type { Point, ProfileFields } from '@wagabout/contract';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { useWrite } from '@/hooks/server/use-write';
-import { homePointIn } from '@/lib/home-point';
+import { homePointIn } from '@/lib/account/home-point';
 import { useAccount, useSetAccount } from './use-account';
 import { useLocation } from './use-location';
 

@@ -9,7 +9,7 @@ import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
 import { ApiError, messageOf } from '@/lib/api/api-error';
 import { useDiscardGuard } from './use-discard-guard';
-import { useDraft } from './use-draft';
+import { useFormDraft } from './use-form-draft';
 
 interface EditorOptions<Values extends FieldValues, Parsed, Saved> {
   schema: z.ZodType<Parsed, Values>;
@@ -44,7 +44,7 @@ export function useEditor<Values extends FieldValues, Parsed, Saved>({
   const { t } = useTranslation();
   const stack = useStack();
   const { toast } = useOverlays();
-  const draft = useDraft(draftName, defaults);
+  const draft = useFormDraft(draftName, defaults);
   const form = useForm<Values, unknown, Parsed>({
     resolver: zodResolver(schema),
     defaultValues: { ...defaults, ...draft.restored },

@@ -4,7 +4,7 @@ import { useOverlays } from '@/hooks/app/use-overlays';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { useWrite } from '@/hooks/server/use-write';
 import { OFFER_READS } from '@/lib/cache/outdated-reads';
-import { offerFormSchema, toOfferForm, type OfferForm } from '@/lib/offer-form';
+import { offerFormSchema, toOfferForm, type OfferForm } from '@/lib/offers/offer-form';
 
 interface OfferEditor extends Editor<OfferForm, OfferFields> {
   remove(offer: Offer): Promise<void>;

@@ -43,7 +43,7 @@ export function useSaveBrowsedPlaces(
     store.setState({ places: keepLatest(toSavedPlaces(away, savedAt), others) });
   });
   useEffect(() => {
-    // It is zero while the last request's answer stands in.
+    // `updatedAt` is zero while the data is still that of the previous request.
     if (updatedAt > 0) save(updatedAt);
   }, [updatedAt]);
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useCopy } from '@/hooks/app/use-copy';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useServices } from '@/hooks/app/use-services';
-import { findContactLinks } from '@/lib/contact-links';
+import { findContactLinks } from '@/lib/reports/contact-links';
 
 const ICONS = { call: 'call-outline', text: 'chatbox-outline', email: 'mail-outline' } as const;
 
@@ -13,7 +13,8 @@ export function useContactMenu(): (contactText: string) => Promise<void> {
   const { showMenu } = useOverlays();
   const copy = useCopy();
 
-  return (contactText) => showMenu(t('reports.contact.title'), [
+  return (contactText) =>
+    showMenu(t('reports.contact.title'), [
       ...findContactLinks(contactText).map(({ kind, to, url }) => ({
         label: t(`reports.contact.${kind}`, { to }),
         icon: ICONS[kind],

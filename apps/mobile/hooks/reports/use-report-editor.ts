@@ -3,16 +3,15 @@ import type { Dog, ReportFields } from '@wagabout/contract';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { usePosition } from '@/hooks/account/use-location';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
 import { useMyDogs } from '@/hooks/dogs/use-my-dogs';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
-import { useOrigin } from '@/hooks/map/use-origin';
+import { useWhereabouts } from '@/hooks/map/use-origin';
 import { useWrite } from '@/hooks/server/use-write';
 import { REPORT_READS } from '@/lib/cache/outdated-reads';
-import { blankReportForm, reportFormSchema, type ReportForm } from '@/lib/report-form';
-import { describeDog } from '@/lib/report-words';
+import { blankReportForm, reportFormSchema, type ReportForm } from '@/lib/reports/report-form';
+import { describeDog } from '@/lib/reports/report-words';
 
 export interface ReportEditor extends Editor<ReportForm, ReportFields> {
   type: ReportFields['type'];
@@ -30,8 +29,7 @@ export function useReportEditor(): ReportEditor {
   const { toast } = useOverlays();
   const stack = useStack();
   const dogs = useMyDogs().data ?? [];
-  const origin = useOrigin();
-  const here = usePosition() ?? origin;
+  const here = useWhereabouts();
   const [photoFieldKey, setPhotoFieldKey] = useState(0);
   const postReport = useWrite(reportEndpoints.create, REPORT_READS);
 

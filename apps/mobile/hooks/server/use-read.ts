@@ -60,7 +60,7 @@ interface QueryResult<Data> {
 }
 
 export function toRead<Data>(query: QueryResult<Data>, isOnline: boolean): Read<Data> {
-  // What the server has taken back, and another request's answer with no end in sight, are hidden.
+  // Hides data that the server now refuses, and a previous request's data while offline.
   const isWithdrawn = isRefusal(query.error) || (query.isPlaceholderData && !isOnline);
   return {
     data: isWithdrawn ? undefined : query.data,

@@ -1,9 +1,8 @@
-import { ticketEndpoints, ticketReplySchema } from '@wagabout/contract';
-import type { Ticket, TicketReply, TicketStatus } from '@wagabout/contract';
+import { ticketEndpoints } from '@wagabout/contract';
+import type { Ticket, TicketStatus } from '@wagabout/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/hooks/app/use-overlays';
-import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
 import { useWrite } from '@/hooks/server/use-write';
 import { TICKET_READS } from '@/lib/cache/outdated-reads';
@@ -35,19 +34,4 @@ export function useStaffTickets(): StaffTickets {
   }
 
   return { tickets, status, setStatus, close };
-}
-
-export function useTicketReply({ id }: Ticket): Editor<TicketReply> {
-  const { t } = useTranslation();
-  const { toast } = useOverlays();
-  const reply = useWrite(ticketEndpoints.reply, TICKET_READS);
-  return useEditor({
-    schema: ticketReplySchema,
-    defaults: { reply: '' },
-    draftName: `ticket-reply:${id}`,
-    async save(body) {
-      await reply({ params: { id }, body });
-      toast(t('support.staff.replied'));
-    },
-  });
 }

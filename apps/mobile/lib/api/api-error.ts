@@ -31,7 +31,7 @@ export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status !== null && error.status < 500;
 }
 
-/** What was sent is itself at fault. */
+/** The server found the input invalid. */
 export function isInvalid(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'invalid';
 }

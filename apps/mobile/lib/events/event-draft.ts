@@ -58,7 +58,7 @@ export function draftOf(event: Event): EventDraft {
   };
 }
 
-/** The end that keeps an event's length. One that has no length keeps its end, to be fixable. */
+/** Moves the end along with the start. An end that is not after the start stays where it is. */
 export function endAfterMove(
   { start, end }: Pick<EventDraft, 'start' | 'end'>,
   movedStart: WallClock,

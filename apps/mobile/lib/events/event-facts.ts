@@ -1,10 +1,20 @@
-import { toWallClock, type Event } from '@wagabout/contract';
+import { toWallClock, type Event, type GuestResponse } from '@wagabout/contract';
 import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
 export function spotsLeft({ capacity, goingCount }: Event): number {
   return capacity - goingCount;
+}
+
+/** Only those who manage the event are told how many have declined or not answered. */
+export function guestCountsOf(event: Event): Partial<Record<GuestResponse, number>> {
+  return {
+    going: event.goingCount,
+    maybe: event.maybeCount,
+    waitlisted: event.waitlistCount,
+    ...event.hostCounts,
+  };
 }
 
 /** The host has a seat. An official event's organizers manage it without one. */

@@ -5,7 +5,7 @@ import { t } from 'i18next';
 import type { Push, PushTopic } from '@/services/push';
 import { destinationOf, type Destination } from './destination';
 
-const MOST_AT_ONCE = 4;
+const MAX_AT_ONCE = 4;
 
 export interface PlannedPush extends Push {
   data: Destination;
@@ -48,8 +48,8 @@ function summaryOf(pushes: Push[]): PlannedPush {
 export function planPushes(notifications: Notification[]): PlannedPush[] {
   const alertsFirst = partition(notifications, ({ kind }) => kind === 'alert').flat();
   const pushes = uniqBy(alertsFirst.map(toPush), ({ id }) => id);
-  if (pushes.length <= MOST_AT_ONCE) return pushes.reverse();
+  if (pushes.length <= MAX_AT_ONCE) return pushes.reverse();
 
-  const kept = pushes.slice(0, MOST_AT_ONCE - 1);
+  const kept = pushes.slice(0, MAX_AT_ONCE - 1);
   return [summaryOf(pushes.slice(kept.length)), ...kept.reverse()];
 }

@@ -10,7 +10,7 @@ import { useProfileEditor } from '@/hooks/account/use-profile-editor';
 export function AboutYouScreen(): ReactNode {
   const { t } = useTranslation();
   const needsDog = useAccount().role === 'owner';
-  // The saved account decides which screen comes next.
+  // Nothing to do after saving: the navigator follows the account's onboarding step.
   const editor = useProfileEditor(noop);
   useLocating();
 

@@ -2,7 +2,7 @@ import { pageEndpoints } from '@wagabout/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationToggles } from '@/components/account/NotificationToggles';
-import { RadiusSheet } from '@/components/dogs/RadiusSheet';
+import { RadiusSheet } from '@/components/account/RadiusSheet';
 import { NotificationsOffBanner } from '@/components/notifications/NotificationsOffBanner';
 import { RowCard } from '@/components/ui/Card';
 import { DangerRow, Row } from '@/components/ui/Row';

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { ConversationList } from '@/components/chat/ConversationList';
 import { ActivityList } from '@/components/notifications/ActivityList';
-import { Screen } from '@/components/ui/Screen';
+import { Pinned, Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { TopBar } from '@/components/ui/TopBar';
 import { useUnreadCounts } from '@/hooks/chat/use-unread-counts';
 import type { InboxSegment, ScreenProps } from '@/lib/routes';
-import { space } from '@/theme/tokens';
 
 const SEGMENTS: InboxSegment[] = ['messages', 'activity'];
 
@@ -20,7 +18,7 @@ export function InboxScreen({ navigation, route }: ScreenProps<'Inbox'>): ReactN
   return (
     <Screen>
       <TopBar title={t('chat.inbox')} />
-      <View style={styles.segments}>
+      <Pinned>
         <Segments
           options={SEGMENTS}
           labelOf={(segment) => t(`chat.segments.${segment}`)}
@@ -28,12 +26,8 @@ export function InboxScreen({ navigation, route }: ScreenProps<'Inbox'>): ReactN
           value={shown}
           onChange={(segment) => navigation.setParams({ segment })}
         />
-      </View>
+      </Pinned>
       {shown === 'messages' ? <ConversationList /> : <ActivityList />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingHorizontal: space.lg, paddingBottom: space.md },
-});

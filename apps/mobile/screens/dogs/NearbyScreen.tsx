@@ -2,12 +2,12 @@ import type { DogProfile } from '@wagabout/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApproximateLocationBanner } from '@/components/account/ApproximateLocationBanner';
+import { RadiusSheet } from '@/components/account/RadiusSheet';
 import { InboxButton } from '@/components/chat/InboxButton';
 import { DogRow } from '@/components/dogs/DogRow';
 import { MatchCards } from '@/components/dogs/MatchCards';
 import { NearbyFilters } from '@/components/dogs/NearbyFilters';
 import { NoDogsNearby } from '@/components/dogs/NoDogsNearby';
-import { RadiusSheet } from '@/components/dogs/RadiusSheet';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -20,8 +20,8 @@ export function NearbyScreen(): ReactNode {
   const stack = useStack();
   const nearby = useNearby();
   const { dogs, matches } = nearby;
-  const [isEditingRadius, setIsEditingRadius] = useState(false);
-  const editRadius = (): void => setIsEditingRadius(true);
+  const [isChoosingRadius, setIsChoosingRadius] = useState(false);
+  const chooseRadius = (): void => setIsChoosingRadius(true);
 
   function openDog(dog: DogProfile, updatedAt: number): void {
     stack.navigate('DogProfile', { dogId: dog.id, fromList: { data: dog, updatedAt } });
@@ -48,13 +48,13 @@ export function NearbyScreen(): ReactNode {
                 </Text>
               </>
             )}
-            <NearbyFilters nearby={nearby} onEditRadius={editRadius} />
+            <NearbyFilters nearby={nearby} onChooseRadius={chooseRadius} />
           </>
         }
         renderItem={(dog) => <DogRow dog={dog} onPress={() => openDog(dog, dogs.updatedAt)} />}
-        empty={<NoDogsNearby nearby={nearby} onEditRadius={editRadius} />}
+        empty={<NoDogsNearby nearby={nearby} onChooseRadius={chooseRadius} />}
       />
-      {isEditingRadius && <RadiusSheet onClose={() => setIsEditingRadius(false)} />}
+      {isChoosingRadius && <RadiusSheet onClose={() => setIsChoosingRadius(false)} />}
     </Screen>
   );
 }

@@ -1,23 +1,16 @@
-import { announcementEndpoints, announcementFieldsSchema, EVENT_LIMITS } from '@wagabout/contract';
+import { EVENT_LIMITS } from '@wagabout/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/ui/Card';
 import { EditorScreen } from '@/components/ui/forms/EditorScreen';
 import { ParagraphField } from '@/components/ui/forms/TextField';
 import { Text } from '@/components/ui/Text';
-import { useEditor } from '@/hooks/forms/use-editor';
-import { useWrite } from '@/hooks/server/use-write';
+import { useAnnouncementEditor } from '@/hooks/events/use-announcement-editor';
 import type { ScreenProps } from '@/lib/routes';
 
 export function AnnouncementEditorScreen({ route }: ScreenProps<'AnnouncementEditor'>): ReactNode {
   const { t } = useTranslation();
-  const announce = useWrite(announcementEndpoints.create, [announcementEndpoints.list]);
-  const editor = useEditor({
-    schema: announcementFieldsSchema,
-    defaults: { text: '' },
-    draftName: `announcement:${route.params.eventId}`,
-    save: (body) => announce({ params: { id: route.params.eventId }, body }),
-  });
+  const editor = useAnnouncementEditor(route.params.eventId);
 
   return (
     <EditorScreen title={t('events.announcements.create')} editor={editor}>

@@ -1,4 +1,4 @@
-import { eventGuestEndpoints, type Event, type GuestResponse } from '@wagabout/contract';
+import type { Event } from '@wagabout/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GuestRow } from '@/components/events/GuestRow';
@@ -14,7 +14,8 @@ import { TopBar } from '@/components/ui/TopBar';
 import { useDebounced } from '@/hooks/app/use-debounced';
 import { useEvent } from '@/hooks/events/use-event';
 import { useEventSharing } from '@/hooks/events/use-event-sharing';
-import { usePagedRead } from '@/hooks/server/use-read';
+import { useGuests } from '@/hooks/events/use-guests';
+import { guestCountsOf } from '@/lib/events/event-facts';
 import { joinDetails } from '@/lib/format';
 import type { ScreenProps } from '@/lib/routes';
 
@@ -23,18 +24,8 @@ function Guests({ event }: { event: Event }): ReactNode {
   const { shareRoster } = useEventSharing(event);
   const [search, setSearch] = useState('');
   const q = useDebounced(search.trim());
-  const guests = usePagedRead(
-    eventGuestEndpoints.list,
-    { params: { id: event.id }, query: { q } },
-    { keepPrevious: true, keepOffline: q === '' },
-  );
+  const guests = useGuests(event, q);
   const { hostCounts } = event;
-  const counts: Partial<Record<GuestResponse, number>> = {
-    going: event.goingCount,
-    maybe: event.maybeCount,
-    waitlisted: event.waitlistCount,
-    ...hostCounts,
-  };
 
   return (
     <Screen>
@@ -64,7 +55,7 @@ function Guests({ event }: { event: Event }): ReactNode {
         headingOf={({ response }) =>
           joinDetails(
             t(`events.guests.headings.${response}`),
-            q === '' && counts[response]?.toString(),
+            q === '' && guestCountsOf(event)[response]?.toString(),
           )
         }
         // The key keeps a recycled row from showing another guest's spinner.

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxButton } from '@/components/chat/InboxButton';
 import { Avatar } from '@/components/photos/Avatar';
-import { StaffEntry } from '@/components/staff/WaitingRow';
+import { StaffEntry } from '@/components/staff/StaffEntry';
 import { RowCard } from '@/components/ui/Card';
 import { DangerRow, Row } from '@/components/ui/Row';
 import { Screen, ScrollBody } from '@/components/ui/Screen';

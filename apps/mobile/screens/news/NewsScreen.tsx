@@ -1,4 +1,3 @@
-import { newsEndpoints } from '@wagabout/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArticleCard } from '@/components/news/ArticleCard';
@@ -6,11 +5,11 @@ import { BlankSlate } from '@/components/ui/BlankSlate';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import { usePagedRead } from '@/hooks/server/use-read';
+import { useNews } from '@/hooks/news/use-news';
 
 export function NewsScreen(): ReactNode {
   const { t } = useTranslation();
-  const articles = usePagedRead(newsEndpoints.list, { query: {} }, { keepOffline: true });
+  const articles = useNews();
 
   return (
     <Screen>

@@ -1,4 +1,3 @@
-import { offerEndpoints } from '@wagabout/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfferCard } from '@/components/offers/OfferCard';
@@ -6,11 +5,11 @@ import { BlankSlate } from '@/components/ui/BlankSlate';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import { usePagedRead } from '@/hooks/server/use-read';
+import { useRunningOffers } from '@/hooks/offers/use-offers';
 
 export function OffersScreen(): ReactNode {
   const { t } = useTranslation();
-  const offers = usePagedRead(offerEndpoints.running, { query: {} });
+  const offers = useRunningOffers();
 
   return (
     <Screen>

@@ -1,4 +1,3 @@
-import { offerEndpoints } from '@wagabout/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlankSlate } from '@/components/ui/BlankSlate';
@@ -9,7 +8,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import { usePagedRead } from '@/hooks/server/use-read';
+import { useManagedOffers } from '@/hooks/offers/use-offers';
 import { formatDate } from '@/lib/format';
 import type { ScreenProps } from '@/lib/routes';
 
@@ -17,7 +16,7 @@ const STATUS_TONES = { scheduled: 'notice', running: 'brand', ended: undefined }
 
 export function StaffOffersScreen({ navigation }: ScreenProps<'StaffOffers'>): ReactNode {
   const { t } = useTranslation();
-  const offers = usePagedRead(offerEndpoints.managed, { query: {} });
+  const offers = useManagedOffers();
   const addOffer = (): void => navigation.navigate('OfferEditor');
 
   return (

@@ -1,4 +1,4 @@
-import { eventEndpoints, type OrganizedQuery } from '@wagabout/contract';
+import type { OrganizedQuery } from '@wagabout/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountPills } from '@/components/events/EventPills';
@@ -10,13 +10,13 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Pinned, Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { TopBar } from '@/components/ui/TopBar';
-import { usePagedRead } from '@/hooks/server/use-read';
+import { useOrganizedEvents } from '@/hooks/events/use-event-lists';
 import type { ScreenProps } from '@/lib/routes';
 
 export function OrganizerEventsScreen({ navigation }: ScreenProps<'OrganizerEvents'>): ReactNode {
   const { t } = useTranslation();
   const [when, setWhen] = useState<OrganizedQuery['when']>('upcoming');
-  const events = usePagedRead(eventEndpoints.organized, { query: { when } }, { keepOffline: true });
+  const events = useOrganizedEvents(when);
   const publish = (): void => navigation.navigate('EventEditor', { official: true });
 
   return (

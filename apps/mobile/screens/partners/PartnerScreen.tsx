@@ -1,4 +1,3 @@
-import { eventEndpoints } from '@wagabout/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EventRow } from '@/components/events/EventRow';
@@ -9,19 +8,15 @@ import { UnloadedScreen } from '@/components/ui/ReadStates';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { useEventsOfPartner } from '@/hooks/events/use-event-lists';
 import { usePartner } from '@/hooks/partners/use-partner';
-import { usePagedRead } from '@/hooks/server/use-read';
 import type { ScreenProps } from '@/lib/routes';
 
 export function PartnerScreen({ route, navigation }: ScreenProps<'Partner'>): ReactNode {
   const { t } = useTranslation();
   const id = route.params.partnerId;
   const partner = usePartner(id);
-  const events = usePagedRead(
-    eventEndpoints.ofPartner,
-    { params: { id }, query: {} },
-    { keepOffline: true },
-  );
+  const events = useEventsOfPartner(id);
   if (!partner.data) return <UnloadedScreen read={partner} />;
 
   return (

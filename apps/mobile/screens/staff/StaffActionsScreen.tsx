@@ -1,4 +1,3 @@
-import { staffActionEndpoints } from '@wagabout/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StaffActionRow } from '@/components/staff/StaffActionRow';
@@ -6,12 +5,12 @@ import { BlankSlate } from '@/components/ui/BlankSlate';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import { usePagedRead } from '@/hooks/server/use-read';
+import { useStaffActions } from '@/hooks/staff/use-staff-actions';
 import { formatDate } from '@/lib/format';
 
 export function StaffActionsScreen(): ReactNode {
   const { t } = useTranslation();
-  const actions = usePagedRead(staffActionEndpoints.list, { query: {} });
+  const actions = useStaffActions();
 
   return (
     <Screen>

@@ -5,7 +5,7 @@ import { TicketCard } from '@/components/support/TicketCard';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
-import { Screen } from '@/components/ui/Screen';
+import { Pinned, Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { TopBar } from '@/components/ui/TopBar';
 import { useStaffTickets } from '@/hooks/support/use-staff-tickets';
@@ -18,16 +18,16 @@ export function StaffTicketsScreen({ navigation }: ScreenProps<'StaffTickets'>):
   return (
     <Screen>
       <TopBar title={t('support.staff.title')} />
+      <Pinned>
+        <Segments
+          options={ticketStatusSchema.options}
+          labelOf={(option) => t(`support.status.${option}`)}
+          value={status}
+          onChange={setStatus}
+        />
+      </Pinned>
       <PagedList
         read={tickets}
-        header={
-          <Segments
-            options={ticketStatusSchema.options}
-            labelOf={(option) => t(`support.status.${option}`)}
-            value={status}
-            onChange={setStatus}
-          />
-        }
         hasOwnCard={() => true}
         renderItem={(ticket) => (
           <TicketCard ticket={ticket} showsOwner>

@@ -6,13 +6,13 @@ import { RowCard } from '@/components/ui/Card';
 import { EditorScreen } from '@/components/ui/forms/EditorScreen';
 import { ParagraphField } from '@/components/ui/forms/TextField';
 import { Section } from '@/components/ui/Section';
-import { useTicketReply } from '@/hooks/support/use-staff-tickets';
+import { useReplyEditor } from '@/hooks/support/use-reply-editor';
 import type { ScreenProps } from '@/lib/routes';
 
 export function TicketReplyScreen({ route }: ScreenProps<'TicketReply'>): ReactNode {
   const { t } = useTranslation();
   const { ticket } = route.params;
-  const editor = useTicketReply(ticket);
+  const editor = useReplyEditor(ticket);
 
   return (
     <EditorScreen title={t('support.staff.reply')} submitLabel={t('support.send')} editor={editor}>

@@ -4,16 +4,16 @@ import { useSession } from '@/hooks/app/use-session';
 import { changedFields } from '@/lib/changed-fields';
 import { createDraftStore } from '@/stores/draft-store';
 
-interface Draft {
+interface FormDraft {
   /** The changes that the form held when the app last closed. */
   restored: FieldValues | undefined;
   keep(values: FieldValues): void;
-  /** For good: the form may still report its values while it closes. */
+  /** Deletes the draft. A later `keep` is ignored, since a closing form may still call it. */
   drop(): void;
 }
 
 /** Keeps only the changed fields, so that an old draft does not undo a newer edit of the rest. */
-export function useDraft(name: string | undefined, defaults: FieldValues): Draft {
+export function useFormDraft(name: string | undefined, defaults: FieldValues): FormDraft {
   const store = useSession().own(createDraftStore);
   const [restored] = useState(() => (name ? store.getState()[name] : undefined));
   const [untouched] = useState(defaults);

@@ -1,6 +1,6 @@
 import { accountEndpoints, eventEndpoints, nearbyEndpoints } from '@wagabout/contract';
-import { useSetAccount } from '@/hooks/account/use-account';
 import { useWrite } from '@/hooks/server/use-write';
+import { useSetAccount } from './use-account';
 
 export function useSaveRadius(): (radiusKm: number) => Promise<void> {
   const setAccount = useSetAccount();

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/ui/overlays/Sheet';
 import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/account/use-account';
-import { useSaveRadius } from '@/hooks/dogs/use-save-radius';
+import { useSaveRadius } from '@/hooks/account/use-save-radius';
 import { formatKm } from '@/lib/format';
 
 /** Changes the account's radius. */

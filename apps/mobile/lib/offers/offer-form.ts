@@ -2,7 +2,7 @@ import { offerFieldsSchema, type Offer } from '@wagabout/contract';
 import { addMonths } from 'date-fns/addMonths';
 import { startOfHour } from 'date-fns/startOfHour';
 import type { z } from 'zod';
-import { phoneClockSchema, toPhoneClock } from './phone-clock';
+import { phoneClockSchema, toPhoneClock } from '@/lib/phone-clock';
 
 export const offerFormSchema = offerFieldsSchema.extend({
   startsAt: phoneClockSchema,

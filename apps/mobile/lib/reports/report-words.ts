@@ -1,6 +1,6 @@
 import type { Report } from '@wagabout/contract';
 import { t } from 'i18next';
-import { formatAgo, formatDate } from './format';
+import { formatAgo, formatDate } from '@/lib/format';
 
 /** "Golden Retriever, male, large." */
 export function describeDog({ breed, sex, size }: NonNullable<Report['dog']>): string {

@@ -3,7 +3,7 @@ import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { useWrite } from '@/hooks/server/use-write';
 import { TICKET_READS } from '@/lib/cache/outdated-reads';
 
-export function useTicketForm(onSent: () => void): Editor<TicketFields> {
+export function useTicketEditor(onSent: () => void): Editor<TicketFields> {
   const openTicket = useWrite(ticketEndpoints.create, TICKET_READS);
   return useEditor({
     schema: ticketFieldsSchema,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Spinner } from '@/components/ui/Spinner';
-import { TextButton } from '@/components/ui/TextButton';
 import type { PagedRead } from '@/hooks/server/use-read';
+import { Spinner } from './Spinner';
+import { TextButton } from './TextButton';
 
 /** Pages on a short list that sits inside a scrolling screen. */
 export function ShowMore({ read }: { read: PagedRead<unknown> }): ReactNode {

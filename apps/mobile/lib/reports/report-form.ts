@@ -1,6 +1,6 @@
 import { publicPointOf, reportFieldsSchema, type Point } from '@wagabout/contract';
 import type { z } from 'zod';
-import { phoneClockSchema, toPhoneClock } from './phone-clock';
+import { phoneClockSchema, toPhoneClock } from '@/lib/phone-clock';
 
 export const reportFormSchema = reportFieldsSchema.extend({ lastSeenAt: phoneClockSchema });
 export type ReportForm = z.input<typeof reportFormSchema>;

@@ -1,4 +1,4 @@
-import './i18n/setup';
+import '@/lib/i18n/setup';
 import { formatAge } from './dog-age';
 
 test.each([
