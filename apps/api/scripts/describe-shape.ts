@@ -5,7 +5,7 @@ import { z } from 'zod';
 type JsonSchema = z.core.JSONSchema.JSONSchema;
 
 export interface ShapeWriter {
-  /** The schema as a TypeScript type, with each shape that the contract exports given by name. */
+  /** The schema as a TypeScript type. A shape that is exported or has a title goes by its name. */
   write(schema: z.ZodType, side: 'input' | 'output'): string;
   /** What each name used so far stands for. */
   definitions(): string[];
@@ -17,8 +17,10 @@ const names = new Map<unknown, string>(
     .map(([name, schema]) => [schema, pascalCase(name.replace(/Schema$/, ''))]),
 );
 
+const PAGE_SHAPE = '{ items: Item[]; nextCursor: string | null }';
+
 export function createShapeWriter(): ShapeWriter {
-  const used = new Map<string, string>();
+  const used = new Map([['Page<Item>', PAGE_SHAPE]]);
 
   function spellOut(schema: JsonSchema): string {
     const options = schema.anyOf ?? schema.oneOf;
@@ -28,6 +30,9 @@ export function createShapeWriter(): ShapeWriter {
     if (schema.items) return `(${refer(schema.items as JsonSchema)})[]`;
     if (schema.format) return pascalCase(schema.format);
     if (!schema.properties) return [schema.type ?? 'unknown'].flat().join(' | ');
+
+    const { items, nextCursor } = schema.properties;
+    if (nextCursor) return `Page<${refer((items as JsonSchema).items as JsonSchema)}>`;
 
     const fields = Object.entries(schema.properties).map(
       ([name, field]) =>

@@ -26,32 +26,36 @@ export const notifyPrefsSchema = z.object({
 export type NotifyPrefs = z.infer<typeof notifyPrefsSchema>;
 
 /** An owner's own record. Nobody else ever receives it. */
-const accountSchema = z.object({
-  id: idSchema,
-  displayName: z.string(),
-  homeCity: z.string().nullable(),
-  homePoint: pointSchema.nullable(),
-  lastPoint: pointSchema.nullable(),
-  lastPointAt: instantSchema.nullable(),
-  origin: pointSchema.nullable(),
-  timeZone: z.string(),
-  radiusKm: z.number(),
-  role: roleSchema,
-  partnerId: idSchema.nullable(),
-  partnerName: z.string().nullable(),
-  notifyPrefs: notifyPrefsSchema,
-  pushId: z.string().nullable(),
-  onboardingStep: z.enum(['profile', 'dog', 'done']),
-  suspensionReason: z.string().nullable(),
-  createdAt: instantSchema,
-});
+const accountSchema = z
+  .object({
+    id: idSchema,
+    displayName: z.string(),
+    homeCity: z.string().nullable(),
+    homePoint: pointSchema.nullable(),
+    lastPoint: pointSchema.nullable(),
+    lastPointAt: instantSchema.nullable(),
+    origin: pointSchema.nullable(),
+    timeZone: z.string(),
+    radiusKm: z.number(),
+    role: roleSchema,
+    partnerId: idSchema.nullable(),
+    partnerName: z.string().nullable(),
+    notifyPrefs: notifyPrefsSchema,
+    pushId: z.string().nullable(),
+    onboardingStep: z.enum(['profile', 'dog', 'done']),
+    suspensionReason: z.string().nullable(),
+    createdAt: instantSchema,
+  })
+  .meta({ title: 'Account' });
 export type Account = z.infer<typeof accountSchema>;
+
+export const dogCardSchema = z.object({ id: idSchema, name: z.string(), photoKey: photoKeySchema });
 
 /** How one owner appears to another in a list: their name, and their first visible dog. */
 export const ownerCardSchema = z.object({
   id: idSchema,
   displayName: z.string(),
-  dog: z.object({ id: idSchema, name: z.string(), photoKey: photoKeySchema }).nullable(),
+  dog: dogCardSchema.nullable(),
 });
 export type OwnerCard = z.infer<typeof ownerCardSchema>;
 

@@ -1,11 +1,7 @@
 import type { Endpoints } from './endpoint.ts';
+import { signedOutGet } from './pages.ts';
 
-const wellKnownFile = {
-  method: 'GET',
-  access: 'public',
-  rateLimit: 'signedOut',
-  response: { contentType: 'application/json' },
-} as const;
+const wellKnownFile = { ...signedOutGet, response: { contentType: 'application/json' } } as const;
 
 export const appLinkEndpoints = {
   ios: {

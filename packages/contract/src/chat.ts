@@ -46,16 +46,18 @@ export const messageRejectionSchema = errorBodySchema.extend({
   retryAfterSeconds: z.int().optional(),
 });
 
-const conversationSchema = z.object({
-  id: idSchema,
-  memberIds: z.array(idSchema),
-  /** Null once they have deleted their account. */
-  otherOwner: ownerCardSchema.nullable(),
-  canSend: z.boolean(),
-  lastMessage: messageSchema.nullable(),
-  lastMessageAt: instantSchema.nullable(),
-  unreadCount: z.int(),
-});
+const conversationSchema = z
+  .object({
+    id: idSchema,
+    memberIds: z.array(idSchema),
+    /** Null once they have deleted their account. */
+    otherOwner: ownerCardSchema.nullable(),
+    canSend: z.boolean(),
+    lastMessage: messageSchema.nullable(),
+    lastMessageAt: instantSchema.nullable(),
+    unreadCount: z.int(),
+  })
+  .meta({ title: 'Conversation' });
 export type Conversation = z.infer<typeof conversationSchema>;
 
 const seqSchema = z.int32('Give a message’s number.').min(0);

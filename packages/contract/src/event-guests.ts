@@ -1,11 +1,10 @@
 import { z } from 'zod';
+import { dogCardSchema } from './accounts.ts';
 import { DOG_LIMITS } from './dogs.ts';
 import type { Endpoints } from './endpoint.ts';
-import { EVENT_LIMITS } from './event-fields.ts';
 import { eventSchema, guestResponseSchema } from './events.ts';
-import { idParamsSchema, idSchema, instantSchema, pageOf, pageQuerySchema } from './fields.ts';
-import { photoKeySchema } from './photos.ts';
-import { line, paragraph, required } from './text.ts';
+import { idParamsSchema, idSchema, pageOf, pageQuerySchema } from './fields.ts';
+import { line } from './text.ts';
 
 const rsvpSchema = z.object({
   /** `waitlisted` joins the line for a full event, or takes a seat if one has just come free. */
@@ -15,17 +14,19 @@ const rsvpSchema = z.object({
 });
 export type Rsvp = z.infer<typeof rsvpSchema>;
 
-const guestSchema = z.object({
-  /** The owner's id. */
-  id: idSchema,
-  displayName: z.string(),
-  isHost: z.boolean(),
-  response: guestResponseSchema,
-  /** The visible dogs that they are bringing. */
-  dogs: z.array(z.object({ id: idSchema, name: z.string(), photoKey: photoKeySchema })),
-  /** Always false to someone who cannot manage the event. */
-  checkedIn: z.boolean(),
-});
+const guestSchema = z
+  .object({
+    /** The owner's id. */
+    id: idSchema,
+    displayName: z.string(),
+    isHost: z.boolean(),
+    response: guestResponseSchema,
+    /** The visible dogs that they are bringing. */
+    dogs: z.array(dogCardSchema),
+    /** Always false to someone who cannot manage the event. */
+    checkedIn: z.boolean(),
+  })
+  .meta({ title: 'Guest' });
 export type Guest = z.infer<typeof guestSchema>;
 
 const guestsQuerySchema = pageQuerySchema.extend({
@@ -35,7 +36,9 @@ const guestsQuerySchema = pageQuerySchema.extend({
 });
 export type GuestsQuery = z.infer<typeof guestsQuerySchema>;
 
-const guestParamsSchema = idParamsSchema.extend({ userId: idSchema });
+const guestParamsSchema = idParamsSchema
+  .extend({ userId: idSchema })
+  .meta({ title: 'GuestParams' });
 export type GuestParams = z.infer<typeof guestParamsSchema>;
 
 export const eventGuestEndpoints = {
@@ -81,36 +84,5 @@ export const eventGuestEndpoints = {
     access: 'owner',
     params: idParamsSchema,
     response: { contentType: 'text/csv; charset=utf-8' },
-  },
-} satisfies Endpoints;
-
-export const announcementFieldsSchema = z.object({
-  text: required(paragraph(EVENT_LIMITS.announcement), 'Write your announcement.'),
-});
-
-const announcementSchema = z.object({ id: idSchema, text: z.string(), createdAt: instantSchema });
-export type Announcement = z.infer<typeof announcementSchema>;
-
-export const announcementEndpoints = {
-  list: {
-    summary: 'Lists an event’s announcements, newest first.',
-    method: 'GET',
-    path: '/events/:id/announcements',
-    access: 'owner',
-    params: idParamsSchema,
-    query: pageQuerySchema,
-    response: pageOf(announcementSchema),
-  },
-  create: {
-    summary: 'Posts an announcement, and notifies those going or maybe.',
-    method: 'POST',
-    path: '/events/:id/announcements',
-    access: 'owner',
-    rateLimit: 'posts',
-    params: idParamsSchema,
-    body: announcementFieldsSchema,
-    response: announcementSchema,
-    status: 201,
-    idempotent: true,
   },
 } satisfies Endpoints;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const EARTH_RADIUS_KM = 6371.0088;
 const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
 
-/** Half a kilometre corner to corner, which is all that anyone can learn of a home. */
+/** Half a kilometer corner to corner, which is all that anyone can learn of a home. */
 const GRID_SQUARE_KM = 0.35;
 const DISTANCE_STEP_KM = 0.5;
 
@@ -70,7 +70,7 @@ function middleOfStep(value: number, step: number, limit: number): number {
   return Math.max(-limit, Math.min(limit, middle));
 }
 
-/** The centre of the fixed grid square that holds the point. */
+/** The center of the fixed grid square that holds the point. */
 export function publicPointOf(point: Point): Point {
   const latStep = GRID_SQUARE_KM / KM_PER_DEGREE;
   const lat = middleOfStep(point.lat, latStep, 90);

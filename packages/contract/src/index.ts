@@ -5,6 +5,7 @@ export * from './directions.ts';
 export * from './dogs.ts';
 export * from './endpoint.ts';
 export * from './errors.ts';
+export * from './event-announcements.ts';
 export * from './event-fields.ts';
 export * from './event-guests.ts';
 export * from './event-invitations.ts';

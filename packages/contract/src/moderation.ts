@@ -36,7 +36,9 @@ const queuedFlagSchema = z.object({
 });
 export type QueuedFlag = z.infer<typeof queuedFlagSchema>;
 
-const flagTargetSchema = z.object({ targetType: flagTargetTypeSchema, id: idSchema });
+const flagTargetSchema = z
+  .object({ targetType: flagTargetTypeSchema, id: idSchema })
+  .meta({ title: 'FlagTarget' });
 export type FlagTarget = z.infer<typeof flagTargetSchema>;
 
 /** It carries the content itself, since staff cannot open a private event or a hidden dog. */

@@ -8,12 +8,14 @@ import { wagStandingSchema } from './wags.ts';
 export const MATCHES_PER_DAY = 3;
 
 /** A dog as one viewer sees it. */
-const dogProfileSchema = dogSchema.extend({
-  owner: z.object({ id: idSchema, displayName: z.string() }),
-  /** To the owner's public point, in steps of 0.5. Null while either owner has no location. */
-  distanceKm: z.number().nullable(),
-  wags: wagStandingSchema,
-});
+const dogProfileSchema = dogSchema
+  .extend({
+    owner: z.object({ id: idSchema, displayName: z.string() }),
+    /** To the owner's public point, in steps of 0.5. Null while either owner has no location. */
+    distanceKm: z.number().nullable(),
+    wags: wagStandingSchema,
+  })
+  .meta({ title: 'DogProfile' });
 export type DogProfile = z.infer<typeof dogProfileSchema>;
 
 /** A dog may have any of the values in a list. An empty list allows all. */

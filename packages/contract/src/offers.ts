@@ -22,17 +22,19 @@ export const offerFieldsSchema = z.object({
 });
 export type OfferFields = z.infer<typeof offerFieldsSchema>;
 
-const offerSchema = z.object({
-  id: idSchema,
-  title: z.string(),
-  body: z.string(),
-  code: z.string().nullable(),
-  link: z.string().nullable(),
-  startsAt: instantSchema,
-  endsAt: instantSchema,
-  partnerName: z.string(),
-  status: z.enum(['scheduled', 'running', 'ended']),
-});
+const offerSchema = z
+  .object({
+    id: idSchema,
+    title: z.string(),
+    body: z.string(),
+    code: z.string().nullable(),
+    link: z.string().nullable(),
+    startsAt: instantSchema,
+    endsAt: instantSchema,
+    partnerName: z.string(),
+    status: z.enum(['scheduled', 'running', 'ended']),
+  })
+  .meta({ title: 'Offer' });
 export type Offer = z.infer<typeof offerSchema>;
 
 export const offerEndpoints = {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Endpoints } from './endpoint.ts';
 import { idParamsSchema, idSchema } from './fields.ts';
 
-const signedOutGet = { method: 'GET', access: 'public', rateLimit: 'signedOut' } as const;
+export const signedOutGet = { method: 'GET', access: 'public', rateLimit: 'signedOut' } as const;
 
 /** What every web page's endpoint has in common. */
 export const webPage = {

@@ -15,11 +15,13 @@ export const partnerCardSchema = z.object({
 });
 export type PartnerCard = z.infer<typeof partnerCardSchema>;
 
-const partnerSchema = partnerCardSchema.extend({
-  description: z.string(),
-  website: z.string().nullable(),
-  canEdit: z.boolean(),
-});
+const partnerSchema = partnerCardSchema
+  .extend({
+    description: z.string(),
+    website: z.string().nullable(),
+    canEdit: z.boolean(),
+  })
+  .meta({ title: 'Partner' });
 export type Partner = z.infer<typeof partnerSchema>;
 
 export const partnerFieldsSchema = z.object({

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Endpoints } from './endpoint.ts';
 import { idParamsSchema, idSchema, instantSchema } from './fields.ts';
 import { pointSchema } from './geo.ts';
+import { webPage } from './pages.ts';
 import { line, paragraph, required } from './text.ts';
 
 export const PLACE_LIMITS = { name: 100, address: 200, policy: 500 } as const;
@@ -45,7 +46,7 @@ export const placeSchema = z.object({
   /** Empty until someone states one. */
   policy: z.string(),
   amenities: z.array(amenitySchema),
-  status: z.enum(['pending', 'verified', 'removed']),
+  status: z.enum(['pending', 'verified', 'removed']).meta({ title: 'PlaceStatus' }),
   /** The credit that an imported place's source is owed. Null when an owner added the place. */
   sourceCredit: z.string().nullable(),
   /** When an owner last tapped Still accurate. */
@@ -115,12 +116,9 @@ export const placeEndpoints = {
     idempotent: true,
   },
   sharePage: {
+    ...webPage,
     summary: 'The web page that a shared place opens, which leads on to the app.',
-    method: 'GET',
     path: '/p/:id',
-    access: 'public',
-    rateLimit: 'signedOut',
     params: z.object({ id: z.string() }),
-    response: { contentType: 'text/html; charset=utf-8' },
   },
 } satisfies Endpoints;

@@ -22,27 +22,29 @@ export const reportFieldsSchema = z.object({
 });
 export type ReportFields = z.infer<typeof reportFieldsSchema>;
 
-const reportSchema = z.object({
-  id: idSchema,
-  type: reportTypeSchema,
-  reporterId: idSchema,
-  reporterName: z.string(),
-  /** Null when the caller may not open the dog's profile. */
-  dogId: idSchema.nullable(),
-  dog: dogSchema.pick({ name: true, breed: true, sex: true, size: true }).nullable(),
-  photoKey: photoKeySchema,
-  description: z.string(),
-  lastSeenPoint: pointSchema,
-  lastSeenAt: instantSchema,
-  /** From the caller's origin to the last-seen point. */
-  distanceKm: z.number().nullable(),
-  /** Other owners receive it only while the report is open. */
-  contactText: z.string().nullable(),
-  canMessage: z.boolean(),
-  status: z.enum(['open', 'expired', 'resolved']),
-  expiresAt: instantSchema,
-  createdAt: instantSchema,
-});
+const reportSchema = z
+  .object({
+    id: idSchema,
+    type: reportTypeSchema,
+    reporterId: idSchema,
+    reporterName: z.string(),
+    /** Null when the caller may not open the dog's profile. */
+    dogId: idSchema.nullable(),
+    dog: dogSchema.pick({ name: true, breed: true, sex: true, size: true }).nullable(),
+    photoKey: photoKeySchema,
+    description: z.string(),
+    lastSeenPoint: pointSchema,
+    lastSeenAt: instantSchema,
+    /** From the caller's origin to the last-seen point. */
+    distanceKm: z.number().nullable(),
+    /** Other owners receive it only while the report is open. */
+    contactText: z.string().nullable(),
+    canMessage: z.boolean(),
+    status: z.enum(['open', 'expired', 'resolved']),
+    expiresAt: instantSchema,
+    createdAt: instantSchema,
+  })
+  .meta({ title: 'Report' });
 export type Report = z.infer<typeof reportSchema>;
 
 const oneReport = { access: 'owner', params: idParamsSchema, response: reportSchema } as const;

@@ -26,17 +26,19 @@ export const ticketReplySchema = z.object({
 });
 export type TicketReply = z.infer<typeof ticketReplySchema>;
 
-const ticketSchema = z.object({
-  id: idSchema,
-  userId: idSchema,
-  ownerName: z.string(),
-  isOwnerSuspended: z.boolean(),
-  category: ticketCategorySchema,
-  message: z.string(),
-  status: ticketStatusSchema,
-  reply: z.string().nullable(),
-  createdAt: instantSchema,
-});
+const ticketSchema = z
+  .object({
+    id: idSchema,
+    userId: idSchema,
+    ownerName: z.string(),
+    isOwnerSuspended: z.boolean(),
+    category: ticketCategorySchema,
+    message: z.string(),
+    status: ticketStatusSchema,
+    reply: z.string().nullable(),
+    createdAt: instantSchema,
+  })
+  .meta({ title: 'Ticket' });
 export type Ticket = z.infer<typeof ticketSchema>;
 
 const ticketsQuerySchema = pageQuerySchema.extend({ status: ticketStatusSchema.optional() });
