@@ -9,7 +9,7 @@ export function ApproximateLocationBanner(): ReactNode {
   const { permission, position, turnOn } = useLocation();
   if (position !== null) return null;
 
-  const label = permission === 'granted' ? t('common.tryAgain') : t('account.location.turnOn');
+  const label = permission === 'granted' ? t('common.tryAgain') : t('common.turnOn');
   return (
     <Banner
       icon="navigate-outline"

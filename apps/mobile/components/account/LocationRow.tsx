@@ -10,7 +10,7 @@ export function LocationRow(): ReactNode {
   const { permission, turnOn } = useLocation();
   const isAllowed = permission === 'granted';
   const isDenied = permission === 'denied';
-  const action = isDenied ? t('account.location.turnOn') : t('account.location.allow');
+  const action = isDenied ? t('common.turnOn') : t('account.location.allow');
 
   return (
     <Row

@@ -21,7 +21,7 @@ export function OnboardingBar({ step }: { step: number }): ReactNode {
 
   function openMenu(): Promise<void> {
     return showMenu(t('account.onboarding.menu'), [
-      { label: t('more.signOut.action'), icon: 'log-out-outline', run: signOut },
+      { label: t('account.signOut.action'), icon: 'log-out-outline', run: signOut },
       {
         label: t('account.remove.action'),
         icon: 'trash-outline',

@@ -24,7 +24,9 @@ function OtherOwner({ conversation }: Props): ReactNode {
   const isOnline = useIsOnline();
   const isConnecting = !useIsSocketOpen() && isOnline;
   const dog = conversation.otherOwner?.dog;
-  const detail = isConnecting ? t('chat.connecting') : dog && t('chat.ownerOf', { dog: dog.name });
+  const detail = isConnecting
+    ? t('chat.connecting')
+    : dog && t('dogs.profile.ownerOf', { name: dog.name });
 
   const content = (
     <View style={styles.owner}>

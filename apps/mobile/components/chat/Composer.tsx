@@ -66,7 +66,7 @@ export function Composer({
           />
           <RoundButton
             icon="arrow-up"
-            label={t('chat.composer.send')}
+            label={t('common.send')}
             primary
             disabled={!canSend || !draft.text.trim()}
             onPress={() => outbox.sendDraft(id)}

@@ -17,13 +17,9 @@ export function ConversationList(): ReactNode {
       read={conversations}
       renderItem={(conversation) => <ConversationRow conversation={conversation} />}
       empty={
-        <BlankSlate
-          art={portraits.corgi}
-          title={t('chat.empty.title')}
-          detail={t('chat.empty.detail')}
-        >
+        <BlankSlate art={portraits.corgi} title={t('chat.empty')} detail={t('chat.emptyDetail')}>
           <Button
-            label={t('chat.empty.action')}
+            label={t('chat.emptyAction')}
             icon="paw"
             onPress={() => stack.popTo('Home', { screen: 'Nearby' })}
           />

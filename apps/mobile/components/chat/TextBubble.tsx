@@ -33,10 +33,14 @@ export const TextBubble = memo(function TextBubble({ text, isMine, senderName }:
   const { t } = useTranslation();
   const palette = usePalette();
   const { showMenu } = useOverlays();
-const copy = useCopy();
+  const copy = useCopy();
   const color = isMine ? 'onBrand' : 'text';
 
-  const menu = usePress(() => showMenu(t('chat.composer.label'), [{ label: t('chat.copy'), icon: 'copy-outline', run: () => copy(text, t('chat.copied')) }]));
+  const menu = usePress(() =>
+    showMenu(t('chat.composer.label'), [
+      { label: t('common.copy'), icon: 'copy-outline', run: () => copy(text, t('chat.copied')) },
+    ]),
+  );
 
   return (
     <Pressable
@@ -47,7 +51,7 @@ const copy = useCopy();
       <Text
         color={color}
         aria-label={t('chat.said', { name: senderName, text })}
-        accessibilityActions={[{ name: 'copy', label: t('chat.copy') }]}
+        accessibilityActions={[{ name: 'copy', label: t('common.copy') }]}
         onAccessibilityAction={menu.press}
       >
         {splitLinks(text).map((part, index) =>

@@ -36,7 +36,7 @@ function Failure({ message: { clientId, problem } }: Props): ReactNode {
         {joinDetails(t('chat.status.failed'), problem)}
       </Text>
       <View style={styles.actions}>
-        <TextButton label={t('chat.discard.action')} color="muted" onPress={discard} />
+        <TextButton label={t('common.delete')} color="muted" onPress={discard} />
         <TextButton label={t('chat.retry')} icon="refresh" onPress={() => outbox.retry(clientId)} />
       </View>
     </View>

@@ -38,7 +38,7 @@ export function BirthDateField({ control }: { control: Control<DogFields> }): Re
     <View>
       <Row
         title={title}
-        value={date ? formatDate(date) : t('myDogs.fields.birthDatePlaceholder')}
+        value={date ? formatDate(date) : t('common.optional')}
         onPress={() => setPicking('month')}
       />
       <FieldError message={fieldState.error?.message} />

@@ -21,7 +21,7 @@ export function NoDogsNearby({ nearby, onChooseRadius }: Props): ReactNode {
       title={isFiltered ? t('dogs.nearby.noneFit') : t('dogs.nearby.empty')}
     >
       {isFiltered ? (
-        <Button label={t('dogs.nearby.clearFilters')} onPress={clearFilters} />
+        <Button label={t('common.clearFilters')} onPress={clearFilters} />
       ) : (
         <Button label={t('dogs.nearby.inviteFriend')} icon="share-outline" onPress={inviteFriend} />
       )}

@@ -73,7 +73,7 @@ export function EventFacts({ event }: { event: Event }): ReactNode {
           />
           <Chip
             icon="navigate-outline"
-            label={t('events.detail.directions')}
+            label={t('places.directions')}
             onPress={() => openDirections({ point, name })}
           />
         </Wrap>

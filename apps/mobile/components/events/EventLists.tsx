@@ -29,7 +29,7 @@ export function DiscoverList({ tab }: { tab: EventsTab }): ReactNode {
             <ApproximateLocationBanner />
             <Wrap>
               <Chip
-                label={t('events.filter.radius', { radius })}
+                label={t('dogs.radius.within', { distance: radius })}
                 opensMenu
                 onPress={() => setIsChoosingRadius(true)}
               />

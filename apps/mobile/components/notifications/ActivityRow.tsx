@@ -52,21 +52,12 @@ export function ActivityRow({ notification, open, wagBack }: Props): ReactNode {
       </Tappable>
       {wagBack && (
         <View style={styles.action}>
-          <TextButton
-            label={t('notifications.activity.wagBack')}
-            icon="paw"
-            color="wag"
-            onPress={wagBack}
-          />
+          <TextButton label={t('dogs.wag.back')} icon="paw" color="wag" onPress={wagBack} />
         </View>
       )}
       {kind === 'mutual_wag' && (
         <View style={styles.action}>
-          <TextButton
-            label={t('notifications.activity.sayHello')}
-            icon="chatbubble"
-            onPress={open}
-          />
+          <TextButton label={t('dogs.wag.becameMutual.confirm')} icon="chatbubble" onPress={open} />
         </View>
       )}
     </>

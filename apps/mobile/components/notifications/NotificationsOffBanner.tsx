@@ -18,7 +18,7 @@ export function NotificationsOffBanner({ about = 'alerts' }: Props): ReactNode {
   const action =
     permission === 'denied'
       ? { label: t('common.openSettings'), onPress: links.openSettings }
-      : { label: t('notifications.off.turnOn'), onPress: ask };
+      : { label: t('common.turnOn'), onPress: ask };
   return (
     <Banner
       icon="notifications-off-outline"

@@ -29,7 +29,7 @@ function CopyableCode({ code }: { code: string }): ReactNode {
       </Text>
       <Icon name="copy-outline" color="brand" size={18} />
       <Text variant="secondaryStrong" color="brand">
-        {t('offers.copy')}
+        {t('common.copy')}
       </Text>
     </Tappable>
   );

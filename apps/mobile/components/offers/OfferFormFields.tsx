@@ -36,7 +36,7 @@ export function OfferFormFields({
           control={control}
           name="code"
           label={t('offers.fields.code')}
-          placeholder={t('offers.fields.optional')}
+          placeholder={t('common.optional')}
           autoCapitalize="characters"
           autoCorrect={false}
         />
@@ -44,7 +44,7 @@ export function OfferFormFields({
           control={control}
           name="link"
           label={t('offers.fields.link')}
-          placeholder={t('offers.fields.optional')}
+          placeholder={t('common.optional')}
         />
       </RowCard>
       <RowCard>

@@ -74,7 +74,11 @@ export function PlaceList(props: Props): ReactNode {
             detail={t(`map.empty.${emptiness}.detail`)}
           >
             {onClearFilters && (
-              <Button label={t('map.filters.clear')} variant="secondary" onPress={onClearFilters} />
+              <Button
+                label={t('common.clearFilters')}
+                variant="secondary"
+                onPress={onClearFilters}
+              />
             )}
           </BlankSlate>
         )

@@ -29,7 +29,7 @@ export function ContactBar({ report }: { report: Report }): ReactNode {
   return (
     <BottomBar>
       <Button
-        label={t('reports.message', { name: report.reporterName })}
+        label={t('common.messageOwner', { name: report.reporterName })}
         icon="chatbubble-outline"
         onPress={() => openChat(report.reporterId)}
       />

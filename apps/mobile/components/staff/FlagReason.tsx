@@ -16,7 +16,7 @@ export function FlagReason({ flag }: { flag: QueuedFlag }): ReactNode {
     <Inset ground="floor">
       <Text variant="captionStrong" color="muted">
         {joinDetails(
-          t('staff.flagged.flaggedBy', { name: flag.reporterName ?? t('chat.deletedUser') }),
+          t('staff.flagged.flaggedBy', { name: flag.reporterName ?? t('common.deletedUser') }),
           formatAgo(flag.createdAt),
         )}
       </Text>
@@ -34,7 +34,7 @@ export function FlagReason({ flag }: { flag: QueuedFlag }): ReactNode {
         flag.messages.map(({ id, senderName, text, imageKey }) => (
           <Inset key={id} ground="card">
             <Text variant="captionStrong" color="muted">
-              {senderName ?? t('chat.deletedUser')}
+              {senderName ?? t('common.deletedUser')}
             </Text>
             {imageKey ? (
               <EvidencePhotos photoKeys={[imageKey]} />

@@ -54,7 +54,11 @@ function FlaggedCard({ item, onDismiss }: CardProps): ReactNode {
       )}
       <ButtonRow>
         {item.canDismiss ? (
-          <Button label={t('staff.flagged.dismiss')} variant="secondary" onPress={onDismiss} />
+          <Button
+            label={t('staff.flagged.dismiss.action')}
+            variant="secondary"
+            onPress={onDismiss}
+          />
         ) : (
           <Button
             label={t('staff.flagged.mendEvent')}
@@ -64,14 +68,14 @@ function FlaggedCard({ item, onDismiss }: CardProps): ReactNode {
         )}
         {item.targetType === 'place' && (
           <Button
-            label={t('staff.moderation.edit')}
+            label={t('common.edit')}
             variant="secondary"
             onPress={() => navigate('PlaceEditor', { placeId: item.id })}
           />
         )}
         {item.whyNotUphold === null && (
           <Button
-            label={item.targetType === 'user' ? warnLabel : t('staff.moderation.remove')}
+            label={item.targetType === 'user' ? warnLabel : t('common.remove')}
             variant="danger"
             onPress={() => navigate('RulingEditor', { flagged: item })}
           />

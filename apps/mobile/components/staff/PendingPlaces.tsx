@@ -20,7 +20,7 @@ export function PendingPlaces(): ReactNode {
     const when = formatAgo(createdAt);
     return sourceCredit
       ? t('staff.pending.imported', { source: sourceCredit, when })
-      : t('staff.pending.addedBy', { name: author?.displayName ?? t('chat.deletedUser'), when });
+      : t('staff.pending.addedBy', { name: author?.displayName ?? t('common.deletedUser'), when });
   }
 
   return (
@@ -43,12 +43,12 @@ export function PendingPlaces(): ReactNode {
               onPress={() => verify(place)}
             />
             <Button
-              label={t('staff.moderation.edit')}
+              label={t('common.edit')}
               variant="secondary"
               onPress={() => navigate('PlaceEditor', { placeId: place.id })}
             />
             <Button
-              label={t('staff.moderation.remove')}
+              label={t('common.remove')}
               variant="danger"
               onPress={() => navigate('RulingEditor', { place })}
             />

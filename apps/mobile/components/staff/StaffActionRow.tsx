@@ -20,7 +20,7 @@ export function StaffActionRow({ action }: { action: StaffAction }): ReactNode {
         </Text>
       ) : null}
       <Text variant="caption" color="muted">
-        {joinDetails(actorName ?? t('chat.deletedUser'), partnerName, formatTime(createdAt))}
+        {joinDetails(actorName ?? t('common.deletedUser'), partnerName, formatTime(createdAt))}
       </Text>
     </View>
   );

@@ -67,14 +67,14 @@ export function SuggestedEdits(): ReactNode {
           />
           <Text variant="caption" color="muted">
             {t('staff.edits.suggestedBy', {
-              name: edit.author?.displayName ?? t('chat.deletedUser'),
+              name: edit.author?.displayName ?? t('common.deletedUser'),
               when: formatAgo(edit.createdAt),
             })}
           </Text>
           <ButtonRow>
             <Button label={t('staff.edits.accept')} icon="checkmark" onPress={() => accept(edit)} />
             <Button
-              label={t('staff.edits.decline')}
+              label={t('staff.edits.decline.action')}
               variant="danger"
               onPress={() => decline(edit)}
             />

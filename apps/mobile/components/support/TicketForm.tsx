@@ -32,7 +32,7 @@ export function TicketForm({ onSent }: { onSent(): void }): ReactNode {
         />
       </RowCard>
       {problem !== null && <Banner icon="alert-circle-outline" tone="danger" message={problem} />}
-      <Button label={t('support.send')} onPress={submit} />
+      <Button label={t('common.send')} onPress={submit} />
     </>
   );
 }

@@ -8,5 +8,5 @@ import { TextButton } from './TextButton';
 export function ShowMore({ read }: { read: PagedRead<unknown> }): ReactNode {
   const { t } = useTranslation();
   if (read.isLoadingMore) return <Spinner />;
-  return read.hasMore && <TextButton label={t('events.showMore')} onPress={read.loadMore} />;
+  return read.hasMore && <TextButton label={t('common.showMore')} onPress={read.loadMore} />;
 }

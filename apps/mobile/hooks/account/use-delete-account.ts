@@ -14,7 +14,7 @@ export function useDeleteAccount(): () => Promise<void> {
     const confirmed = await confirm({
       title: t('account.remove.title'),
       message: t('account.remove.message'),
-      confirmLabel: t('account.remove.confirm'),
+      confirmLabel: t('common.delete'),
       destructive: true,
     });
     if (!confirmed) return;

@@ -9,9 +9,9 @@ export function useSignOut(): () => Promise<void> {
 
   return async () => {
     const confirmed = await confirm({
-      title: t('more.signOut.title'),
-      message: t('more.signOut.message'),
-      confirmLabel: t('more.signOut.action'),
+      title: t('account.signOut.title'),
+      message: t('account.signOut.message'),
+      confirmLabel: t('account.signOut.action'),
       destructive: true,
     });
     if (confirmed) await signOut();

@@ -11,9 +11,10 @@ export function useChatMenu(conversationId: string): (owner: OwnerCard) => Promi
   const { showMenu } = useOverlays();
   const safetyActions = useSafetyActions();
 
-  return (owner) => showMenu(owner.displayName, [
+  return (owner) =>
+    showMenu(owner.displayName, [
       {
-        label: t('chat.invite'),
+        label: t('dogs.profile.invite'),
         icon: 'calendar-outline',
         run: () => stack.navigate('EventEditor', { invitee: owner }),
       },

@@ -33,7 +33,7 @@ export function useDogEditor(dog: Dog | undefined, onSaved?: () => void): DogEdi
     const confirmed = await confirm({
       title: t('myDogs.remove.title', { name }),
       message: t('myDogs.remove.message'),
-      confirmLabel: t('myDogs.remove.confirm'),
+      confirmLabel: t('common.delete'),
       destructive: true,
     });
     if (!confirmed) return;

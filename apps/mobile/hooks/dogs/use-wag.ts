@@ -25,7 +25,7 @@ export function useWag(): (dogId: string, onSent?: () => void) => Promise<void> 
       title: t('dogs.wag.becameMutual.title'),
       message: t('dogs.wag.becameMutual.message', names),
       confirmLabel: t('dogs.wag.becameMutual.confirm'),
-      cancelLabel: t('dogs.wag.becameMutual.cancel'),
+      cancelLabel: t('common.notNow'),
     });
     if (confirmed) await openChat(owner.id);
   }

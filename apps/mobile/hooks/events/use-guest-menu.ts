@@ -23,7 +23,7 @@ export function useGuestMenu(event: Event, guest: Guest): (() => Promise<void>) 
     const confirmed = await confirm({
       title: t('events.guests.remove.title', { name }),
       message: t('events.guests.remove.message'),
-      confirmLabel: t('events.guests.remove.confirm'),
+      confirmLabel: t('common.remove'),
       destructive: true,
     });
     if (confirmed) await removeGuest({ params });
@@ -37,7 +37,7 @@ export function useGuestMenu(event: Event, guest: Guest): (() => Promise<void>) 
   if (event.canManage && guest.id !== account.id) {
     items.push(
       {
-        label: t('events.guests.message', { name }),
+        label: t('common.messageOwner', { name }),
         icon: 'chatbubble-outline',
         run: () => openChat(guest.id),
       },

@@ -39,7 +39,7 @@ export function useRsvp(event: Event): RsvpControls {
       title: error.message,
       message: t('events.rsvp.waitlistOffer'),
       confirmLabel: t('events.rsvp.joinWaitlist'),
-      cancelLabel: t('events.rsvp.notNow'),
+      cancelLabel: t('common.notNow'),
     });
     if (wantsToWait) await send({ response: 'waitlisted' });
   }

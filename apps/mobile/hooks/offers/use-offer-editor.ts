@@ -29,7 +29,7 @@ export function useOfferEditor(offer: Offer | undefined): OfferEditor {
     const confirmed = await confirm({
       title: t('offers.remove.title'),
       message: t('offers.remove.message'),
-      confirmLabel: t('offers.remove.confirm'),
+      confirmLabel: t('common.delete'),
       destructive: true,
     });
     if (!confirmed) return;

@@ -21,7 +21,7 @@ export function useContactMenu(): (contactText: string) => Promise<void> {
         run: () => links.openInOtherApp(url),
       })),
       {
-        label: t('reports.contact.copy'),
+        label: t('common.copy'),
         icon: 'copy-outline',
         run: () => copy(contactText, t('reports.contact.copied')),
       },

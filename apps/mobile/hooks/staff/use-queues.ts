@@ -49,9 +49,9 @@ export function useSuggestedEdits(): QueueOf<SuggestedEdit, 'accept' | 'decline'
 
   async function decline({ id, place }: SuggestedEdit): Promise<void> {
     const confirmed = await confirm({
-      title: t('staff.edits.declineTitle'),
-      message: t('staff.edits.declineMessage', { name: place.name }),
-      confirmLabel: t('staff.edits.decline'),
+      title: t('staff.edits.decline.title'),
+      message: t('staff.edits.decline.message', { name: place.name }),
+      confirmLabel: t('staff.edits.decline.action'),
       destructive: true,
     });
     if (confirmed) await declineEdit({ params: { id } });
@@ -74,9 +74,9 @@ export function useFlaggedItems(): QueueOf<FlaggedItem, 'dismiss'> {
     lastFlaggedAt,
   }: FlaggedItem): Promise<void> {
     const confirmed = await confirm({
-      title: t('staff.flagged.dismissTitle', { count: flagCount }),
-      message: t('staff.flagged.dismissMessage', { name: title }),
-      confirmLabel: t('staff.flagged.dismiss'),
+      title: t('staff.flagged.dismiss.title', { count: flagCount }),
+      message: t('staff.flagged.dismiss.message', { name: title }),
+      confirmLabel: t('staff.flagged.dismiss.action'),
     });
     if (!confirmed) return;
     await dismissFlags({ params: { targetType, id }, body: { through: lastFlaggedAt } });

@@ -18,9 +18,9 @@ export function useSuspendedOwners(): SuspendedOwners {
 
   async function reinstate({ id, displayName: name }: SuspendedOwner): Promise<void> {
     const confirmed = await confirm({
-      title: t('staff.suspended.reinstateTitle', { name }),
-      message: t('staff.suspended.reinstateMessage'),
-      confirmLabel: t('staff.suspended.reinstate'),
+      title: t('staff.suspended.reinstate.title', { name }),
+      message: t('staff.suspended.reinstate.message'),
+      confirmLabel: t('staff.suspended.reinstate.action'),
     });
     if (confirmed) await reinstateOwner({ params: { id } });
   }

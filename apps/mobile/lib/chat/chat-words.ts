@@ -7,7 +7,7 @@ import { formatStamp, formatTime, joinDetails } from '@/lib/format';
 const RUN_ENDS_AFTER_MINUTES = 5;
 
 export function nameOf({ otherOwner }: Conversation): string {
-  return otherOwner?.displayName ?? t('chat.deletedUser');
+  return otherOwner?.displayName ?? t('common.deletedUser');
 }
 
 export function unreadInWords(unread: number): { text?: string } {

@@ -27,7 +27,7 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <Screen>
-      <TopBar title={t('more.settings')} />
+      <TopBar title={t('account.settings.title')} />
       <ScrollBody>
         <RowCard>
           <Row

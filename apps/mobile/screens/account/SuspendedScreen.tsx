@@ -39,7 +39,7 @@ export function SuspendedScreen(): ReactNode {
             title={t('account.suspended.support')}
             onPress={() => navigate('Support')}
           />
-          <Row icon="log-out-outline" title={t('more.signOut.action')} onPress={signOut} />
+          <Row icon="log-out-outline" title={t('account.signOut.action')} onPress={signOut} />
         </RowCard>
         <RowCard>
           <DangerRow label={t('account.remove.action')} onPress={deleteAccount} />

@@ -16,7 +16,7 @@ export function UnloadedAccountScreen({ read }: { read: Read<Account> }): ReactN
       <Bar />
       <ScrollBody>
         <Unloaded read={read} />
-        {read.error && <TextButton label={t('more.signOut.action')} onPress={signOut} />}
+        {read.error && <TextButton label={t('account.signOut.action')} onPress={signOut} />}
       </ScrollBody>
     </Screen>
   );

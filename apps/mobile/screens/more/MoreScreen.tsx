@@ -35,39 +35,39 @@ export function MoreScreen(): ReactNode {
           />
           <Row
             icon="paw-outline"
-            title={t('more.myDogs')}
+            title={t('myDogs.title')}
             value={dogs.map((dog) => dog.name).join(', ')}
             onPress={() => navigate('MyDogs')}
           />
         </RowCard>
         {account.role !== 'owner' && <StaffEntry />}
         <RowCard>
-          <Row icon="newspaper-outline" title={t('more.news')} onPress={() => navigate('News')} />
+          <Row icon="newspaper-outline" title={t('news.title')} onPress={() => navigate('News')} />
           <Row
             icon="pricetag-outline"
-            title={t('more.offers')}
+            title={t('offers.title')}
             onPress={() => navigate('Offers')}
           />
         </RowCard>
         <RowCard>
           <Row
             icon="settings-outline"
-            title={t('more.settings')}
+            title={t('account.settings.title')}
             onPress={() => navigate('Settings')}
           />
           <Row
             icon="ban-outline"
-            title={t('more.blockedOwners')}
+            title={t('safety.blocked.title')}
             onPress={() => navigate('BlockedOwners')}
           />
           <Row
             icon="help-buoy-outline"
-            title={t('more.support')}
+            title={t('support.title')}
             onPress={() => navigate('Support')}
           />
         </RowCard>
         <RowCard>
-          <DangerRow label={t('more.signOut.action')} onPress={signOut} />
+          <DangerRow label={t('account.signOut.action')} onPress={signOut} />
         </RowCard>
       </ScrollBody>
     </Screen>

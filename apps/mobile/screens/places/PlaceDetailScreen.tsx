@@ -78,7 +78,7 @@ export function PlaceDetailScreen({ navigation, route }: ScreenProps<'PlaceDetai
         {place.canEdit && (
           <RoundButton
             icon="pencil"
-            label={t('places.detail.edit')}
+            label={t('common.edit')}
             floating
             onPress={() => navigation.navigate('PlaceEditor', { placeId })}
           />

@@ -26,7 +26,7 @@ export function SuspendedOwnersScreen(): ReactNode {
             trailing={
               <TextButton
                 key={owner.id}
-                label={t('staff.suspended.reinstate')}
+                label={t('staff.suspended.reinstate.action')}
                 onPress={() => reinstate(owner)}
               />
             }

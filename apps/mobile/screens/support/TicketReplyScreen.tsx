@@ -15,7 +15,7 @@ export function TicketReplyScreen({ route }: ScreenProps<'TicketReply'>): ReactN
   const editor = useReplyEditor(ticket);
 
   return (
-    <EditorScreen title={t('support.staff.reply')} submitLabel={t('support.send')} editor={editor}>
+    <EditorScreen title={t('support.staff.reply')} submitLabel={t('common.send')} editor={editor}>
       <TicketCard ticket={ticket} showsOwner />
       <Section title={t('support.staff.replyLabel')}>
         <RowCard>

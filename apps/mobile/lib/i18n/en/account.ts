@@ -1,7 +1,6 @@
 export const account = {
   location: {
     approximate: 'Showing your approximate location',
-    turnOn: 'Turn on',
     use: 'Use my location',
     allow: 'Allow',
     allowed: 'On',
@@ -27,6 +26,7 @@ export const account = {
     finish: 'Meet dogs nearby',
   },
   settings: {
+    title: 'Settings',
     radius: 'Search radius',
     notifications: 'Notifications',
     notify: {
@@ -39,12 +39,16 @@ export const account = {
     about: 'About Wagabout',
     pages: { terms: 'Terms', privacy: 'Privacy Policy', credits: 'Data credits' },
   },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out of Wagabout?',
+    message: 'Unsent drafts on this phone will be removed.',
+  },
   remove: {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
       'Your dogs, photos, wags and reports go for good, and events you host are canceled. Places you added and messages you sent stay, without your name.',
-    confirm: 'Delete',
   },
   suspended: {
     title: 'Your account is suspended',

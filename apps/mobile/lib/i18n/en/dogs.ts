@@ -8,7 +8,6 @@ export const dogs = {
     widen: 'Widen radius',
     noneFit: 'No dogs near you fit these filters.',
     andMore: '{{label}} +{{more}}',
-    clearFilters: 'Clear filters',
   },
   radius: {
     title: 'Radius',
@@ -57,7 +56,6 @@ export const dogs = {
       title: 'It’s a mutual wag!',
       message: '{{from}} and {{to}} wagged at each other. Send {{owner}} a message?',
       confirm: 'Say hello',
-      cancel: 'Not now',
     },
   },
 } as const;

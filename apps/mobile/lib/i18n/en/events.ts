@@ -2,7 +2,7 @@ export const events = {
   views: { discover: 'Discover', mine: 'Mine' },
   create: 'Host an event',
   kinds: { official: 'Official event for {{name}}', own: 'My own play date or event' },
-  filter: { radius: 'Within {{radius}}', all: 'Show all events', official: 'Official only' },
+  filter: { all: 'Show all events', official: 'Official only' },
   headings: {
     today: 'Today',
     thisWeek: 'This week',
@@ -19,7 +19,6 @@ export const events = {
     mineDetail: 'Events that you host, join or are invited to show here.',
   },
   atPlace: 'Coming up here',
-  showMore: 'Show more',
   official: 'Official',
   hosting: 'Hosting',
   full: 'Full',
@@ -46,7 +45,6 @@ export const events = {
   detail: {
     about: 'About',
     addToCalendar: 'Add to calendar',
-    directions: 'Directions',
     host: 'Host',
     hostWith: 'Host, with {{dog}}',
     youHost: 'You’re hosting',
@@ -64,7 +62,6 @@ export const events = {
     asGuest: 'Coming as a guest too?',
     waitlistOffer: 'Join the waitlist, and you’ll get a spot when your turn comes.',
     joinWaitlist: 'Join waitlist',
-    notNow: 'Not now',
     giveUp: {
       going: 'Give up your spot?',
       waitlisted: 'Leave the waitlist?',
@@ -120,7 +117,6 @@ export const events = {
       no: 'Not going',
     },
     see: 'See {{name}}',
-    message: 'Message {{name}}',
     checkIn: 'Check in {{name}}',
     checkedIn: 'Checked in',
     export: 'Share guest list as a spreadsheet',
@@ -128,7 +124,6 @@ export const events = {
       action: 'Remove from event',
       title: 'Remove {{name}}?',
       message: 'They lose their spot, and can’t come back unless you invite them again.',
-      confirm: 'Remove',
     },
   },
   invitees: {

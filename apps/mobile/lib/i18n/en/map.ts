@@ -14,7 +14,6 @@ export const map = {
     amenities: 'Amenities ({{count}})',
     amenities_zero: 'Amenities',
     allMustHold: 'Show only places that have everything you choose.',
-    clear: 'Clear filters',
     category: {
       park: 'Parks',
       cafe: 'Cafes',

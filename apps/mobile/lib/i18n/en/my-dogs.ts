@@ -11,7 +11,6 @@ export const myDogs = {
     breed: 'Breed',
     breedPlaceholder: 'Breed or mix',
     birthDate: 'Birth date',
-    birthDatePlaceholder: 'Optional',
     sex: 'Sex',
     size: 'Size',
     energy: 'Energy',
@@ -28,6 +27,5 @@ export const myDogs = {
     action: 'Delete dog',
     title: 'Delete {{name}}?',
     message: 'The profile, photos and wags go for good. Your chats stay.',
-    confirm: 'Delete',
   },
 } as const;

@@ -14,14 +14,11 @@ export const notifications = {
   off: {
     alerts: 'Notifications are off, so you won’t hear when a dog goes missing nearby.',
     activity: 'Notifications are off, so you may miss a wag or an invitation.',
-    turnOn: 'Turn on',
   },
   activity: {
     empty: 'Nothing here yet',
     emptyDetail: 'Wags, invitations and lost-dog alerts will show up here.',
     unread: 'Unread',
-    wagBack: 'Wag back',
-    sayHello: 'Say hello',
   },
   links: {
     broken: 'This link is incomplete. Ask for it again.',

@@ -3,7 +3,6 @@ export const offers = {
   empty: 'No offers right now',
   emptyDetail: 'With offers turned on in Settings, you’ll hear when one starts.',
   expires: 'Expires {{date}}, {{time}}',
-  copy: 'Copy',
   copyCode: 'Copy code {{code}}',
   copied: 'Code copied',
   open: 'View offer',
@@ -21,7 +20,6 @@ export const offers = {
     bodyPlaceholder: 'What do owners get, and how?',
     code: 'Code',
     link: 'Link',
-    optional: 'Optional',
     startsAt: 'Starts',
     endsAt: 'Ends',
   },
@@ -29,6 +27,5 @@ export const offers = {
     action: 'Delete offer',
     title: 'Delete this offer?',
     message: 'Owners will no longer see it.',
-    confirm: 'Delete',
   },
 } as const;

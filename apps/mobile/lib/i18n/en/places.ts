@@ -27,7 +27,6 @@ export const places = {
   directions: 'Directions',
   detail: {
     share: 'Share',
-    edit: 'Edit',
     playDate: 'Play date here',
     confirmed: 'Confirmed {{when}}',
     neverConfirmed: 'Been here lately?',

@@ -1,7 +1,6 @@
 export const support = {
   title: 'Support',
   message: 'Message',
-  send: 'Send',
   sent: 'Thanks. Our reply will show here.',
   yours: 'Your messages',
   empty: 'What you send, and our replies, will show here.',
