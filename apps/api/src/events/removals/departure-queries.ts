@@ -36,6 +36,12 @@ export function lockEventsOfGuest(db: Database, userId: string, now: Date): Prom
 export async function eraseHostDetails(db: Database, hostId: string): Promise<void> {
   const theirs = hostedBy([hostId]);
   await db.deleteFrom('eventAnnouncements').where('eventId', 'in', theirs).execute();
+  // A reminder quotes the address, and has no actor whose deletion would remove it.
+  await db
+    .deleteFrom('notifications')
+    .where('kind', '=', 'event_reminder')
+    .where('subjectId', 'in', theirs)
+    .execute();
   await db
     .updateTable('events')
     .set({ description: '', inviteCode: null })

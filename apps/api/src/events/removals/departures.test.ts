@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
 import { allItems, signedOut } from '../../testing/client.ts';
+import { runJob, setServerTime } from '../../testing/controls.ts';
 import {
   eventSeenBy,
   eventTitles,
+  hoursAfter,
   newEvent,
   newGuest,
   newOfficialEvent,
@@ -12,6 +14,7 @@ import { noticesOf } from '../../testing/notifications.ts';
 import { deleteAccount, newOwner, newPartner } from '../../testing/owners.ts';
 import { block } from '../../testing/safety.ts';
 import { serverForTests } from '../../testing/server.ts';
+import { tablesHolding } from '../../testing/stored.ts';
 import { takeDownEvent } from './take-down.ts';
 
 const server = serverForTests();
@@ -47,6 +50,19 @@ test('a deleted host’s address and words leave their event', async () => {
     point: { lat: 30.3, lng: -97.7 },
   });
   expect(await allItems(guest, `/events/${event.id}/announcements`)).toEqual([]);
+});
+
+test('a deleted host’s address does not stay behind in a guest’s reminder', async () => {
+  const host = await newOwner();
+  const event = await newEvent(host, { address: '9 Elm St' });
+  await newGuest(event);
+  await setServerTime(hoursAfter(event.start, -2));
+  await runJob('send-event-reminders');
+  expect(await tablesHolding(server, '9 Elm St')).toContain('notifications');
+
+  await deleteAccount(host);
+
+  expect(await tablesHolding(server, '9 Elm St')).toEqual([]);
 });
 
 test.each([
