@@ -1,6 +1,7 @@
 import { createConfig } from '@gluestack-style/react';
 import { GluestackUIProvider } from '@gluestack-ui/themed';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { OverlayStoreContext, createOverlayStore } from '@/stores/overlay-store';
 import { space } from '@/theme/tokens';
@@ -13,12 +14,15 @@ const gluestackConfig = createConfig({ aliases: {}, tokens: { space } });
 /** Draws the toast, question or menu that `useOverlays` asks for, over its children. */
 export function Overlays({ children }: { children: ReactNode }): ReactNode {
   const [store] = useState(createOverlayStore);
-  const { toast, question, menu } = useStore(store);
+  const { layerCount, toast, question, menu } = useStore(store);
 
   return (
     <OverlayStoreContext value={store}>
       <GluestackUIProvider config={gluestackConfig}>
-        {children}
+        {/* A layer only covers the screen, so a screen reader could still reach what is under it. */}
+        <View aria-hidden={layerCount > 0} collapsable={false} style={styles.screens}>
+          {children}
+        </View>
         {menu && <MenuSheet {...menu} />}
         {question && <QuestionDialog {...question} />}
       </GluestackUIProvider>
@@ -26,3 +30,7 @@ export function Overlays({ children }: { children: ReactNode }): ReactNode {
     </OverlayStoreContext>
   );
 }
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});
