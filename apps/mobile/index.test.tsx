@@ -23,7 +23,8 @@ beforeAll(() => {
 });
 
 test('the production entry boots to Sign-in', async () => {
-  const [, getRoot] = registerComponent.mock.calls.find(([name]) => name === 'main');
+  // Expo registers a placeholder under the same name first.
+  const [, getRoot] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
   const Root = getRoot();
 
   await render(<Root />);
