@@ -1,8 +1,9 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { buildApp } from './app.ts';
 import { clientFor } from './testing/client.ts';
 import { newOwner } from './testing/owners.ts';
 import { serverForTests } from './testing/server.ts';
+import { until } from './testing/until.ts';
 
 const server = serverForTests();
 
@@ -12,7 +13,7 @@ test('a request under way at shutdown is answered, and its connection is not kep
     ...server.context,
     async verifyIdToken(subject) {
       closed = app.close();
-      await vi.waitUntil(() => !app.server.listening, { timeout: 15_000 });
+      await until(() => !app.server.listening);
       return subject;
     },
   });

@@ -78,11 +78,19 @@ test.each([
   expect([status, Object.keys(body.fields)]).toEqual([422, [field]]);
 });
 
-test('a suspended owner can read why, and change nothing', async () => {
+test('a suspended owner can read why', async () => {
   const owner = await newOwner();
+
   await markSuspended(owner, 'Selling puppies');
 
   expect((await owner.get('/me')).body.suspensionReason).toBe('Selling puppies');
+});
+
+test('a suspended owner cannot change their account', async () => {
+  const owner = await newOwner();
+
+  await markSuspended(owner);
+
   expect(await owner.patch('/me', { displayName: 'Max' })).toMatchObject({
     status: 403,
     body: { code: 'suspended' },

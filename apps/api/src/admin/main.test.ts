@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { pickBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { rssFeed, whileServing } from '../testing/feeds.ts';
 import { scratchFile } from '../testing/files.ts';
@@ -9,10 +10,13 @@ import { serverForTests } from '../testing/server.ts';
 
 const server = serverForTests();
 
+/** Such as PGPASSWORD, for a server whose address holds no password. */
+const postgresSettings = pickBy(process.env, (_value, name) => /^(PG|HOME$)/.test(name));
+
 /** Runs a command with no settings but these and the database's address. */
 const adminWith = (settings, ...words) =>
   promisify(execFile)(process.execPath, [path.join(import.meta.dirname, 'main.ts'), ...words], {
-    env: { DATABASE_URL: server.context.settings.DATABASE_URL, ...settings },
+    env: { ...postgresSettings, DATABASE_URL: server.context.settings.DATABASE_URL, ...settings },
   });
 const admin = (...words) => adminWith({}, ...words);
 

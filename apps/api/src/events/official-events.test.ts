@@ -136,6 +136,12 @@ test('organizers see the going, maybe and waitlist counts of their own events', 
   expect(await allItems(await newPartner(), '/staff/events')).toMatchObject([
     { id: event.id, goingCount: 2, maybeCount: 1, waitlistCount: 1 },
   ]);
+});
+
+test('operator staff list the events of every organization', async () => {
+  await newOfficialEvent(await newPartner());
+  await newOfficialEvent(await newPartner('Gulf Coast Paws'));
+
   expect(await allItems(await newStaff(), '/staff/events')).toHaveLength(2);
 });
 

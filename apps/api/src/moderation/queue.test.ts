@@ -1,16 +1,18 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { chatWith } from '../testing/chat.ts';
+import { addParksAt } from '../testing/controls.ts';
 import { newEvent, newPrivateEvent } from '../testing/events.ts';
 import { countsOf, dismiss, flagged, queueOf } from '../testing/moderation.ts';
 import { newOwner, newPartner, newStaff } from '../testing/owners.ts';
 import { newPlace, newSuggestedEdit } from '../testing/places.ts';
+import { AUSTIN } from '../testing/points.ts';
 import { newReport } from '../testing/reports.ts';
 import { newFlag } from '../testing/safety.ts';
 import { serverForTests } from '../testing/server.ts';
 import { newTicket } from '../testing/tickets.ts';
 
-const server = serverForTests();
+serverForTests();
 
 async function flagWithMessages() {
   const [sam, priya] = [await newOwner(), await newOwner({ displayName: 'Priya' })];
@@ -130,10 +132,7 @@ test('counts what waits, and a target with two flags once', async () => {
 });
 
 test('counts a large import apart from owners’ places, and stops at 100', async () => {
-  await server.context.pool.query(`
-    insert into places (name, category, lat, lng, source_credit, created_at)
-    select 'Park ' || n, 'park', 30, -97, 'City of Austin', now() from generate_series(1, 500) as n
-  `);
+  await addParksAt(Array(500).fill(AUSTIN), 'City of Austin');
   await newPlace(await newOwner());
 
   expect(await countsOf(await newStaff())).toMatchObject({ pendingPlaces: 1, importedPlaces: 100 });

@@ -68,13 +68,20 @@ test('returns them to every list but Activity when the owner is reinstated', asy
   expect(await listsShowingSam()).toEqual(lists.filter(([path]) => path !== '/notifications'));
 });
 
-test('closes a suspended owner’s socket and tells them why', async () => {
+test('closes a suspended owner’s socket', async () => {
   const sam = await newOwner();
   const { closeCode } = await openSocket(sam);
 
   await suspend(await newStaff(), sam, 'Selling puppies');
 
   expect(await closeCode).toBe(SESSION_ENDED_CLOSE_CODE);
+});
+
+test('tells a suspended owner why', async () => {
+  const sam = await newOwner();
+
+  await suspend(await newStaff(), sam, 'Selling puppies');
+
   expect((await sam.get('/me')).body.suspensionReason).toBe('Selling puppies');
 });
 

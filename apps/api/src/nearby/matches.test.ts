@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { setServerTime } from '../testing/controls.ts';
 import { matchNames, neighbor } from '../testing/nearby.ts';
 import { newDog, newOwner } from '../testing/owners.ts';
@@ -6,6 +6,10 @@ import { serverForTests } from '../testing/server.ts';
 import { wag } from '../testing/wags.ts';
 
 serverForTests();
+
+beforeEach(async () => {
+  await setServerTime('2027-02-01T08:00-06:00');
+});
 
 /** Dogs just like the default one, each 1 km farther away than the last. */
 const neighbors = (...names) => Promise.all(names.map((name, index) => neighbor(index + 1, name)));

@@ -4,7 +4,7 @@ import { recordStaffAction } from '../moderation/staff-actions.ts';
 import { requireOwnPhotos } from '../photos/photos.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { forbidden, invalid, notFound } from '../platform/errors.ts';
-import { canActFor, isOperator, type Viewer } from '../platform/viewer.ts';
+import { canActFor, type Viewer } from '../platform/viewer.ts';
 import { requireDecentWords } from '../safety/word-filter.ts';
 import { isNameOfAnother, selectPartner, updatePartner } from './partner-queries.ts';
 

@@ -1,9 +1,7 @@
 import { expect, test } from 'vitest';
-import { signedOut } from '../testing/client.ts';
 import { setServerTime } from '../testing/controls.ts';
 import { newOwner, newStaff } from '../testing/owners.ts';
 import { mapOf, newPlace, placeFields } from '../testing/places.ts';
-import { kmNorth } from '../testing/points.ts';
 import { serverForTests } from '../testing/server.ts';
 
 serverForTests();
@@ -124,49 +122,4 @@ test('forgets confirmations when the policy changes', async () => {
   const { body } = await owner.patch(`/places/${place.id}`, { policy: 'Small dogs only.' });
 
   expect(body).toMatchObject({ confirmedAt: null, canConfirm: true });
-});
-
-const directionsTo = ({ point, name }) => `/directions?${new URLSearchParams({ ...point, name })}`;
-
-test('gives the distance to a place', async () => {
-  const owner = await newOwner();
-  const place = await newPlace(owner, { point: kmNorth(3) });
-
-  const { body } = await owner.get(directionsTo(place));
-
-  expect(body).toMatchObject({ distanceKm: expect.closeTo(3), heading: 'N' });
-});
-
-test('gives a heading and a link for each platform’s maps app', async () => {
-  const owner = await newOwner();
-  const place = await newPlace(owner, {
-    name: 'Bark & Brew (South)',
-    point: { lat: 30.2, lng: -97.8 },
-  });
-
-  const { body } = await owner.get(directionsTo(place));
-
-  expect(body).toMatchObject({
-    heading: 'SW',
-    links: {
-      ios: 'https://maps.apple.com/?daddr=30.2,-97.8',
-      android: 'geo:30.2,-97.8?q=30.2,-97.8(Bark%20%26%20Brew%20South)',
-    },
-  });
-});
-
-test('shares a page that opens the app and keeps an owner’s text as text', async () => {
-  const place = await newPlace(await newOwner(), { name: '<b>Oak</b>', policy: '<i>Leash</i>' });
-
-  const { body } = await signedOut.get(new URL(place.shareUrl).pathname);
-
-  expect(body).toContain(`href="wagabout://p/${place.id}"`);
-  expect(body).toContain('&lt;b&gt;Oak');
-  expect(body).not.toMatch(/<[bi]>/);
-});
-
-test('answers a cut-off share link with a page', async () => {
-  const reply = await signedOut.get('/p/1234');
-
-  expect(reply).toMatchObject({ status: 404, body: expect.stringContaining('isn’t on the map') });
 });

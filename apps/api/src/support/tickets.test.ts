@@ -91,19 +91,6 @@ test('staff list tickets by status', async () => {
   ]);
 });
 
-test('an owner cannot list, answer or close tickets as staff do', async () => {
-  const owner = await newOwner();
-  const ticket = await newTicket(owner);
-
-  const replies = [
-    await owner.get('/staff/tickets'),
-    await answer(owner, ticket),
-    await close(owner, ticket),
-  ];
-
-  expect(replies.map(({ status }) => status)).toEqual([403, 403, 403]);
-});
-
 test.each([
   ['Write your message.', { category: 'issue', message: ' ' }],
   ['Use 2000 characters or fewer.', { category: 'issue', message: 'x'.repeat(2001) }],

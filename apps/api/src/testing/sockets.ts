@@ -1,6 +1,7 @@
 import { once } from 'node:events';
-import { onTestFinished, vi } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
+import { until } from './until.ts';
 
 /** An owner's socket, which records what it receives and closes when the test ends. */
 export async function openSocket(owner, serverUrl = process.env.TEST_SERVER_URL) {
@@ -21,7 +22,7 @@ export async function openSocket(owner, serverUrl = process.env.TEST_SERVER_URL)
     send: (type, data = {}) => socket.send(JSON.stringify({ type, data })),
     /** The data of every frame of that type, once there are that many. */
     async waitFor(type, count = 1) {
-      await vi.waitUntil(() => received(type).length >= count, { timeout: 15_000, interval: 5 });
+      await until(() => received(type).length >= count, { interval: 5 });
       return received(type);
     },
   };

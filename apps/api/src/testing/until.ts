@@ -1,3 +1,4 @@
 import { vi } from 'vitest';
 
-export const until = (condition) => vi.waitUntil(condition, { timeout: 40_000 });
+export const until = (condition, options) =>
+  vi.waitUntil(condition, { timeout: 40_000, ...options });

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { setServerTime } from '../testing/controls.ts';
 import { neighbor } from '../testing/nearby.ts';
-import { activityOf } from '../testing/notifications.ts';
+import { activityOf, noticesOf } from '../testing/notifications.ts';
 import { newDog, newOwner } from '../testing/owners.ts';
 import { newPhoto } from '../testing/photos.ts';
 import { serverForTests } from '../testing/server.ts';
@@ -12,8 +12,7 @@ serverForTests();
 
 const samAndPriya = async () => [await newOwner(), await neighbor(3, 'Pepper')];
 
-const mutualNoticesOf = async (owner) =>
-  (await activityOf(owner)).filter(({ kind }) => kind === 'mutual_wag');
+const mutualNoticesOf = (owner) => noticesOf(owner, 'mutual_wag');
 
 const standingOf = async (viewer, { dog }) => (await viewer.get(`/dogs/${dog.id}`)).body.wags;
 
@@ -97,6 +96,7 @@ test('two wags at the same moment tell each owner once', async () => {
 });
 
 test('a pair is not told again on another day', async () => {
+  await setServerTime('2027-02-01T08:00-06:00');
   const [sam, priya] = await samAndPriya();
 
   for (const day of ['2027-02-01', '2027-02-02']) {

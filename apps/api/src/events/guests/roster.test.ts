@@ -111,7 +111,7 @@ test.each([
   expect((await checkIn(guest)).status).toBe(status);
 });
 
-test('a check-in shows to organizers only, and can be undone', async () => {
+test('a check-in shows to organizers only', async () => {
   const guest = await newGuest(event);
   await setServerTime(event.start);
 
@@ -119,6 +119,13 @@ test('a check-in shows to organizers only, and can be undone', async () => {
 
   expect(await guestsSeenBy(await newPartner(), event)).toMatchObject([{ checkedIn: true }]);
   expect(await guestsSeenBy(await newOwner(), event)).toMatchObject([{ checkedIn: false }]);
+});
+
+test('a check-in can be undone', async () => {
+  const guest = await newGuest(event);
+  await setServerTime(event.start);
+  await checkIn(guest);
+
   expect((await checkIn(guest, false)).body.checkedIn).toBe(false);
 });
 

@@ -168,10 +168,15 @@ test('an ended event refuses RSVPs', async () => {
   });
 });
 
-test('the host cannot leave or be removed from their own event', async () => {
+test('the host cannot leave their own event', async () => {
   const { host, event } = await fullEvent();
 
   expect((await rsvp(host, event, 'no')).status).toBe(422);
+});
+
+test('the host cannot be removed from their own event', async () => {
+  const { host, event } = await fullEvent();
+
   expect((await host.delete(`/events/${event.id}/guests/${host.id}`)).status).toBe(422);
 });
 

@@ -143,10 +143,15 @@ test('a cancelled event cannot be edited', async () => {
   });
 });
 
-test('an event has ended once its end has passed, and can no longer be cancelled', async () => {
-  await setServerTime('2027-03-07T23:00:00Z');
+test('an event has ended once its end has passed', async () => {
+  await setServerTime(event.end);
 
   expect((await eventSeenBy(host, event)).status).toBe('ended');
+});
+
+test('an ended event cannot be cancelled', async () => {
+  await setServerTime(event.end);
+
   expect((await cancel()).status).toBe(409);
 });
 
