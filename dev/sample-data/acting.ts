@@ -12,6 +12,10 @@ export async function actAs(context: Context, name: string): Promise<Viewer> {
   return authenticate(context, `Bearer ${token}`);
 }
 
+/** In minutes, for `minutesAgo`. */
+export const HOUR = 60;
+export const DAY = 24 * HOUR;
+
 export function minutesAgo(context: Context, minutes: number): Context {
   return { ...context, clock: { now: () => new Date(Date.now() - minutes * 60_000) } };
 }

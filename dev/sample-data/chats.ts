@@ -2,9 +2,7 @@ import { openConversation } from '@wagabout/api/chat/conversations';
 import { sendMessage } from '@wagabout/api/chat/sending';
 import { markRead } from '@wagabout/api/chat/unread';
 import type { Context } from '@wagabout/api/platform/context';
-import { actAs, minutesAgo, uploadArt } from './acting.ts';
-
-const DAY = 24 * 60;
+import { actAs, DAY, minutesAgo, uploadArt } from './acting.ts';
 
 type Line = [sender: string, minutesAgo: number, content: string | { art: string }];
 

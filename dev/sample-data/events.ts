@@ -1,16 +1,16 @@
-import { announce } from '@wagabout/api/events/hosting/announcements';
-import { createEvent } from '@wagabout/api/events/hosting/hosting';
 import { checkGuestIn } from '@wagabout/api/events/guests/roster';
 import { answerEvent } from '@wagabout/api/events/guests/seats';
+import { announce } from '@wagabout/api/events/hosting/announcements';
+import { createEvent } from '@wagabout/api/events/hosting/hosting';
 import type { Context } from '@wagabout/api/platform/context';
 import type { Viewer } from '@wagabout/api/platform/viewer';
 import { toInstant, toWallClock, type EventFields } from '@wagabout/contract';
 import { addDays } from 'date-fns/addDays';
-import { minutesInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { nextSaturday } from 'date-fns/nextSaturday';
 import { parseISO } from 'date-fns/parseISO';
-import { actAs, minutesAgo, uploadArt } from './acting.ts';
+import { actAs, DAY, minutesAgo, uploadArt } from './acting.ts';
+import { placeIdOf } from './places.ts';
 
 const TIME_ZONE = 'America/Chicago';
 const TODAY = parseISO(toWallClock(new Date(), TIME_ZONE).date);
@@ -86,7 +86,6 @@ function instantOf(day: Date, time: string): string {
 
 async function fieldsOf(context: Context, host: Viewer, sample: SampleEvent): Promise<EventFields> {
   const [day, start, end] = sample.when;
-  const places = context.db.selectFrom('places').select('id').where('name', '=', sample.place);
   const inviteeIds: string[] = [];
   for (const name of sample.invited ?? []) inviteeIds.push((await actAs(context, name)).id);
 
@@ -94,7 +93,7 @@ async function fieldsOf(context: Context, host: Viewer, sample: SampleEvent): Pr
     ...sample,
     start: instantOf(day, start),
     end: instantOf(day, end),
-    placeId: (await places.executeTakeFirstOrThrow()).id,
+    placeId: await placeIdOf(context, sample.place),
     visibility: sample.invited ? 'private' : 'public',
     inviteeIds,
     official: host.partnerId !== null,
@@ -105,7 +104,7 @@ async function fieldsOf(context: Context, host: Viewer, sample: SampleEvent): Pr
 export async function addEvents(context: Context): Promise<void> {
   for (const sample of EVENTS) {
     const isAhead = sample.when[0] > TODAY;
-    const earlier = minutesAgo(context, (isAhead ? 1 : 3) * minutesInDay);
+    const earlier = minutesAgo(context, (isAhead ? 1 : 3) * DAY);
     const host = await actAs(context, sample.host);
     const { id } = await createEvent(earlier, host, await fieldsOf(context, host, sample));
 

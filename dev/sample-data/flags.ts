@@ -9,6 +9,7 @@ import type { FlagFields } from '@wagabout/contract';
 import { invariant } from 'es-toolkit';
 import { actAs, minutesAgo } from './acting.ts';
 import { CITY, DOWNTOWN } from './city.ts';
+import { placeIdOf } from './places.ts';
 
 async function flagAs(
   context: Context,
@@ -20,11 +21,7 @@ async function flagAs(
 }
 
 async function flagPlace(context: Context): Promise<void> {
-  const { id: targetId } = await context.db
-    .selectFrom('places')
-    .select('id')
-    .where('name', '=', 'Green Gate Diner')
-    .executeTakeFirstOrThrow();
+  const targetId = await placeIdOf(context, 'Green Gate Diner');
   const reason = 'No longer allows dogs\nNew owners. There’s a sign on the deck.';
   await flagAs(context, 'Ruth', 900, { targetType: 'place', targetId, reason });
 }

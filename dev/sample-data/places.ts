@@ -3,10 +3,8 @@ import { verifyPlace } from '@wagabout/api/places/review';
 import { suggestEdit } from '@wagabout/api/places/suggested-edits';
 import type { Context } from '@wagabout/api/platform/context';
 import type { Amenity, PlaceCategory, SuggestedEditFields } from '@wagabout/contract';
-import { actAs, minutesAgo } from './acting.ts';
+import { actAs, DAY, minutesAgo } from './acting.ts';
 import { CITY, fromDowntown } from './city.ts';
-
-const DAY = 24 * 60;
 
 type SamplePlace = [
   name: string,
@@ -89,4 +87,9 @@ export async function addPlaces(context: Context): Promise<void> {
   for (const [index, sample] of PENDING.entries()) {
     await addAs(minutesAgo(context, 20 + index * 130), index === 0 ? 'Sam' : 'Jordan', sample);
   }
+}
+
+export async function placeIdOf({ db }: Context, name: string): Promise<string> {
+  const place = db.selectFrom('places').select('id').where('name', '=', name);
+  return (await place.executeTakeFirstOrThrow()).id;
 }

@@ -2,13 +2,13 @@ import { listOwnDogs } from '@wagabout/api/dogs/own-dogs';
 import type { Context } from '@wagabout/api/platform/context';
 import { sendAlertsJob } from '@wagabout/api/reports/alerts';
 import { postReport } from '@wagabout/api/reports/own-reports';
-import { actAs, minutesAgo, uploadArt } from './acting.ts';
+import { actAs, DAY, HOUR, minutesAgo, uploadArt } from './acting.ts';
 import { fromDowntown } from './city.ts';
 
 const REPORTS = [
   {
     by: 'Grant',
-    minutes: 3 * 24 * 60,
+    minutes: 3 * DAY,
     art: 'jack-russell',
     type: 'found',
     description: 'White and tan terrier, red harness. Followed us home from the trailhead.',
@@ -16,7 +16,7 @@ const REPORTS = [
   },
   {
     by: 'Naomi',
-    minutes: 26 * 60,
+    minutes: 26 * HOUR,
     art: 'french-bulldog',
     type: 'found',
     description: 'Gray French bulldog, orange collar, no tag. Safe with us.',

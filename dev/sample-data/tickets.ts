@@ -1,9 +1,9 @@
 import type { Context } from '@wagabout/api/platform/context';
 import { answerTicket, openTicket } from '@wagabout/api/support/tickets';
-import { actAs, minutesAgo } from './acting.ts';
+import { actAs, HOUR, minutesAgo } from './acting.ts';
 
 export async function addTickets(context: Context): Promise<void> {
-  const hoursAgo = (hours: number): Context => minutesAgo(context, hours * 60);
+  const hoursAgo = (hours: number): Context => minutesAgo(context, hours * HOUR);
 
   const { id } = await openTicket(hoursAgo(100), await actAs(context, 'Sam'), {
     category: 'suggestion',

@@ -3,6 +3,7 @@ import { newPrivateEvent } from '@wagabout/api/testing/events';
 import { activityOf } from '@wagabout/api/testing/notifications';
 import { newOwner } from '@wagabout/api/testing/owners';
 import { wag } from '@wagabout/api/testing/wags';
+import { expectInboxCount } from './support/chat';
 import { expectGone, shown, tap, tapThrough } from './support/gestures';
 import { openAppAs } from './support/phone';
 
@@ -13,29 +14,26 @@ async function waggedAt() {
   return { sam, priya };
 }
 
-const expectInboxToSay = (text) =>
-  waitFor(async () => expect((await shown('Inbox')).props.accessibilityValue.text).toBe(text));
-
 test('looking at Activity clears the count on Inbox', async () => {
   await openAppAs((await waggedAt()).sam);
-  await expectInboxToSay('1 unread');
+  await expectInboxCount('1 unread');
 
   await tapThrough('Inbox', 'Activity');
   await shown('Pepper wagged at Biscuit');
   await tap('Back');
 
-  await expectInboxToSay(undefined);
+  await expectInboxCount(undefined);
 });
 
 test('Activity read on another phone clears the count here', async () => {
   const { sam } = await waggedAt();
   const phone = await openAppAs(sam);
   await waitFor(() => expect(phone.push.tray).toHaveLength(1));
-  await expectInboxToSay('1 unread');
+  await expectInboxCount('1 unread');
 
   await sam.post('/notifications/read', { through: new Date().toISOString() });
 
-  await expectInboxToSay(undefined);
+  await expectInboxCount(undefined);
 });
 
 test('Wag back makes the wag mutual', async () => {

@@ -1,8 +1,9 @@
-import { waitFor } from '@testing-library/react-native';
 import { newChat, newMessage } from '@wagabout/api/testing/chat';
 import { expectBubbles, holdCatchUp, inChat, openPriyasChat } from './support/chat';
 import { expectGone, shown, tap } from './support/gestures';
+import { interceptRequests, loseConnection, restoreNetwork } from './support/network';
 import { openAppAs } from './support/phone';
+import { expectStored } from './support/storage';
 
 test('a message that arrives during catch-up appears once', async () => {
   const { priya, chat, phone } = await inChat();
@@ -38,10 +39,10 @@ test('a catch-up that failed is tried again when the next message arrives', asyn
   const { priya, chat, phone } = await inChat();
   await phone.setOnline(false);
   await newMessage(priya, chat, 'Missed');
-  const network = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Connection lost'));
+  interceptRequests(loseConnection);
   await phone.setOnline(true);
   await shown(/^Couldn’t refresh/);
-  network.mockRestore();
+  restoreNetwork();
 
   await newMessage(priya, chat, 'Live');
 
@@ -50,7 +51,7 @@ test('a catch-up that failed is tried again when the next message arrives', asyn
 
 test('recent history shows after a cold start with no network', async () => {
   const { phone } = await inChat();
-  await waitFor(() => expect(phone.stored.get('offline-copy')).toContain(':id/messages'));
+  await expectStored(phone, ':id/messages');
 
   await phone.setOnline(false);
   await phone.restart();
@@ -66,7 +67,7 @@ test('a chat that was never opened can be read offline, once a message has arriv
   const phone = await openAppAs(sam);
   await phone.untilConnected();
   await newMessage(priya, chat, 'North gate');
-  await waitFor(() => expect(phone.stored.get('offline-copy')).toMatch(/"Hi!"[^\]]*"North gate"/));
+  await expectStored(phone, /"Hi!"[^\]]*"North gate"/);
 
   await phone.setOnline(false);
   await openPriyasChat();

@@ -3,12 +3,9 @@ import { markRead, messagesOf, newChat, newMessage, unreadOf } from '@wagabout/a
 import { markSuspended, setServerTime } from '@wagabout/api/testing/controls';
 import { newOwner } from '@wagabout/api/testing/owners';
 import { subDays } from 'date-fns/subDays';
-import { expectBubbles, inChat, openPriyasChat, send } from './support/chat';
+import { expectBubbles, expectInboxCount, inChat, openPriyasChat, send } from './support/chat';
 import { isShown, shown, tap, tapThrough } from './support/gestures';
 import { openAppAs } from './support/phone';
-
-const expectInboxCount = (text) =>
-  waitFor(async () => expect((await shown('Inbox')).props.accessibilityValue.text).toBe(text));
 
 test('two owners chat live', async () => {
   const { priya, chat } = await inChat();
@@ -28,24 +25,40 @@ test('an empty Inbox says how to start a chat', async () => {
   expect(await shown('No messages yet')).toBeOnTheScreen();
 });
 
-test('the Inbox button counts messages and activity, and follows another phone’s reading', async () => {
+test('the Inbox button counts messages and activity together', async () => {
   const { sam, priya, chat } = await newChat();
   await priya.post(`/dogs/${sam.dog.id}/wag`, {});
   await openAppAs(sam);
 
-  const message = await newMessage(priya, chat, 'Hi!');
-  await expectInboxCount('2 unread');
+  await newMessage(priya, chat, 'Hi!');
 
-  await markRead(sam, message);
-  await expectInboxCount('1 unread');
+  await expectInboxCount('2 unread');
 });
 
-test('what arrives in the open chat is read, and what arrives behind another screen is not', async () => {
-  const { sam, priya, chat } = await inChat();
-  await newMessage(priya, chat, 'Seen');
-  await waitFor(async () => expect(await unreadOf(sam)).toBe(0));
+test('a message read on another phone clears the count here', async () => {
+  const { sam, priya, chat } = await newChat();
+  const message = await newMessage(priya, chat, 'Hi!');
+  await openAppAs(sam);
+  await expectInboxCount('1 unread');
 
+  await markRead(sam, message);
+
+  await expectInboxCount(undefined);
+});
+
+test('what arrives in the open chat is read', async () => {
+  const { sam, priya, chat } = await inChat();
+
+  await newMessage(priya, chat, 'Seen');
+
+  await waitFor(async () => expect(await unreadOf(sam)).toBe(0));
+});
+
+test('what arrives once the chat is closed stays unread', async () => {
+  const { sam, priya, chat } = await inChat();
+  await waitFor(async () => expect(await unreadOf(sam)).toBe(0));
   await tap('Back');
+
   await newMessage(priya, chat, 'Not seen');
 
   await shown('Not seen');
@@ -53,6 +66,9 @@ test('what arrives in the open chat is read, and what arrives behind another scr
 });
 
 test('each day’s messages sit under its name', async () => {
+  // The zone where it is noon now, so that midnight cannot fall within the test.
+  const hoursWest = new Date().getUTCHours() - 12;
+  globalThis.setTimeZone(`Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`);
   const { sam, priya, chat } = await newChat();
   await setServerTime(subDays(Date.now(), 1).toISOString());
   await newMessage(priya, chat, 'Hi!');
@@ -99,14 +115,22 @@ test('a photo shows how far its upload has come', async () => {
   upload.reject(new Error('Connection lost'));
 });
 
-test('a photo whose upload failed is sent by Retry, and opens full screen', async () => {
+test('a photo whose upload failed is sent by Retry', async () => {
   const { priya, chat, phone } = await inChat();
   phone.services.photos.upload.mockRejectedValueOnce(new Error('Connection lost'));
 
-  await tapThrough('Send a photo', 'Choose from library', 'Retry', 'You: Photo');
+  await tapThrough('Send a photo', 'Choose from library', 'Retry');
+
+  await shown('You: Photo');
+  expect(await messagesOf(priya, chat)).toMatchObject([{}, { imageKey: expect.any(String) }]);
+});
+
+test('a photo opens full screen', async () => {
+  await inChat();
+
+  await tapThrough('Send a photo', 'Choose from library', 'You: Photo');
 
   expect(await shown('Photo')).toBeOnTheScreen();
-  expect(await messagesOf(priya, chat)).toMatchObject([{}, { imageKey: expect.any(String) }]);
 });
 
 test('a chat with a suspended owner takes no reply', async () => {

@@ -1,7 +1,7 @@
 import { newOwner } from '@wagabout/api/testing/owners';
-import { expectStored } from './support/account';
 import { shown, tap } from './support/gestures';
 import { openAppAs } from './support/phone';
+import { expectStored } from './support/storage';
 
 function BrokenMap() {
   throw new Error('The map cannot be drawn.');

@@ -1,11 +1,12 @@
 import { allItems } from '@wagabout/api/testing/client';
 import { newOwner } from '@wagabout/api/testing/owners';
 import { newPlace } from '@wagabout/api/testing/places';
-import { expectStored, storedOn } from './support/account';
 import { expectGone, field, shown, tap, tapThrough, type } from './support/gestures';
 import { openMapAs } from './support/map';
+import { interceptRequests, loseConnection, restoreNetwork } from './support/network';
 import { fillInDog } from './support/onboarding';
 import { openAppAs } from './support/phone';
+import { expectStored, storedOn } from './support/storage';
 
 const NEW_DOG = ['More', 'My dogs', 'Add a dog'];
 const OWN_DOG = ['More', 'My dogs', 'Golden Retriever'];
@@ -31,15 +32,12 @@ async function save() {
 }
 
 async function saveAndLoseTheReply() {
-  const { fetch } = globalThis;
-  const network = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, request) => {
-    const reply = await fetch(url, request);
-    if (request.method === 'POST') throw new TypeError('Network request failed');
-    return reply;
-  });
+  interceptRequests(({ method, send }) =>
+    method === 'POST' ? send().then(loseConnection) : send(),
+  );
   await tap('Save');
   await shown('Wagabout can’t be reached right now. Try again.');
-  network.mockRestore();
+  restoreNetwork();
 }
 
 test('a form that was open when the app was killed comes back whole', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   eventTitles,
   newEvent,
@@ -10,6 +10,7 @@ import { newPlace } from '@wagabout/api/testing/places';
 import { shown, tap } from './support/gestures';
 import { SIGN_IN, fillInDog, fillInProfile } from './support/onboarding';
 import { newPhone, openAppAs } from './support/phone';
+import { expectStored } from './support/storage';
 
 const DESCRIPTION = 'Bring a ball.';
 
@@ -80,7 +81,7 @@ test.each([
 ])('%s outlasts a session that turns out to have ended', async (_name, newLink) => {
   const guest = await newOwner();
   const phone = await openAppAs(guest);
-  await waitFor(() => expect(phone.stored.get('offline-copy')).toContain(guest.id));
+  await expectStored(phone, guest.id);
   await screen.unmount();
   await guest.delete('/auth/session');
   phone.launchLink = await newLink();

@@ -4,6 +4,7 @@ import { addHistory } from '@wagabout/api/testing/controls';
 import { bubbles, inChat, openPriyasChat } from './support/chat';
 import { isShown, shown, tapThrough, type } from './support/gestures';
 import { openAppAs } from './support/phone';
+import { expectStored, storedOn } from './support/storage';
 
 const TO_LATEST = 'Go to the latest message';
 
@@ -17,9 +18,6 @@ function scrollTo(edge) {
     },
   });
 }
-
-const expectKeptOffline = (phone, text) =>
-  waitFor(() => expect(phone.stored.get('offline-copy')).toContain(`"${text}"`));
 
 /** Sam's phone, once it has caught up with a chat that grew to this length while it was offline. */
 async function caughtUpWith(length) {
@@ -36,10 +34,10 @@ async function caughtUpWith(length) {
 test('catching up fetches every missed page, and only the latest 100 are kept offline', async () => {
   const { phone } = await caughtUpWith(300);
 
-  await expectKeptOffline(phone, 'Message 299');
+  await expectStored(phone, 'Message 299');
 
-  expect(phone.stored.get('offline-copy')).toContain('"Message 201"');
-  expect(phone.stored.get('offline-copy')).not.toContain('"Message 200"');
+  expect(storedOn(phone)).toContain('"Message 201"');
+  expect(storedOn(phone)).not.toContain('"Message 200"');
 });
 
 test('scrolling to the top loads earlier messages, back to the first', async () => {
@@ -51,7 +49,7 @@ test('scrolling to the top loads earlier messages, back to the first', async () 
 
   await scrollTo('top');
 
-  await expectKeptOffline(phone, 'Message 1');
+  await expectStored(phone, 'Message 1');
   expect(isShown('Load earlier messages')).toBe(false);
   expect(isShown(TO_LATEST)).toBe(true);
 });

@@ -171,7 +171,7 @@ test('a listed report opens offline, with the time of the copy', async () => {
   await tap(DESCRIPTION);
 
   expect(await shown('512-555-0142')).toBeOnTheScreen();
-  expect(await shown(/^You’re offline\. Last updated \d/)).toBeOnTheScreen();
+  expect(await shown(/^You’re offline\. Last updated .*\d:\d\d/)).toBeOnTheScreen();
 });
 
 test('a reporter far from their report finds it and renews it', async () => {

@@ -1,13 +1,10 @@
-import { waitFor } from '@testing-library/react-native';
 import { addParksAt } from '@wagabout/api/testing/controls';
 import { newOwner, newStaff } from '@wagabout/api/testing/owners';
 import { newPlace } from '@wagabout/api/testing/places';
 import { AUSTIN, kmNorth } from '@wagabout/api/testing/points';
 import { expectGone, isShown, shown, tap, tapThrough, type } from './support/gestures';
 import { DENVER, SEARCH, failMapTiles, moveMapTo, openMapAs, openMapWith } from './support/map';
-
-const untilSaved = (phone, name) =>
-  waitFor(() => expect([...phone.stored.values()].join()).toContain(name));
+import { expectStored } from './support/storage';
 
 test('when tiles fail, the places are listed until the map is tried again', async () => {
   await openMapWith({ name: 'Oak' });
@@ -25,7 +22,7 @@ test('offline, a place that was never in view can be filtered for and opened', a
     { name: 'Oak' },
     { name: 'Far Vet', category: 'vet', policy: 'Open all night.', point: kmNorth(30) },
   );
-  await untilSaved(phone, 'Far Vet');
+  await expectStored(phone, 'Far Vet');
   await phone.setOnline(false);
   await shown('Oak');
 
@@ -57,9 +54,9 @@ describe('a place browsed in another city', () => {
       point: DENVER,
     });
     const phone = await openMapAs(owner);
-    await untilSaved(phone, 'Dog park');
+    await expectStored(phone, 'Dog park');
     await moveMapTo(DENVER);
-    await untilSaved(phone, 'Mile High Run');
+    await expectStored(phone, 'Mile High Run');
     return { phone, place };
   }
 

@@ -5,6 +5,7 @@ import { newPlace } from '@wagabout/api/testing/places';
 import { kmNorth } from '@wagabout/api/testing/points';
 import { expectGone, isShown, shown, tap, tapThrough, type } from './support/gestures';
 import { DENVER, SEARCH, moveMapTo, openMapAs, openMapWith } from './support/map';
+import { interceptRequests, neverAnswer, restoreNetwork } from './support/network';
 
 test('an owner finds a fenced park by filter', async () => {
   await openMapWith(
@@ -110,16 +111,15 @@ test('with location off, the map says so and draws no position', async () => {
 test('panning on cancels the request for the view that was left', async () => {
   await openMapWith({ name: 'Mile High Run', point: DENVER });
   await shown('No places here yet.');
-  const realFetch = fetch;
   let stalled;
-  const spy = jest.spyOn(globalThis, 'fetch').mockImplementation((url, request) => {
-    if (stalled || !url.includes('bbox=')) return realFetch(url, request);
+  interceptRequests((request) => {
+    if (stalled || !request.url.includes('bbox=')) return request.send();
     stalled = request.signal;
-    return new Promise((_resolve, reject) => stalled.addEventListener('abort', reject));
+    return neverAnswer(request);
   });
   await moveMapTo(kmNorth(50));
   await waitFor(() => expect(stalled?.aborted).toBe(false));
-  spy.mockRestore();
+  restoreNetwork();
 
   await moveMapTo(DENVER);
 

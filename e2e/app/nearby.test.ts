@@ -1,14 +1,12 @@
-import { waitFor } from '@testing-library/react-native';
 import { neighbor } from '@wagabout/api/testing/nearby';
 import { newOwner } from '@wagabout/api/testing/owners';
 import { wag } from '@wagabout/api/testing/wags';
 import { expectGone, isShown, shown, tap, tapThrough } from './support/gestures';
 import { openAppAs } from './support/phone';
+import { expectStored } from './support/storage';
 
 async function restartOffline(phone, ...savedPaths) {
-  await waitFor(() => {
-    for (const path of savedPaths) expect(phone.stored.get('offline-copy')).toContain(path);
-  });
+  for (const path of savedPaths) await expectStored(phone, path);
   await phone.setOnline(false);
   await phone.restart();
 }

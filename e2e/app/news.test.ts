@@ -1,8 +1,8 @@
-import { waitFor } from '@testing-library/react-native';
 import { collectFrom, rssFeed } from '@wagabout/api/testing/feeds';
 import { newOwner } from '@wagabout/api/testing/owners';
 import { shown, tap, tapThrough } from './support/gestures';
 import { openAppAs } from './support/phone';
+import { expectStored } from './support/storage';
 
 async function openNews() {
   await collectFrom(rssFeed());
@@ -21,7 +21,7 @@ test('an article opens in the browser', async () => {
 
 test('news is still there after a restart with no network', async () => {
   const phone = await openNews();
-  await waitFor(() => expect([...phone.stored.values()].join()).toContain('Loose-leash walking'));
+  await expectStored(phone, 'Loose-leash walking');
 
   await phone.setOnline(false);
   await phone.restart();

@@ -6,8 +6,10 @@ import { newOwner, signIn } from '@wagabout/api/testing/owners';
 import { newReport } from '@wagabout/api/testing/reports';
 import { wag } from '@wagabout/api/testing/wags';
 import { catchUpInBackground } from '@/lib/notifications/background';
+import { signOut } from './support/account';
 import { inChat, openPriyasChat, send } from './support/chat';
 import { expectGone, shown, tap, tapThrough } from './support/gestures';
+import { interceptRequests, loseConnection, restoreNetwork } from './support/network';
 import { newPhone, openAppAs } from './support/phone';
 
 const allAcknowledged = (owner) => waitFor(async () => expect(await unshownOf(owner)).toEqual([]));
@@ -65,14 +67,9 @@ test('a notification whose acknowledgement was lost is not shown again', async (
   const owner = await newOwner();
   const phone = newPhone({ token: owner.token });
   await wagFrom('Mochi', owner);
-  const realFetch = fetch;
-  const network = jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation((url, init) =>
-      url.endsWith('/shown') ? Promise.reject(new Error('lost')) : realFetch(url, init),
-    );
+  interceptRequests(({ url, send }) => (url.endsWith('/shown') ? loseConnection() : send()));
   await expect(catchUpInBackground(phone.services)).rejects.toThrow();
-  network.mockRestore();
+  restoreNetwork();
 
   await phone.launch();
 
@@ -86,9 +83,8 @@ test('signing out takes notifications away, and no more come', async () => {
   const phone = await openAppAs(owner);
   await allAcknowledged(owner);
 
-  await tapThrough('More', 'Sign out');
-  await shown('Sign out of Wagabout?');
-  await tap('Sign out');
+  await tap('More');
+  await signOut();
   await waitFor(() => expect(phone.token).toBeNull());
   await wagFrom('Juno', owner);
   await catchUpInBackground(phone.services);

@@ -9,13 +9,22 @@ async function openStaffOffers(staff) {
   await tapThrough('More', 'Staff', 'Manage offers');
 }
 
-test('an owner copies an offer’s code and opens its link', async () => {
-  await newOffer(await newStaff(), { code: 'WAG20', link: 'https://shop.example/wag' });
+test('an owner copies an offer’s code', async () => {
+  await newOffer(await newStaff(), { code: 'WAG20' });
   const phone = await openAppAs(await newOwner());
 
-  await tapThrough('More', 'Offers', 'Copy code WAG20', 'View offer');
+  await tapThrough('More', 'Offers', 'Copy code WAG20');
 
-  expect(phone).toMatchObject({ clipboard: 'WAG20', opened: ['https://shop.example/wag'] });
+  expect(phone.clipboard).toBe('WAG20');
+});
+
+test('an owner opens an offer’s link', async () => {
+  await newOffer(await newStaff(), { link: 'https://shop.example/wag' });
+  const phone = await openAppAs(await newOwner());
+
+  await tapThrough('More', 'Offers', 'View offer');
+
+  expect(phone.opened).toEqual(['https://shop.example/wag']);
 });
 
 test('a partner publishes an offer, which owners then see', async () => {

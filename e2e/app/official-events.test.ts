@@ -6,6 +6,7 @@ import { newOwner, newPartner } from '@wagabout/api/testing/owners';
 import { newPlace } from '@wagabout/api/testing/places';
 import { openEventAs, textOf } from './support/events';
 import { addPhoto, expectGone, isShown, shown, tap, tapThrough, type } from './support/gestures';
+import { interceptRequests, loseConnection } from './support/network';
 import { openAppAs } from './support/phone';
 
 let dana;
@@ -50,17 +51,11 @@ test('a check-in shows even while the roster cannot be reloaded', async () => {
   await openEventAs(dana, event);
   await tap('Check in');
   await shown('Check in Sam');
-  const realFetch = fetch;
-  const network = jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation((url, request) =>
-      request.method === 'GET' ? Promise.reject(new Error('lost')) : realFetch(url, request),
-    );
+  interceptRequests(({ method, send }) => (method === 'GET' ? loseConnection() : send()));
 
   await tap('Check in Sam');
 
   expect(await shown('Biscuit · Checked in')).toBeOnTheScreen();
-  network.mockRestore();
 });
 
 test('the official filter leaves owners’ events out of Discover', async () => {
@@ -77,7 +72,7 @@ test('the official filter leaves owners’ events out of Discover', async () => 
   expect(isShown('Saturday zoomies')).toBe(false);
 });
 
-test('an organizer searches the roster, and shares all of it as a spreadsheet', async () => {
+async function searchRosterForPepper() {
   const event = await newOfficialEvent(dana);
   await newGuest(event, 'going', { displayName: 'Zoë' });
   await newGuest(event, 'maybe', { displayName: 'Priya', dog: { name: 'Pepper' } });
@@ -87,7 +82,18 @@ test('an organizer searches the roster, and shares all of it as a spreadsheet', 
 
   await type('Search guests and dogs', 'pepper');
   await expectGone('Zoë');
-  await shown('Priya');
+  return phone;
+}
+
+test('an organizer finds a guest by their dog’s name', async () => {
+  await searchRosterForPepper();
+
+  expect(await shown('Priya')).toBeOnTheScreen();
+});
+
+test('the spreadsheet holds the whole roster, whatever was searched for', async () => {
+  const phone = await searchRosterForPepper();
+
   await tap('Share guest list as a spreadsheet');
 
   await waitFor(() => expect(textOf(phone.shared[0])).toContain('"Zoë","Biscuit","Going","No"'));

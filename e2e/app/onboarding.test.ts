@@ -3,7 +3,8 @@ import { giveRole } from '@wagabout/api/testing/controls';
 import { signIn } from '@wagabout/api/testing/owners';
 import { AUSTIN, kmNorth } from '@wagabout/api/testing/points';
 import { distanceKm } from '@wagabout/contract';
-import { expectGone, field, shown, tap, tapThrough, type } from './support/gestures';
+import { signOut } from './support/account';
+import { expectGone, field, shown, tap, type } from './support/gestures';
 import { SIGN_IN, fillInDog, fillInProfile, signInOnNewPhone } from './support/onboarding';
 
 const NEXT = 'Next: add your dog';
@@ -122,9 +123,8 @@ test('a partner reaches Home without a dog', async () => {
 test('an owner can sign out before finishing', async () => {
   await signInOnNewPhone();
 
-  await tapThrough('More actions', 'Sign out');
-  await shown('Sign out of Wagabout?');
-  await tap('Sign out');
+  await tap('More actions');
+  await signOut();
 
   expect(await shown(SIGN_IN)).toBeOnTheScreen();
 });

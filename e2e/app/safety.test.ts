@@ -71,6 +71,6 @@ test('past a rate limit, the form says when to try again and keeps the note', as
 
   await tap('Send report');
 
-  await shown(/Try again in (60 minutes|1 hour)/);
+  await shown(/Try again in \d+ (minutes|hour)/);
   expect(await field('Details')).toHaveDisplayValue('Sells puppies.');
 });

@@ -2,15 +2,14 @@ import { act, waitFor } from '@testing-library/react-native';
 import { markSuspended } from '@wagabout/api/testing/controls';
 import { neighbor } from '@wagabout/api/testing/nearby';
 import { newOwner } from '@wagabout/api/testing/owners';
-import { expectStored, storedOn } from './support/account';
+import { signOut } from './support/account';
 import { field, isShown, setSwitch, shown, tap, tapThrough, type } from './support/gestures';
+import { interceptRequests, neverAnswer } from './support/network';
 import { SIGN_IN, signInOnNewPhone } from './support/onboarding';
 import { newPhone, openAppAs } from './support/phone';
+import { expectStored, storedOn } from './support/storage';
 
 afterEach(() => jest.useRealTimers());
-
-const neverAnswer = (_url, { signal }) =>
-  new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
 
 test('canceling at the provider is no error', async () => {
   await signInOnNewPhone({ subject: null });
@@ -32,7 +31,7 @@ test('a sign-in that fails can be tried again', async () => {
 test('a slow server gets a spinner for 15 seconds, then "Try again"', async () => {
   await newPhone().launch();
   const button = await shown(SIGN_IN);
-  jest.spyOn(globalThis, 'fetch').mockImplementationOnce(neverAnswer);
+  interceptRequests(neverAnswer);
   jest.useFakeTimers();
 
   await tap(SIGN_IN);
@@ -47,11 +46,11 @@ test('a restart shows what was cached before the network answers', async () => {
   await neighbor(1, 'Pepper');
   const phone = await openAppAs(await newOwner());
   await expectStored(phone, 'Pepper');
-  const silence = jest.spyOn(globalThis, 'fetch').mockImplementation(neverAnswer);
+  interceptRequests(neverAnswer);
 
   await phone.restart();
 
-  expect(await shown(/Pepper/).finally(() => silence.mockRestore())).toBeOnTheScreen();
+  expect(await shown(/Pepper/)).toBeOnTheScreen();
 });
 
 test('a 401 forgets the token and returns to Sign-in', async () => {
@@ -69,7 +68,7 @@ test('the next account on a phone sees nothing of the last', async () => {
   const phone = await openAppAs(sam);
   await tap('More');
   await expectStored(phone, 'Biscuit');
-  await tapThrough('Sign out', 'Sign out');
+  await signOut();
   await shown(SIGN_IN);
 
   Object.assign(phone, { subject: priya.subject, position: null });
@@ -87,7 +86,8 @@ test('signing out ends the session on the server', async () => {
   const owner = await newOwner();
   await openAppAs(owner);
 
-  await tapThrough('More', 'Sign out', 'Sign out');
+  await tap('More');
+  await signOut();
 
   await expectRevoked(owner);
 });
@@ -95,7 +95,7 @@ test('signing out ends the session on the server', async () => {
 test('a sign-out made offline reaches the server later, even after a restart', async () => {
   const owner = await newOwner();
   const phone = await openAppAs(owner, { isOnline: false });
-  await tapThrough('Sign out', 'Sign out');
+  await signOut();
   await shown(SIGN_IN);
 
   await phone.restart();
@@ -108,9 +108,8 @@ test('a sign-out made offline reaches the server later, even after a restart', a
 test('the next account on a phone gets none of the last one’s drafts', async () => {
   const phone = await signInOnNewPhone();
   await type('Display name', 'Alex');
-  await tapThrough('More actions', 'Sign out');
-  await shown('Sign out of Wagabout?');
-  await tap('Sign out');
+  await tap('More actions');
+  await signOut();
 
   phone.subject = 'priya';
   await tap(SIGN_IN);
@@ -122,7 +121,8 @@ test('the next account on a phone gets none of the last one’s drafts', async (
 test('signing out removes the photos and the shared files', async () => {
   const { services } = await openAppAs(await newOwner());
 
-  await tapThrough('More', 'Sign out', 'Sign out');
+  await tap('More');
+  await signOut();
 
   await shown(SIGN_IN);
   expect(services.photos.clearCache).toHaveBeenCalled();
@@ -132,7 +132,7 @@ test('signing out removes the photos and the shared files', async () => {
 test('an owner whose account cannot load can still sign out', async () => {
   await openAppAs(await newOwner(), { isOnline: false });
 
-  await tapThrough('Sign out', 'Sign out');
+  await signOut();
 
   expect(await shown(SIGN_IN)).toBeOnTheScreen();
 });

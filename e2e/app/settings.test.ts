@@ -3,13 +3,8 @@ import { newOwner } from '@wagabout/api/testing/owners';
 import { AUSTIN, kmNorth } from '@wagabout/api/testing/points';
 import { expectAccount } from './support/account';
 import { setSwitch, shown, tap, tapThrough, type } from './support/gestures';
+import { interceptRequests } from './support/network';
 import { openAppAs } from './support/phone';
-
-const realFetch = fetch;
-
-afterEach(() => {
-  globalThis.fetch = realFetch;
-});
 
 async function openSettings(fields) {
   const owner = await newOwner();
@@ -22,11 +17,11 @@ async function openSettings(fields) {
 function holdNextSave() {
   const saves = { answered: 0 };
   const holds = [new Promise((resolve) => (saves.release = resolve))];
-  globalThis.fetch = async (url, options) => {
-    if (options.method !== 'PATCH') return realFetch(url, options);
+  interceptRequests(async ({ method, send }) => {
+    if (method !== 'PATCH') return send();
     await holds.pop();
-    return realFetch(url, options).finally(() => saves.answered++);
-  };
+    return send().finally(() => saves.answered++);
+  });
   return saves;
 }
 

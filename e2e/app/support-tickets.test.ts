@@ -47,21 +47,29 @@ test('a reply appears while Support is open', async () => {
   expect(await shown('Fixed now.')).toBeOnTheScreen();
 });
 
-test('staff reply to a ticket, then close it', async () => {
+test('staff reply to a ticket', async () => {
   const owner = await newOwner();
   await newTicket(owner);
   await openAppAs(await newStaff());
-
   await tapThrough('More', 'Staff', 'Support tickets', 'Reply');
   await type('Your reply', 'Fixed now.');
+
   await tap('Send');
+
   await shown('No tickets are waiting.');
-  await tapThrough('Answered', 'Close ticket');
+  expect(await allItems(owner, '/tickets')).toMatchObject([{ reply: 'Fixed now.' }]);
+});
+
+test('staff close an answered ticket', async () => {
+  const [owner, staff] = [await newOwner(), await newStaff()];
+  const { id } = await newTicket(owner);
+  await staff.post(`/staff/tickets/${id}/reply`, { reply: 'Fixed now.' });
+  await openAppAs(staff);
+
+  await tapThrough('More', 'Staff', 'Support tickets', 'Answered', 'Close ticket');
 
   await shown('No answered tickets.');
-  expect(await allItems(owner, '/tickets')).toMatchObject([
-    { status: 'closed', reply: 'Fixed now.' },
-  ]);
+  expect(await allItems(owner, '/tickets')).toMatchObject([{ status: 'closed' }]);
 });
 
 test('a partner is told that an appeal is not theirs to grant', async () => {

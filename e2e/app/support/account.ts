@@ -1,11 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
+import { shown, tap } from './gestures';
 
 /** Waits until the server's copy of the account has these fields. */
 export const expectAccount = (owner, fields) =>
   waitFor(async () => expect((await owner.get('/me')).body).toMatchObject(fields));
 
-export const storedOn = (phone) => [...phone.stored.values()].join();
-
-/** Waits until the words are in the phone's storage, where a restart would find them. */
-export const expectStored = (phone, words) =>
-  waitFor(() => expect(storedOn(phone)).toContain(words));
+/** From any screen or menu that shows Sign out. */
+export async function signOut() {
+  await tap('Sign out');
+  await shown('Sign out of Wagabout?');
+  await tap('Sign out');
+}

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { newChat, newMessage } from '@wagabout/api/testing/chat';
 import { expectGone, shown, tap, tapThrough, type } from './gestures';
+import { interceptRequests } from './network';
 import { openAppAs } from './phone';
 
 export async function openPriyasChat() {
@@ -44,18 +45,16 @@ export const dropSocket = (phone) => phone.sockets.at(-1).terminate();
 /** The server answers each catch-up at once, and the phone hears it only after `release`. */
 export function holdCatchUp() {
   const [answered, released] = [Promise.withResolvers(), Promise.withResolvers()];
-  const realFetch = fetch;
-  const network = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
-    const response = await realFetch(url, options);
+  interceptRequests(async ({ url, send }) => {
+    const response = await send();
     if (/after=[1-9]/.test(url)) {
       answered.resolve();
       await released.promise;
     }
     return response;
   });
-  function release() {
-    network.mockRestore();
-    released.resolve();
-  }
-  return { answered: answered.promise, release };
+  return { answered: answered.promise, release: released.resolve };
 }
+
+export const expectInboxCount = (text) =>
+  waitFor(async () => expect((await shown('Inbox')).props.accessibilityValue.text).toBe(text));

@@ -27,6 +27,8 @@ const SAVED = {
 const check = (changes) =>
   eventDraftSchema(CHICAGO, SAVED).safeParse({ ...draftOf(SAVED), ...changes });
 
+jest.useFakeTimers({ now: new Date('2027-01-15T18:00:00Z') });
+
 test('an event moved over the spring clock change lasts as long as before', () => {
   const hours = { start: onSpringDay('10:00'), end: onSpringDay('11:30') };
   expect(endAfterMove(hours, onSpringDay('01:00'), CHICAGO)).toEqual(onSpringDay('03:30'));

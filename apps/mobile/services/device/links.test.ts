@@ -31,10 +31,14 @@ test('hands over a link that comes while the app is open', () => {
   expect(handler.mock.calls).toEqual([['https://wagabout.example/i/abc']]);
 });
 
-test('a page opens inside the app, and directions outside it', async () => {
+test('a page opens inside the app', async () => {
   await links.openInBrowser('https://news.example/walks');
-  await links.openInOtherApp('geo:30.2,-97.7');
 
   expect(openBrowserAsync.mock.calls).toEqual([['https://news.example/walks']]);
+});
+
+test('directions open outside the app', async () => {
+  await links.openInOtherApp('geo:30.2,-97.7');
+
   expect(Linking.openURL.mock.calls).toEqual([['geo:30.2,-97.7']]);
 });

@@ -45,10 +45,15 @@ Object.assign(NativeModules.RNMBXModule.EventTypes, {
   MapLoadingError: 'maploadingerror',
 });
 
-test('gives Mapbox its token and turns telemetry off', async () => {
+test('gives Mapbox its token', async () => {
   await showMap();
 
   expect(NativeModules.RNMBXModule.setAccessToken).toHaveBeenCalledWith('pk.token');
+});
+
+test('turns Mapbox’s telemetry off', async () => {
+  await showMap();
+
   expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
 });
 

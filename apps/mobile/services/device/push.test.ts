@@ -51,13 +51,20 @@ test.each([
   expect(await push.getPermission()).toBe(permission);
 });
 
-test('registering gives the same id each time, and starts the background task', async () => {
+test('registering gives the same id each time', async () => {
   Notifications.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
 
   const id = await push.register();
 
   expect(id).toHaveLength(36);
   expect(await push.register()).toBe(id);
+});
+
+test('registering starts the background task', async () => {
+  Notifications.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
+
+  await push.register();
+
   expect(BackgroundTask.registerTaskAsync).toHaveBeenCalled();
 });
 
