@@ -4,7 +4,7 @@ import { ownerCardOf } from '../accounts/account-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
 import { newestFirst } from '../platform/database/newest-first.ts';
 import type { DB } from '../platform/database/tables.ts';
-import { noBlockBetween } from '../safety/block-rule.ts';
+import { noBlockBetween } from '../safety/block-queries.ts';
 import type { MessageRow } from './message-queries.ts';
 
 /** A conversation as one of its members sees it. */

@@ -2,7 +2,7 @@ import type { Message, MessageRange } from '@wagabout/contract';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../platform/database/connection.ts';
 import type { Messages } from '../platform/database/tables.ts';
-import { noBlockBetween } from '../safety/block-rule.ts';
+import { noBlockBetween } from '../safety/block-queries.ts';
 
 /** The time is text when the row came nested in JSON. */
 export type MessageRow = Omit<Selectable<Messages>, 'createdAt'> & { createdAt: Date | string };

@@ -5,7 +5,7 @@ import { partnerCardOf } from '../partners/partner-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
 import { PAGE_LIMIT } from '../platform/database/paging.ts';
 import type { RsvpResponse } from '../platform/database/tables.ts';
-import { noBlockBetween } from '../safety/block-rule.ts';
+import { noBlockBetween } from '../safety/block-queries.ts';
 import { isStanding, type EventRow } from './event-queries.ts';
 import { isDogOfGuest } from './guests/guest-queries.ts';
 

@@ -1,7 +1,7 @@
 import { boundsAround, type Point } from '@wagabout/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { kmFrom } from '../platform/database/geo.ts';
-import { noBlockBetween } from '../safety/block-rule.ts';
+import { noBlockBetween } from '../safety/block-queries.ts';
 
 type SortKey = [km: number, id: string];
 

@@ -4,7 +4,7 @@ import type { DogRow } from '../dogs/dog-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
 import { kmFrom } from '../platform/database/geo.ts';
 import type { Viewer } from '../platform/viewer.ts';
-import { noBlockBetween } from '../safety/block-rule.ts';
+import { noBlockBetween } from '../safety/block-queries.ts';
 import { wagStandingWith } from '../wags/wag-queries.ts';
 
 export interface ProfileRow extends DogRow {

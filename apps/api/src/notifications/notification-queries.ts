@@ -4,7 +4,7 @@ import type { Expression, Insertable, RawBuilder, Selectable, SqlBool } from 'ky
 import type { Database } from '../platform/database/connection.ts';
 import { isAnyOf } from '../platform/database/expressions.ts';
 import type { Notifications } from '../platform/database/tables.ts';
-import { noBlockBetween } from '../safety/block-rule.ts';
+import { noBlockBetween } from '../safety/block-queries.ts';
 
 export type NotificationRow = Selectable<Notifications>;
 

@@ -4,7 +4,7 @@ import type { Database } from '../platform/database/connection.ts';
 import { isAnyOf } from '../platform/database/expressions.ts';
 import { newestFirst } from '../platform/database/newest-first.ts';
 import type { DB } from '../platform/database/tables.ts';
-import { noBlockBetween } from '../safety/block-rule.ts';
+import { noBlockBetween } from '../safety/block-queries.ts';
 import { KIND_THAT_CROSSES_BLOCKS, type NotificationRow } from './notification-queries.ts';
 
 /** The two lists that an owner's notifications are read through. */

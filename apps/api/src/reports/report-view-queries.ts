@@ -5,7 +5,7 @@ import type { Database } from '../platform/database/connection.ts';
 import { isWithinKm } from '../platform/database/geo.ts';
 import { newestFirst } from '../platform/database/newest-first.ts';
 import type { DB } from '../platform/database/tables.ts';
-import { noBlockBetween } from '../safety/block-rule.ts';
+import { noBlockBetween } from '../safety/block-queries.ts';
 import { isOpen, type ReportRow } from './report-queries.ts';
 
 export interface ReportViewRow extends ReportRow {

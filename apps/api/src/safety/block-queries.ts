@@ -1,9 +1,31 @@
 import type { OwnerCard } from '@wagabout/contract';
-import type { Insertable } from 'kysely';
+import { sql, type Expression, type Insertable, type RawBuilder } from 'kysely';
 import { ownerCardOf } from '../accounts/account-queries.ts';
 import type { Database } from '../platform/database/connection.ts';
 import { newestFirst } from '../platform/database/newest-first.ts';
 import type { Blocks } from '../platform/database/tables.ts';
+
+/** An id, or a column that holds one. */
+type Owner = string | Expression<string | null>;
+
+/** True when neither owner has blocked the other. Every query that shows owners uses this. */
+export function noBlockBetween(one: Owner, other: Owner): RawBuilder<boolean> {
+  return sql<boolean>`(
+    not exists (select from blocks where blocker_id = ${one} and blocked_id = ${other})
+    and not exists (select from blocks where blocked_id = ${one} and blocker_id = ${other})
+  )`;
+}
+
+export async function hasBlockBetween(
+  db: Database,
+  oneId: string,
+  otherId: string,
+): Promise<boolean> {
+  const { isUnblocked } = await db
+    .selectNoFrom(noBlockBetween(oneId, otherId).as('isUnblocked'))
+    .executeTakeFirstOrThrow();
+  return !isUnblocked;
+}
 
 export async function insertBlock(db: Database, block: Insertable<Blocks>): Promise<void> {
   await db

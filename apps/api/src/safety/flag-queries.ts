@@ -2,7 +2,7 @@ import { FLAG_LIMITS } from '@wagabout/contract';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../platform/database/connection.ts';
 import type { Flags } from '../platform/database/tables.ts';
-import { noBlockBetween } from './block-rule.ts';
+import { noBlockBetween } from './block-queries.ts';
 
 /** Far more than anyone types, so that endless repeats cannot grow one flag without bound. */
 const MAX_STORED_REASON_LENGTH = 20_000;

@@ -4,7 +4,7 @@ import { ownerCardOf } from '../../accounts/account-queries.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { isAnyOf } from '../../platform/database/expressions.ts';
 import { PAGE_LIMIT } from '../../platform/database/paging.ts';
-import { noBlockBetween } from '../../safety/block-rule.ts';
+import { noBlockBetween } from '../../safety/block-queries.ts';
 import { isInvolved } from './guest-queries.ts';
 import { ownerMatches } from './owner-search-queries.ts';
 

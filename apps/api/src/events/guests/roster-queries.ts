@@ -2,7 +2,7 @@ import type { Guest, GuestResponse } from '@wagabout/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection.ts';
 import { isAnyOf } from '../../platform/database/expressions.ts';
-import { noBlockBetween } from '../../safety/block-rule.ts';
+import { noBlockBetween } from '../../safety/block-queries.ts';
 import { isDogOfGuest } from './guest-queries.ts';
 import { ownerMatches } from './owner-search-queries.ts';
 

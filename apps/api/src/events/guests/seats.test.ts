@@ -190,7 +190,7 @@ test('a guest removed from a public event cannot answer again', async () => {
 test('refuses to bring someone else’s dog', async () => {
   const { host, event, seated } = await fullEvent();
 
-  const reply = await rsvp(seated, event, 'going', [host.dog.id]);
+  const reply = await rsvp(seated, event, 'going', [seated.dog.id, host.dog.id]);
 
   expect(reply.body.fields).toEqual({ dogIds: 'Choose from your own dogs.' });
 });

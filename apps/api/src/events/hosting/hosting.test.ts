@@ -90,6 +90,18 @@ test('keeps the venue’s name and point when the place is removed', async () =>
   });
 });
 
+test('refuses a new event at a place that was removed', async () => {
+  const host = await newOwner();
+  const place = await newPlace(host);
+  await takeDownPlace(server.context, place.id);
+
+  const reply = await host.post('/events', eventFields({ placeId: place.id }));
+
+  expect(reply.body.fields).toEqual({
+    placeId: 'This place is no longer on the map. Choose another.',
+  });
+});
+
 test('an event whose place was removed can still be edited', async () => {
   const host = await newOwner();
   const place = await newPlace(host, { name: 'Zilker Park', point: kmNorth(2) });

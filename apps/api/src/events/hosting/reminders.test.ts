@@ -35,6 +35,15 @@ test('reminds a guest once, the day before', async () => {
   expect(await remindersAt('2027-03-07T12:00:00Z')).toHaveLength(1);
 });
 
+test('one run of the job reminds of every event that is due', async () => {
+  await newEvent(host, { start: event.start });
+  await setServerTime(DAY_BEFORE);
+
+  await runJob('send-event-reminders');
+
+  expect(await noticesOf(host, 'event_reminder')).toHaveLength(2);
+});
+
 test('does not remind a guest who said no', async () => {
   expect(await remindersAt(DAY_BEFORE, await newGuest(event, 'no'))).toEqual([]);
 });
