@@ -19,7 +19,7 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
 }
 
 /** "9:20 AM" */
-export function formatTime(moment: Moment): string {
+export function formatTimeOfDay(moment: Moment): string {
   return format(moment, 'p');
 }
 
@@ -30,12 +30,12 @@ export function formatDate(moment: Moment): string {
 
 /** "9:20 AM" today, and "Mar 3, 9:20 AM" on another day. */
 export function formatMoment(moment: Moment): string {
-  return isToday(moment) ? formatTime(moment) : format(moment, 'MMM d, p');
+  return isToday(moment) ? formatTimeOfDay(moment) : format(moment, 'MMM d, p');
 }
 
 /** The short stamp at the end of a row: "9:20 AM", "Yesterday", "Feb 12". */
 export function formatStamp(moment: Moment): string {
-  if (isToday(moment)) return formatTime(moment);
+  if (isToday(moment)) return formatTimeOfDay(moment);
   if (isYesterday(moment)) return t('common.yesterday');
   return isThisYear(moment) ? format(moment, 'MMM d') : formatDate(moment);
 }

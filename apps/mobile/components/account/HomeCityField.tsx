@@ -1,4 +1,4 @@
-import { geocodingEndpoints, type GeocodeResult, type ProfileFields } from '@wagabout/contract';
+import type { GeocodeResult, ProfileFields } from '@wagabout/contract';
 import { Fragment, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +8,11 @@ import { FieldError } from '@/components/ui/forms/Field';
 import { Row } from '@/components/ui/Row';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Spinner } from '@/components/ui/Spinner';
+import { useTownSearch } from '@/hooks/account/use-town-search';
 import { useDebounced } from '@/hooks/app/use-debounced';
-import { useRead } from '@/hooks/server/use-read';
 import { messageOf } from '@/lib/api/api-error';
 
 const SHORTEST_SEARCH = 2;
-const MAX_SUGGESTIONS = 5;
 
 interface SuggestionsProps {
   typed: string;
@@ -22,18 +21,14 @@ interface SuggestionsProps {
 
 function Suggestions({ typed, onChoose }: SuggestionsProps): ReactNode {
   const { t } = useTranslation();
-  const { data, error, refresh } = useRead(
-    geocodingEndpoints.search,
-    { query: { q: useDebounced(typed), scope: 'towns' } },
-    { keepPrevious: true },
-  );
+  const { data, error, refresh } = useTownSearch(useDebounced(typed));
 
   if (!data && error) {
     return <Row icon="refresh" title={messageOf(error)} trailing={false} onPress={refresh} />;
   }
   if (!data) return <Row leading={<Spinner />} title={t('common.loading')} />;
-  if (data.items.length === 0) return <Row title={t('account.profile.noCity')} />;
-  return data.items.slice(0, MAX_SUGGESTIONS).map((city, index) => (
+  if (data.length === 0) return <Row title={t('account.profile.noCity')} />;
+  return data.map((city, index) => (
     <Fragment key={city.label}>
       {index > 0 && <Hairline />}
       <Row

@@ -1,5 +1,5 @@
 import type { Notification } from '@wagabout/contract';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
@@ -10,6 +10,14 @@ import { formatStamp } from '@/lib/format';
 import { usePalette } from '@/theme/palette';
 import { radius, space } from '@/theme/tokens';
 import { ActivityPicture, PICTURE_SIZE } from './ActivityPicture';
+
+function Action(props: ComponentProps<typeof TextButton>): ReactNode {
+  return (
+    <View style={styles.action}>
+      <TextButton {...props} />
+    </View>
+  );
+}
 
 interface Props extends ActivityActions {
   notification: Notification;
@@ -50,15 +58,9 @@ export function ActivityRow({ notification, open, wagBack }: Props): ReactNode {
       <Tappable onPress={open} style={styles.row}>
         {content}
       </Tappable>
-      {wagBack && (
-        <View style={styles.action}>
-          <TextButton label={t('dogs.wag.back')} icon="paw" color="wag" onPress={wagBack} />
-        </View>
-      )}
+      {wagBack && <Action label={t('dogs.wag.back')} icon="paw" color="wag" onPress={wagBack} />}
       {kind === 'mutual_wag' && (
-        <View style={styles.action}>
-          <TextButton label={t('dogs.wag.becameMutual.confirm')} icon="chatbubble" onPress={open} />
-        </View>
+        <Action label={t('dogs.wag.becameMutual.confirm')} icon="chatbubble" onPress={open} />
       )}
     </>
   );

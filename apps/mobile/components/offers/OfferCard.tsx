@@ -9,7 +9,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useCopy } from '@/hooks/app/use-copy';
 import { useServices } from '@/hooks/app/use-services';
-import { formatDate, formatTime, joinDetails } from '@/lib/format';
+import { formatDate, formatTimeOfDay, joinDetails } from '@/lib/format';
 import { usePalette } from '@/theme/palette';
 import { radius, size, space } from '@/theme/tokens';
 
@@ -39,7 +39,7 @@ export function OfferCard({ offer }: { offer: Offer }): ReactNode {
   const { t } = useTranslation();
   const { links } = useServices();
   const { code, link, endsAt } = offer;
-  const expiry = t('offers.expires', { date: formatDate(endsAt), time: formatTime(endsAt) });
+  const expiry = t('offers.expires', { date: formatDate(endsAt), time: formatTimeOfDay(endsAt) });
   return (
     <Card>
       <Text variant="heading">{offer.title}</Text>

@@ -1,8 +1,8 @@
 import { placeCategorySchema, type Place, type Point } from '@wagabout/contract';
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PinPicker } from '@/components/map/PinPicker';
+import { AddressField } from '@/components/map/AddressField';
 import { Banner } from '@/components/ui/Banner';
 import { RowCard } from '@/components/ui/Card';
 import { DropdownField } from '@/components/ui/forms/ChoiceField';
@@ -17,21 +17,11 @@ export function PlaceForm({ place, near }: { place?: Place; near?: Point }): Rea
   const stack = useStack();
   const { duplicate, ...editor } = usePlaceEditor(place);
   const { control } = editor.form;
-  const address = useController({ control, name: 'address' });
-  const point = useController({ control, name: 'point' });
   const category = useWatch({ control, name: 'category' });
 
   return (
     <EditorScreen title={place ? t('places.editor.edit') : t('places.editor.add')} editor={editor}>
-      <PinPicker
-        pin={category ?? 'other'}
-        near={near}
-        address={address.field.value ?? ''}
-        point={point.field.value}
-        onAddressChange={address.field.onChange}
-        onPointChange={point.field.onChange}
-        error={(address.fieldState.error ?? point.fieldState.error)?.message}
-      />
+      <AddressField control={control} pin={category ?? 'other'} near={near} />
       <RowCard>
         <TextField
           control={control}

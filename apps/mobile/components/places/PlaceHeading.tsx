@@ -1,20 +1,18 @@
-import { directionsEndpoints, distanceKm, type Place } from '@wagabout/contract';
+import type { Place } from '@wagabout/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Wrap } from '@/components/ui/Wrap';
-import { useWhereabouts } from '@/hooks/map/use-origin';
-import { useRead } from '@/hooks/server/use-read';
-import { formatKm, joinDetails } from '@/lib/format';
+import { useDistanceWords } from '@/hooks/places/use-distance-words';
+import { joinDetails } from '@/lib/format';
 import { PlaceStatusPill } from './PlaceStatusPill';
 
 export function PlaceHeading({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
-  const { name, category, address, point, status } = place;
-  const distance = formatKm(distanceKm(useWhereabouts(), point));
-  const heading = useRead(directionsEndpoints.get, { query: { ...point, name } }).data?.heading;
+  const { name, category, address, status } = place;
+  const distance = useDistanceWords(place);
 
   return (
     <>
@@ -28,10 +26,7 @@ export function PlaceHeading({ place }: { place: Place }): ReactNode {
       </View>
       <Wrap>
         <PlaceStatusPill status={status} />
-        <Pill
-          icon="compass-outline"
-          label={heading ? t(`map.heading.${heading}`, { distance }) : distance}
-        />
+        <Pill icon="compass-outline" label={distance} />
       </Wrap>
     </>
   );

@@ -1,4 +1,4 @@
-import { MAX_PLACES_PER_REPLY, placeSearchEndpoints, type PlaceCluster } from '@wagabout/contract';
+import { MAX_PLACES_PER_REPLY, type PlaceCluster } from '@wagabout/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +6,7 @@ import { Unloaded } from '@/components/ui/ReadStates';
 import { Text } from '@/components/ui/Text';
 import { useStack } from '@/hooks/app/use-stack';
 import type { MapFilters } from '@/hooks/map/use-place-map';
-import { useRead } from '@/hooks/server/use-read';
+import { useNearestPlaces } from '@/hooks/places/use-nearest-places';
 import { space } from '@/theme/tokens';
 import { PlaceRow } from './PlaceRow';
 
@@ -20,7 +20,7 @@ export function PlacesAtPoint({ cluster: { point, count }, filters }: Props): Re
   const { t } = useTranslation();
   const stack = useStack();
   const limit = Math.min(count, MAX_PLACES_PER_REPLY);
-  const places = useRead(placeSearchEndpoints.nearest, { query: { ...point, ...filters, limit } });
+  const places = useNearestPlaces(point, filters, limit);
 
   return (
     <>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { formatTime, joinDetails } from '@/lib/format';
+import { formatTimeOfDay, joinDetails } from '@/lib/format';
 import { space } from '@/theme/tokens';
 
 export function StaffActionRow({ action }: { action: StaffAction }): ReactNode {
@@ -20,7 +20,7 @@ export function StaffActionRow({ action }: { action: StaffAction }): ReactNode {
         </Text>
       ) : null}
       <Text variant="caption" color="muted">
-        {joinDetails(actorName ?? t('common.deletedUser'), partnerName, formatTime(createdAt))}
+        {joinDetails(actorName ?? t('common.deletedUser'), partnerName, formatTimeOfDay(createdAt))}
       </Text>
     </View>
   );

@@ -27,6 +27,7 @@ export interface ListAnchor {
 interface MapScreenState {
   map: PlaceMapState;
   filters: MapFilters;
+  isFiltered: boolean;
   search: string;
   anchor: ListAnchor;
   /** The map, and with it the list, has been moved away from the owner. */
@@ -84,6 +85,7 @@ export function useMapScreen(): MapScreenState {
   return {
     map,
     filters,
+    isFiltered: filters.category.length + filters.amenity.length > 0,
     search,
     anchor: anchor(),
     isAway,

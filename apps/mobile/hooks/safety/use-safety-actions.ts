@@ -42,10 +42,10 @@ export function useSafetyActions(): (owner: Owner, source: Source) => MenuAction
     if (!confirmed) return;
 
     await blockOwner({ params: { userId } });
-    const emptied = takeRightWhile(stack.getState().routes, (route) =>
+    const ownersScreens = takeRightWhile(stack.getState().routes, (route) =>
       SCREENS_OF_AN_OWNER.includes(route.name),
     );
-    if (stack.isFocused()) stack.pop(emptied.length);
+    if (stack.isFocused()) stack.pop(ownersScreens.length);
     void queryClient.invalidateQueries();
     toast(t('safety.block.done', { name }));
   }

@@ -6,10 +6,21 @@ import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
 import { useRefresh, useWrite } from '@/hooks/server/use-write';
 import { PLACE_READS } from '@/lib/cache/outdated-reads';
 
-type QueueOf<Item, Action extends string> = { queue: PagedRead<Item> } & Record<
-  Action,
-  (item: Item) => Promise<void>
->;
+interface PendingPlaces {
+  queue: PagedRead<PendingPlace>;
+  verify(place: PendingPlace): Promise<void>;
+}
+
+interface SuggestedEdits {
+  queue: PagedRead<SuggestedEdit>;
+  accept(edit: SuggestedEdit): Promise<void>;
+  decline(edit: SuggestedEdit): Promise<void>;
+}
+
+interface FlaggedItems {
+  queue: PagedRead<FlaggedItem>;
+  dismiss(item: FlaggedItem): Promise<void>;
+}
 
 /** Pulling a queue to refresh also refreshes the counts above it. */
 function useWithCounts<Item>(queue: PagedRead<Item>): PagedRead<Item> {
@@ -21,7 +32,7 @@ function useWithCounts<Item>(queue: PagedRead<Item>): PagedRead<Item> {
   return { ...queue, refresh };
 }
 
-export function usePendingPlaces(): QueueOf<PendingPlace, 'verify'> {
+export function usePendingPlaces(): PendingPlaces {
   const { t } = useTranslation();
   const { toast } = useOverlays();
   const queue = useWithCounts(usePagedRead(placeReviewEndpoints.pending, { query: {} }));
@@ -35,7 +46,7 @@ export function usePendingPlaces(): QueueOf<PendingPlace, 'verify'> {
   return { queue, verify };
 }
 
-export function useSuggestedEdits(): QueueOf<SuggestedEdit, 'accept' | 'decline'> {
+export function useSuggestedEdits(): SuggestedEdits {
   const { t } = useTranslation();
   const { confirm, toast } = useOverlays();
   const queue = useWithCounts(usePagedRead(placeReviewEndpoints.suggestedEdits, { query: {} }));
@@ -60,7 +71,7 @@ export function useSuggestedEdits(): QueueOf<SuggestedEdit, 'accept' | 'decline'
   return { queue, accept, decline };
 }
 
-export function useFlaggedItems(): QueueOf<FlaggedItem, 'dismiss'> {
+export function useFlaggedItems(): FlaggedItems {
   const { t } = useTranslation();
   const { confirm } = useOverlays();
   const queue = useWithCounts(usePagedRead(moderationEndpoints.flagged, { query: {} }));

@@ -9,7 +9,7 @@ import { isRefusal } from '@/lib/api/api-error';
 import type { KeyValueStorage } from '@/services/storage';
 import { MAX_STORED_BYTES, takeWhatFits } from './storage-limit';
 
-const STORAGE_KEY = 'offline-copy';
+const OFFLINE_COPY_KEY = 'offline-copy';
 const MAX_PAGES = 3;
 
 /** Raise it when a cached reply changes shape, and phones will drop their old copy. */
@@ -53,7 +53,7 @@ export function offlineCopyIn(
   return {
     persister: createAsyncStoragePersister({
       storage,
-      key: STORAGE_KEY,
+      key: OFFLINE_COPY_KEY,
       serialize: serializeWithinLimit,
     }),
     buster: FORMAT,
@@ -66,5 +66,5 @@ export function offlineCopyIn(
 }
 
 export function dropOfflineCopy(storage: KeyValueStorage): Promise<void> {
-  return storage.removeItem(STORAGE_KEY);
+  return storage.removeItem(OFFLINE_COPY_KEY);
 }

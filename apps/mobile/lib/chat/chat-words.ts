@@ -2,7 +2,7 @@ import type { Conversation, Message } from '@wagabout/contract';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isToday } from 'date-fns/isToday';
 import { t } from 'i18next';
-import { formatStamp, formatTime, joinDetails } from '@/lib/format';
+import { formatStamp, formatTimeOfDay, joinDetails } from '@/lib/format';
 
 const RUN_ENDS_AFTER_MINUTES = 5;
 
@@ -27,5 +27,7 @@ export function timeUnder(
   const runGoesOn =
     next?.senderId === senderId &&
     differenceInMinutes(next.createdAt, createdAt) < RUN_ENDS_AFTER_MINUTES;
-  return runGoesOn ? null : joinDetails(formatTime(createdAt), isMine && t('chat.status.sent'));
+  return runGoesOn
+    ? null
+    : joinDetails(formatTimeOfDay(createdAt), isMine && t('chat.status.sent'));
 }

@@ -2,7 +2,7 @@ import { toWallClock, type Event } from '@wagabout/contract';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { t } from 'i18next';
-import { formatClockDate, formatClockTime } from '@/lib/clock-format';
+import { formatWallDate, formatWallTime } from '@/lib/wall-clock-format';
 
 type Timed = Pick<Event, 'start' | 'end' | 'timeZone'>;
 
@@ -25,20 +25,20 @@ function withZone(words: string, { start, timeZone }: Timed): string {
 /** The day on which it starts at the venue: "Sunday, March 7", with the year if it is another. */
 export function formatEventDay({ start, timeZone }: Timed, pattern?: string): string {
   const inFull = isThisYear(start) ? 'EEEE, MMMM d' : 'EEEE, MMMM d, y';
-  return formatClockDate(toWallClock(start, timeZone).date, pattern ?? inFull);
+  return formatWallDate(toWallClock(start, timeZone).date, pattern ?? inFull);
 }
 
 /** "Sat 9:00 AM" */
 export function formatEventStart(event: Timed): string {
   const { date, time } = toWallClock(event.start, event.timeZone);
-  return withZone(`${formatClockDate(date, 'EEE')} ${formatClockTime(time)}`, event);
+  return withZone(`${formatWallDate(date, 'EEE')} ${formatWallTime(time)}`, event);
 }
 
 /** "9:00 AM – 11:30 AM", or "10:00 PM – Sun, Mar 14, 1:00 AM" when it ends on another day. */
 export function formatEventHours(event: Timed): string {
   const start = toWallClock(event.start, event.timeZone);
   const end = toWallClock(event.end, event.timeZone);
-  const endDay = end.date === start.date ? '' : `${formatClockDate(end.date)}, `;
-  const [from, to] = [formatClockTime(start.time), endDay + formatClockTime(end.time)];
+  const endDay = end.date === start.date ? '' : `${formatWallDate(end.date)}, `;
+  const [from, to] = [formatWallTime(start.time), endDay + formatWallTime(end.time)];
   return withZone(t('events.span', { from, to }), event);
 }

@@ -29,11 +29,11 @@ import type { Read } from '@/hooks/server/use-read';
 import { mayAttend } from '@/lib/events/event-facts';
 import type { ScreenProps } from '@/lib/routes';
 
-const HERO_HEIGHT = 220;
+const COVER_HEIGHT = 220;
 
 function Hero({ event: { coverKey, point } }: { event: Event }): ReactNode {
   if (coverKey) return <Photo photoKey={coverKey} size="full" style={styles.cover} />;
-  return <PointMap point={point} pin="event" height={HERO_HEIGHT} />;
+  return <PointMap point={point} pin="event" height={COVER_HEIGHT} />;
 }
 
 function EventDetail({ event, read }: { event: Event; read: Read<Event> }): ReactNode {
@@ -82,10 +82,7 @@ function EventDetail({ event, read }: { event: Event; read: Read<Event> }): Reac
             onPress={sharing.shareInvite}
           />
         )}
-        <MenuButton
-          floating
-          onPress={openMenu}
-        />
+        <MenuButton floating onPress={openMenu} />
       </TopBar>
       <EventActionBar event={event} rsvp={rsvp} />
     </Screen>
@@ -99,5 +96,5 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactN
 }
 
 const styles = StyleSheet.create({
-  cover: { height: HERO_HEIGHT },
+  cover: { height: COVER_HEIGHT },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxButton } from '@/components/chat/InboxButton';
-import { DiscoverList, MineList } from '@/components/events/EventLists';
+import { DiscoverList } from '@/components/events/DiscoverList';
+import { MineList } from '@/components/events/MineList';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Pinned, Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';

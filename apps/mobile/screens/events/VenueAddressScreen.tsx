@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PinPicker } from '@/components/map/PinPicker';
+import { AddressField } from '@/components/map/AddressField';
 import { RowCard } from '@/components/ui/Card';
 import { EditorScreen } from '@/components/ui/forms/EditorScreen';
 import { TextField } from '@/components/ui/forms/TextField';
@@ -12,19 +11,10 @@ export function VenueAddressScreen({ route }: ScreenProps<'VenueAddress'>): Reac
   const { t } = useTranslation();
   const editor = useVenueAddressEditor(route.params.venue);
   const { control } = editor.form;
-  const address = useController({ control, name: 'address' });
-  const point = useController({ control, name: 'point' });
 
   return (
     <EditorScreen title={t('events.venue.address')} editor={editor}>
-      <PinPicker
-        pin="event"
-        address={address.field.value}
-        point={point.field.value}
-        onAddressChange={address.field.onChange}
-        onPointChange={point.field.onChange}
-        error={(address.fieldState.error ?? point.fieldState.error)?.message}
-      />
+      <AddressField control={control} pin="event" />
       <RowCard>
         <TextField
           control={control}

@@ -17,11 +17,10 @@ import { space } from '@/theme/tokens';
 
 export function MapScreen(): ReactNode {
   const { t } = useTranslation();
-  const { map, filters, showsList, canShowMap, ...screen } = useMapScreen();
+  const { map, filters, isFiltered, showsList, canShowMap, ...screen } = useMapScreen();
   const [sheetHeight, setSheetHeight] = useState(0);
   const showsSheet = !showsList && Boolean(map.selectedPlace ?? map.selectedCluster);
   const bottomInset = showsSheet ? sheetHeight : 0;
-  const isFiltered = filters.category.length > 0 || filters.amenity.length > 0;
 
   return (
     <Screen>

@@ -30,7 +30,7 @@ export function StaffTicketsScreen({ navigation }: ScreenProps<'StaffTickets'>):
         read={tickets}
         hasOwnCard={() => true}
         renderItem={(ticket) => (
-          <TicketCard ticket={ticket} showsOwner>
+          <TicketCard key={ticket.id} ticket={ticket} showsOwner>
             {ticket.status !== 'closed' && (
               <ButtonRow>
                 <Button

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatClockDate, formatClockTime } from '@/lib/clock-format';
+import { formatWallDate, formatWallTime } from '@/lib/wall-clock-format';
 import { usePalette } from '@/theme/palette';
 import { radius, size, space } from '@/theme/tokens';
 import { CalendarSheet } from '../overlays/CalendarSheet';
@@ -36,7 +36,7 @@ export function WallClockField<Values extends FieldValues, Parsed>({
   const { field, fieldState } = useController(props);
   const [picking, setPicking] = useState<keyof WallClock | null>(null);
   const clock: WallClock = field.value;
-  const words = { date: formatClockDate(clock.date), time: formatClockTime(clock.time) };
+  const words = { date: formatWallDate(clock.date), time: formatWallTime(clock.time) };
   const backgroundColor = fieldState.error ? palette.dangerSoft : palette.fill;
   const sheet = { title: label, onClose: () => setPicking(null) };
 

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
-import { formatClockDate } from '@/lib/clock-format';
+import { formatWallDate } from '@/lib/wall-clock-format';
 import { usePalette } from '@/theme/palette';
 import { radius, space } from '@/theme/tokens';
 import { RoundButton } from '../RoundButton';
@@ -36,7 +36,7 @@ export function CalendarSheet({
   const palette = usePalette();
   const [monthsOn, setMonthsOn] = useState(0);
   const page = formatISO(addMonths(parseISO(value), monthsOn), { representation: 'date' });
-  const month = formatClockDate(page, 'MMMM y');
+  const month = formatWallDate(page, 'MMMM y');
 
   function isOutOfRange(date: string): boolean {
     return (minDate !== undefined && date < minDate) || (maxDate !== undefined && date > maxDate);
@@ -75,7 +75,7 @@ export function CalendarSheet({
           date && (
             <PickerCell
               text={String(date.day)}
-              label={formatClockDate(date.dateString, 'EEEE, MMMM d')}
+              label={formatWallDate(date.dateString, 'EEEE, MMMM d')}
               selected={date.dateString === value}
               disabled={isOutOfRange(date.dateString)}
               faint={state === 'disabled'}

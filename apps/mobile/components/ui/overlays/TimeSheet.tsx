@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit/math/range';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatClockTime } from '@/lib/clock-format';
+import { formatWallTime } from '@/lib/wall-clock-format';
 import { Button } from '../Button';
 import { Segments } from '../Segments';
 import { PickerCell } from './PickerCell';
@@ -68,7 +68,7 @@ export function TimeSheet({ title, value, onPick, onClose }: Props): ReactNode {
           />
         ))}
       />
-      <Button label={t('pickers.setTime', { time: formatClockTime(time) })} onPress={finish} />
+      <Button label={t('pickers.setTime', { time: formatWallTime(time) })} onPress={finish} />
     </Sheet>
   );
 }

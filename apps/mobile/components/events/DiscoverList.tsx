@@ -10,7 +10,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Wrap } from '@/components/ui/Wrap';
 import { useAccount } from '@/hooks/account/use-account';
 import type { EventsTab } from '@/hooks/events/use-events-tab';
-import { discoverGroupOf, mineGroupOf } from '@/lib/events/event-facts';
+import { discoverGroupOf } from '@/lib/events/event-facts';
 import { formatKm } from '@/lib/format';
 import { portraits } from '@/theme/portraits';
 import { EventRow } from './EventRow';
@@ -65,25 +65,5 @@ export function DiscoverList({ tab }: { tab: EventsTab }): ReactNode {
       />
       {isChoosingRadius && <RadiusSheet onClose={() => setIsChoosingRadius(false)} />}
     </>
-  );
-}
-
-export function MineList({ tab }: { tab: EventsTab }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <PagedList
-      read={tab.events}
-      headingOf={(event) => t(`events.headings.${mineGroupOf(event)}`)}
-      renderItem={(event) => <EventRow event={event} listedAt={tab.events.updatedAt} />}
-      empty={
-        <BlankSlate
-          art={portraits.dachshund}
-          title={t('events.empty.mine')}
-          detail={t('events.empty.mineDetail')}
-        >
-          <Button label={t('events.create')} icon="add" onPress={tab.host} />
-        </BlankSlate>
-      }
-    />
   );
 }
