@@ -44,13 +44,18 @@ async function runJobs(
   stopAsked: Promise<unknown>,
 ): Promise<void> {
   const events: WorkerEvents = new EventEmitter();
-  const lostDatabase = once(events, 'worker:getJob:error');
+  const lostDatabase = Promise.race([
+    once(events, 'worker:getJob:error'),
+    once(events, 'pool:listen:error'),
+  ]);
   events.on('pool:listen:success', ({ client }) => {
     events.once('pool:listen:release', keepAsking(client));
   });
 
+  // A new pool each time, since the last one's idle connections may be dead without a sign.
+  const { db } = connect(dependencies.settings.DATABASE_URL, JOB_SILENCE_MS);
   const runner = await run({
-    ...jobRunnerOptions(dependencies, areas),
+    ...jobRunnerOptions({ ...dependencies, db }, areas),
     events,
     // Unless outcomes are batched, failing to record one is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
@@ -62,24 +67,24 @@ async function runJobs(
     await Promise.race([stopAsked, lostDatabase, runner.promise]);
   } finally {
     // It rejects when the runner has stopped by itself.
-    await runner.stop().catch(noop);
+    const stopped = runner.stop().catch(noop);
+    // A job that is stuck on a lost connection must not hold up the next runner.
+    await Promise.race([stopped.then(() => db.destroy()), lostDatabase]);
   }
 }
 
 /** Runs jobs, starting over after each loss of the database. Returns the way to stop. */
 export function startJobRunner(dependencies: Dependencies, areas: Area[]): () => Promise<void> {
-  const { db } = connect(dependencies.settings.DATABASE_URL, JOB_SILENCE_MS);
   const stopping = new AbortController();
   const stopAsked = once(stopping.signal, 'abort');
 
   async function runUntilStopped(): Promise<void> {
     while (!stopping.signal.aborted) {
-      await runJobs({ ...dependencies, db }, areas, stopAsked).catch((error: unknown) =>
+      await runJobs(dependencies, areas, stopAsked).catch((error: unknown) =>
         dependencies.log.warn({ err: error }, 'jobs cannot run'),
       );
       await Promise.race([stopAsked, delay(RESTART_AFTER_MS)]);
     }
-    await db.destroy();
   }
 
   const stopped = runUntilStopped();
