@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { eventSeenBy, hoursAfter, newEvent, newOfficialEvent } from '@wagabout/api/testing/events';
+import { eventSeenBy, newEvent, newOfficialEvent } from '@wagabout/api/testing/events';
 import { removePlace } from '@wagabout/api/testing/moderation';
 import { newOwner, newPartner, newStaff } from '@wagabout/api/testing/owners';
 import { newPlace } from '@wagabout/api/testing/places';
 import { kmNorth } from '@wagabout/api/testing/points';
+import { hoursAfter } from '@wagabout/api/testing/times';
 import { openEventAs } from './support/events';
 import { expectGone, shown, tap, tapThrough, type } from './support/gestures';
 import { moveMapTo } from './support/map';

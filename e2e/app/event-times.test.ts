@@ -1,7 +1,8 @@
 import { allItems } from '@wagabout/api/testing/client';
 import { setServerTime } from '@wagabout/api/testing/controls';
-import { eventSeenBy, hoursFromNow, newEvent, newGuest } from '@wagabout/api/testing/events';
+import { eventSeenBy, newEvent, newGuest } from '@wagabout/api/testing/events';
 import { newOwner } from '@wagabout/api/testing/owners';
+import { hoursFromNow } from '@wagabout/api/testing/times';
 import { openEventAs, pickDay, pickTime } from './support/events';
 import { expectGone, isShown, shown, tap, tapThrough, type } from './support/gestures';
 import { moveMapTo } from './support/map';

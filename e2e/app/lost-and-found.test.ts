@@ -1,11 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 import { allItems } from '@wagabout/api/testing/client';
 import { finishJobs } from '@wagabout/api/testing/controls';
-import { hoursAfter } from '@wagabout/api/testing/events';
 import { newOwner } from '@wagabout/api/testing/owners';
 import { AUSTIN, kmNorth } from '@wagabout/api/testing/points';
 import { newReport } from '@wagabout/api/testing/reports';
 import { block } from '@wagabout/api/testing/safety';
+import { hoursAfter } from '@wagabout/api/testing/times';
 import { publicPointOf } from '@wagabout/contract';
 import { format } from 'date-fns/format';
 import { setDate } from 'date-fns/setDate';

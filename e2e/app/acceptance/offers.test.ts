@@ -1,6 +1,6 @@
-import { hoursFromNow } from '@wagabout/api/testing/events';
 import { newOffer } from '@wagabout/api/testing/offers';
 import { newOwner, newStaff } from '@wagabout/api/testing/owners';
+import { hoursFromNow } from '@wagabout/api/testing/times';
 import { isShown, shown, tapThrough } from '../support/gestures';
 import { openAppAs } from '../support/phone';
 

@@ -3,7 +3,6 @@ import { allItems } from '../testing/client.ts';
 import { markSuspended, setServerTime } from '../testing/controls.ts';
 import {
   eventTitles,
-  hoursFromNow,
   newEvent,
   newGuest,
   newOfficialEvent,
@@ -14,6 +13,7 @@ import { newOwner, newPartner } from '../testing/owners.ts';
 import { kmNorth } from '../testing/points.ts';
 import { block } from '../testing/safety.ts';
 import { serverForTests } from '../testing/server.ts';
+import { hoursFromNow } from '../testing/times.ts';
 
 serverForTests();
 

@@ -5,7 +5,6 @@ import {
   eventFields,
   eventSeenBy,
   eventTitles,
-  hoursFromNow,
   newEvent,
   newGuest,
   newOfficialEvent,
@@ -13,6 +12,7 @@ import {
 import { deleteAccount, newOwner, newPartner, newStaff } from '../testing/owners.ts';
 import { newPhoto } from '../testing/photos.ts';
 import { serverForTests } from '../testing/server.ts';
+import { hoursFromNow } from '../testing/times.ts';
 
 serverForTests();
 

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 import { allItems } from '../testing/client.ts';
 import { setServerTime } from '../testing/controls.ts';
-import { hoursFromNow } from '../testing/events.ts';
 import { collectFrom, rssFeed, rssItem, whileServing } from '../testing/feeds.ts';
 import { signIn } from '../testing/owners.ts';
 import { serverForTests } from '../testing/server.ts';
+import { hoursFromNow } from '../testing/times.ts';
 import { downloadFeed } from './download-feed.ts';
 
 serverForTests();

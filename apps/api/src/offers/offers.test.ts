@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { allItems } from '../testing/client.ts';
 import { finishJobs, runJob, setServerTime } from '../testing/controls.ts';
-import { hoursFromNow } from '../testing/events.ts';
 import { activityOf } from '../testing/notifications.ts';
 import { newOffer, offerFields } from '../testing/offers.ts';
 import { newOwner, newPartner, newStaff } from '../testing/owners.ts';
 import { serverForTests } from '../testing/server.ts';
+import { hoursFromNow } from '../testing/times.ts';
 
 serverForTests();
 

@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { inTransaction } from '../platform/context.ts';
 import { finishJobs, markSuspended, runJob, setServerTime } from '../testing/controls.ts';
-import { hoursFromNow } from '../testing/events.ts';
 import { activityOf } from '../testing/notifications.ts';
 import { newOwner } from '../testing/owners.ts';
 import { kmNorth } from '../testing/points.ts';
 import { newReport } from '../testing/reports.ts';
 import { serverForTests } from '../testing/server.ts';
+import { hoursFromNow } from '../testing/times.ts';
 import { sendAlertsJob } from './alerts.ts';
 import { takeDownReport } from './take-down.ts';
 

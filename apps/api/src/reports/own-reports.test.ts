@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 import { allItems } from '../testing/client.ts';
 import { setServerTime } from '../testing/controls.ts';
-import { hoursAfter } from '../testing/events.ts';
 import { newOwner } from '../testing/owners.ts';
 import { newReport, newReports, postReport, reportFields } from '../testing/reports.ts';
 import { serverForTests } from '../testing/server.ts';
+import { hoursAfter } from '../testing/times.ts';
 import { takeDownReport } from './take-down.ts';
 
 const server = serverForTests();

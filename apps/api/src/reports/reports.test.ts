@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { allItems } from '../testing/client.ts';
 import { markSuspended } from '../testing/controls.ts';
-import { hoursFromNow } from '../testing/events.ts';
 import { newOwner, newPartner } from '../testing/owners.ts';
 import { kmNorth } from '../testing/points.ts';
 import { newReport, newReports, postReport } from '../testing/reports.ts';
 import { block } from '../testing/safety.ts';
 import { serverForTests } from '../testing/server.ts';
+import { hoursFromNow } from '../testing/times.ts';
 
 serverForTests();
 

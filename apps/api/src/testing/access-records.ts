@@ -2,7 +2,6 @@ import { mapValues, once } from 'es-toolkit';
 import { chatWith, newMessage } from './chat.ts';
 import { bodyOf } from './client.ts';
 import {
-  hoursAfter,
   newCalendarCode,
   newEvent,
   newInviteCode,
@@ -18,6 +17,7 @@ import { newPlace, newSuggestedEdit, verifiedPlace } from './places.ts';
 import { newReport } from './reports.ts';
 import { newFlag } from './safety.ts';
 import { newTicket } from './tickets.ts';
+import { hoursAfter } from './times.ts';
 
 /** The server's time: a morning in Austin. The events are that afternoon, so check-in is open. */
 export const NOW = '2040-03-01T15:00:00Z';

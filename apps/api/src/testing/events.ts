@@ -1,14 +1,7 @@
 import { allItems, bodyOf } from './client.ts';
 import { newOwner } from './owners.ts';
 import { AUSTIN } from './points.ts';
-
-const HOUR_MS = 60 * 60 * 1000;
-
-export const hoursAfter = (instant, hours) =>
-  new Date(new Date(instant).getTime() + hours * HOUR_MS).toISOString();
-
-/** On the hour, as an editor would send it. */
-export const hoursFromNow = (hours) => hoursAfter(Math.ceil(Date.now() / HOUR_MS) * HOUR_MS, hours);
+import { hoursAfter, hoursFromNow } from './times.ts';
 
 /** A public event in Austin, two hours long and three days away. */
 export function eventFields({ start = hoursFromNow(72), ...fields } = {}) {

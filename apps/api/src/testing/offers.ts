@@ -1,5 +1,5 @@
 import { bodyOf } from './client.ts';
-import { hoursFromNow } from './events.ts';
+import { hoursFromNow } from './times.ts';
 
 /** An offer that started two days ago and has a week to run. */
 export const offerFields = (fields) => ({

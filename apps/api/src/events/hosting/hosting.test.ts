@@ -5,7 +5,6 @@ import {
   eventFields,
   eventSeenBy,
   guestsSeenBy,
-  hoursFromNow,
   newEvent,
   newGuest,
 } from '../../testing/events.ts';
@@ -14,6 +13,7 @@ import { newOwner } from '../../testing/owners.ts';
 import { newPlace } from '../../testing/places.ts';
 import { kmNorth } from '../../testing/points.ts';
 import { serverForTests } from '../../testing/server.ts';
+import { hoursFromNow } from '../../testing/times.ts';
 
 const server = serverForTests();
 

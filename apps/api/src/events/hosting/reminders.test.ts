@@ -1,9 +1,10 @@
 import { beforeEach, expect, test } from 'vitest';
 import { markSuspended, runJob, setServerTime } from '../../testing/controls.ts';
-import { hoursAfter, newEvent, newGuest } from '../../testing/events.ts';
+import { newEvent, newGuest } from '../../testing/events.ts';
 import { noticesOf } from '../../testing/notifications.ts';
 import { newOwner } from '../../testing/owners.ts';
 import { serverForTests } from '../../testing/server.ts';
+import { hoursAfter } from '../../testing/times.ts';
 
 serverForTests();
 

@@ -4,7 +4,6 @@ import { runJob, setServerTime } from '../../testing/controls.ts';
 import {
   eventSeenBy,
   eventTitles,
-  hoursAfter,
   newEvent,
   newGuest,
   newOfficialEvent,
@@ -15,6 +14,7 @@ import { deleteAccount, newOwner, newPartner } from '../../testing/owners.ts';
 import { block } from '../../testing/safety.ts';
 import { serverForTests } from '../../testing/server.ts';
 import { tablesHolding } from '../../testing/stored.ts';
+import { hoursAfter } from '../../testing/times.ts';
 import { takeDownEvent } from './take-down.ts';
 
 const server = serverForTests();
