@@ -1,8 +1,8 @@
+import { screen } from '@testing-library/react-native';
 import { chatWith } from '@wagabout/api/testing/chat';
 import { eventSeenBy, newEvent, newGuest } from '@wagabout/api/testing/events';
 import { newOwner } from '@wagabout/api/testing/owners';
 import { newPlace } from '@wagabout/api/testing/places';
-import { screen } from '@testing-library/react-native';
 import { openEventAs } from '../support/events';
 import { isShown, shown, tap, tapThrough, type } from '../support/gestures';
 import { openAppAs } from '../support/phone';

@@ -51,7 +51,6 @@ function OtherOwner({ conversation }: Props): ReactNode {
 
 export function ChatHeader({ conversation }: Props): ReactNode {
   const { id, otherOwner } = conversation;
-  const { t } = useTranslation();
   const openMenu = useChatMenu(id);
   return (
     <TopBar title={<OtherOwner conversation={conversation} />}>
