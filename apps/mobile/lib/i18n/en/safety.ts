@@ -43,8 +43,9 @@ export const safety = {
     note: 'Details',
     notePlaceholder: 'Anything that would help our team',
     noteRequired: 'Tell us what’s wrong.',
-    isPrivate: 'Only our team sees your report.',
-    sharesMessages: 'The last {{count}} messages of this chat go to our team with your report.',
+    isPrivate: 'Only moderators see your report: our team and our charity partners.',
+    sharesMessages:
+      'The last {{count}} messages of this chat go with your report. Only our own team can read them.',
     send: 'Send report',
     sent: 'Thanks. Our team will take a look.',
   },
