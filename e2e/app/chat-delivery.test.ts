@@ -136,6 +136,7 @@ test('text that the server refuses returns to the composer', async () => {
 
   await send('Still on for ten?');
 
+  await expectGone('Priya: Hi!');
   await shown('This owner isn’t available.');
   expect(await field('Message')).toHaveDisplayValue('Still on for ten?');
 });

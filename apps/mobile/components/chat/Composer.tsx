@@ -17,7 +17,7 @@ const PHOTOS_AT_ONCE = 6;
 export function Composer({
   conversation: { id, canSend },
 }: {
-  conversation: Conversation;
+  conversation: Pick<Conversation, 'id' | 'canSend'>;
 }): ReactNode {
   const { t } = useTranslation();
   const backgroundColor = usePalette().fill;

@@ -1,6 +1,13 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { Conversation, Message } from '@wagabout/contract';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { NativeScrollEvent, ScrollViewProps } from 'react-native';
@@ -9,21 +16,25 @@ import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Unloaded } from '@/components/ui/ReadStates';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { useBottomBarSlack } from '@/components/ui/Screen';
-import { Spinner } from '@/components/ui/Spinner';
-import { TextButton } from '@/components/ui/TextButton';
 import { usePress } from '@/hooks/app/use-press';
 import type { History } from '@/hooks/chat/use-history';
 import { useMarkRead } from '@/hooks/chat/use-mark-read';
 import { nameOf, unreadInWords } from '@/lib/chat/chat-words';
 import type { UnsentMessage } from '@/stores/unsent-store';
-import { size, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
+import { EarlierStatus } from './EarlierStatus';
 import { MessageRow } from './MessageRow';
 import { UnsentRow } from './UnsentRow';
 
 type Item = Message | UnsentMessage;
 
 /** Opens at the end, follows new messages from near it, and holds still as older ones load. */
-const CHAT_SCROLLING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const CHAT_SCROLLING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  // A message that arrived midway through a glide would find the list too far from its end.
+  animateAutoScrollToBottom: false,
+};
 
 /** Rises with the keyboard by as much as the composer does. */
 function ChatScrollView(props: ScrollViewProps): ReactElement {
@@ -42,14 +53,6 @@ function positionOf({
   return screensBelow > CHAT_SCROLLING.autoscrollToBottomThreshold ? 'nearEnd' : 'atEnd';
 }
 
-function Earlier({ history }: { history: History }): ReactNode {
-  const { t } = useTranslation();
-  if (history.isLoadingEarlier) return <Spinner />;
-  return (
-    history.hasEarlier && <TextButton label={t('chat.earlier')} onPress={history.loadEarlier} />
-  );
-}
-
 interface Props {
   conversation: Conversation;
   history: History;
@@ -60,6 +63,7 @@ export function MessageList({ conversation, history, unsent }: Props): ReactNode
   const { t } = useTranslation();
   const list = useRef<FlashListRef<Item>>(null);
   const [position, setPosition] = useState<Position>('atEnd');
+  const [isNearTop, setIsNearTop] = useState(true);
   const loadEarlier = usePress(history.loadEarlier);
   const messages = history.data ?? [];
   const items = [...messages, ...unsent];
@@ -68,9 +72,15 @@ export function MessageList({ conversation, history, unsent }: Props): ReactNode
   // Sending brings the owner back to the end, from however far up they were.
   const unsentBefore = useRef(unsent.length);
   useEffect(() => {
-    if (unsent.length > unsentBefore.current) list.current?.scrollToEnd({ animated: true });
+    if (unsent.length > unsentBefore.current) list.current?.scrollToEnd({ animated: false });
     unsentBefore.current = unsent.length;
   }, [unsent.length]);
+
+  // The list's own following goes by estimated heights, and falls short after a long catch-up.
+  const stayAtEnd = useEffectEvent(() => {
+    if (position === 'atEnd') list.current?.scrollToEnd({ animated: false });
+  });
+  useEffect(() => stayAtEnd(), [messages.length]);
 
   function renderItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     if ('status' in item) return <UnsentRow message={item} />;
@@ -102,18 +112,17 @@ export function MessageList({ conversation, history, unsent }: Props): ReactNode
         renderItem={renderItem}
         renderScrollComponent={ChatScrollView}
         maintainVisibleContentPosition={CHAT_SCROLLING}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <Earlier history={history} />
-          </View>
-        }
         onStartReached={loadEarlier.press}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setPosition(positionOf(nativeEvent))}
+        onScroll={({ nativeEvent: scroll }) => {
+          setPosition(positionOf(scroll));
+          setIsNearTop(scroll.contentOffset.y < scroll.layoutMeasurement.height);
+        }}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
+      {isNearTop && <EarlierStatus history={history} />}
       {(position === 'farUp' || unread > 0) && (
         <View style={styles.toLatest}>
           <RoundButton
@@ -133,7 +142,5 @@ export function MessageList({ conversation, history, unsent }: Props): ReactNode
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   toLatest: { position: 'absolute', right: space.lg, bottom: space.md },
-  // The same height with or without its button, so that the messages under it never shift.
-  header: { minHeight: size.touch, justifyContent: 'center' },
   content: { paddingBottom: space.sm },
 });

@@ -5,8 +5,8 @@ import { toRead, type Read } from '@/hooks/server/use-read';
 import { useHistories } from './use-histories';
 
 export interface History extends Read<Message[]> {
-  hasEarlier: boolean;
   isLoadingEarlier: boolean;
+  hasEarlierFailed: boolean;
   loadEarlier(): Promise<unknown>;
 }
 
@@ -20,8 +20,8 @@ export function useHistory(id: string): History {
 
   return {
     ...toRead(query, useIsOnline()),
-    hasEarlier,
     isLoadingEarlier: earlier.isPending,
+    hasEarlierFailed: earlier.isError,
     loadEarlier: async () => hasEarlier && !earlier.isPending && earlier.mutateAsync(),
   };
 }

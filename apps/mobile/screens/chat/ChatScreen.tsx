@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useConversation } from '@/hooks/chat/use-conversations';
 import { useHistory } from '@/hooks/chat/use-history';
 import { useUnsentMessages } from '@/hooks/chat/use-outbox';
+import { isRefusal } from '@/lib/api/api-error';
 import type { ScreenProps } from '@/lib/routes';
 import { space } from '@/theme/tokens';
 
@@ -18,7 +19,17 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
   const history = useHistory(conversationId);
   const unsent = useUnsentMessages(conversationId);
 
-  if (!conversation.data) return <UnloadedScreen read={conversation} />;
+  if (!conversation.data) {
+    return (
+      <>
+        <UnloadedScreen read={conversation} />
+        {/* The chat is gone, but what the owner had typed is still theirs. */}
+        {isRefusal(conversation.error) && (
+          <Composer conversation={{ id: conversationId, canSend: false }} />
+        )}
+      </>
+    );
+  }
   return (
     <Screen>
       <ChatHeader conversation={conversation.data} />
