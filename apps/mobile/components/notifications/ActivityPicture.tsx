@@ -18,7 +18,7 @@ const SIGNS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   event_cancelled: { icon: 'close-circle', tone: 'danger' },
   event_announcement: { icon: 'chatbox-ellipses', tone: 'brand' },
   event_reminder: { icon: 'alarm', tone: 'brand' },
-  event_seat: { icon: 'checkmark-circle', tone: 'brand' },
+  event_seat: { icon: 'people', tone: 'brand' },
   alert: { icon: 'megaphone', tone: 'danger' },
   offer: { icon: 'pricetag', tone: 'official' },
   support_reply: { icon: 'help-buoy', tone: 'official' },

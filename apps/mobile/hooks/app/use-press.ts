@@ -1,6 +1,9 @@
 import { useRef, useState } from 'react';
+import { useStore } from 'zustand';
 import { messageOf } from '@/lib/api/api-error';
+import { OverlayStoreContext } from '@/stores/overlay-store';
 import { useOverlays } from './use-overlays';
+import { useProvided } from './use-provided';
 
 /** May return a promise, and the control is then busy until it settles. */
 export type PressHandler = () => unknown;
@@ -9,6 +12,11 @@ export type PressHandler = () => unknown;
 export function usePress(onPress: PressHandler): { press(): void; isBusy: boolean } {
   const { toast } = useOverlays();
   const [isBusy, setIsBusy] = useState(false);
+  const overlays = useProvided(OverlayStoreContext);
+  const waitsForOwner = useStore(
+    overlays,
+    ({ question, menu }) => isBusy && Boolean(question ?? menu),
+  );
   // A second tap can land before the render that shows the first.
   const isWorking = useRef(false);
 
@@ -27,5 +35,5 @@ export function usePress(onPress: PressHandler): { press(): void; isBusy: boolea
       });
   }
 
-  return { press, isBusy };
+  return { press, isBusy: isBusy && !waitsForOwner };
 }

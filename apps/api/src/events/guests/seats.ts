@@ -13,6 +13,7 @@ import { requireScheduled, statusOf } from '../status.ts';
 import { describeTime } from '../wording.ts';
 import { promoteWaitlist, updateGuest, upsertAnswer } from './guest-queries.ts';
 import { guestNotFound } from './roster.ts';
+import { tellHostOfAnswer } from './tell-host.ts';
 
 /** Call it under the lock that freed the seat, so that nobody can jump the waitlist. */
 export async function fillFreeSeats(context: Context, event: EventRow): Promise<void> {
@@ -50,13 +51,15 @@ export function answerEvent(
       throw invalid({ dogIds: 'Choose from your own dogs.' });
     }
 
+    const granted = responseGranted(event, response);
     await upsertAnswer(context.db, {
       eventId: id,
       userId: viewer.id,
-      response: responseGranted(event, response),
+      response: granted,
       dogIds,
       updatedAt: now,
     });
+    await tellHostOfAnswer(context, viewer, event, granted);
     if (event.ownResponse === 'going') await fillFreeSeats(context, event);
     await emitEventUpdated(context, event);
     return getEvent(context, viewer, id);
