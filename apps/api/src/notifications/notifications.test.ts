@@ -5,6 +5,7 @@ import { inTransaction } from '../platform/context.ts';
 import { runJob, setServerTime } from '../testing/controls.ts';
 import { activityOf, unshownOf } from '../testing/notifications.ts';
 import { newOwner, signIn } from '../testing/owners.ts';
+import { block } from '../testing/safety.ts';
 import { serverForTests } from '../testing/server.ts';
 import { openSocket } from '../testing/sockets.ts';
 import { notify } from './notify.ts';
@@ -47,6 +48,17 @@ test('a notification goes nowhere when its cause is rolled back', async () => {
 
   expect(await socket.waitFor('notification.new')).toMatchObject([{ title: 'Kept' }]);
   expect(await activityOf(sam)).toMatchObject([{ title: 'Kept' }]);
+});
+
+test('a socket already open hears nothing that a blocked owner causes', async () => {
+  const [sam, priya] = [await newOwner(), await newOwner()];
+  const socket = await openSocket(sam);
+  await block(sam, priya);
+
+  await tell([sam], { title: 'From Priya', actorId: priya.id });
+  await tell([sam], { title: 'From Wagabout' });
+
+  expect(await socket.waitFor('notification.new')).toMatchObject([{ title: 'From Wagabout' }]);
 });
 
 test('a toggle that is off stops its kind alone', async () => {
