@@ -5,7 +5,7 @@ import type { EventView } from '../event-view-queries.ts';
 import { notifyOfEvent } from '../notices.ts';
 
 /** A host hears what changes their plans: a seat taken or given up, or an invitation answered. */
-function newsOf(before: GuestResponse | null, after: GuestResponse): string | undefined {
+function newsOf(before: EventView['ownResponse'], after: GuestResponse): string | undefined {
   if (after === before) return undefined;
   if (after === 'going') return 'is going';
   if (before !== 'going' && before !== 'pending') return undefined;
