@@ -1,6 +1,16 @@
 import { allItems } from '@wagabout/api/testing/client';
 import { newOwner } from '@wagabout/api/testing/owners';
-import { addPhoto, expectGone, field, isShown, setSwitch, shown, tap, tapThrough, type } from './support/gestures';
+import {
+  addPhoto,
+  expectGone,
+  field,
+  isShown,
+  setSwitch,
+  shown,
+  tap,
+  tapThrough,
+  type,
+} from './support/gestures';
 import { openAppAs } from './support/phone';
 
 async function openEditor(owner, entry) {
@@ -74,7 +84,10 @@ test('a failed upload can be retried', async () => {
 test('a photo that the server refuses is explained, and offers no retry', async () => {
   const phone = await openEditor(await newOwner(), 'Golden Retriever');
   const refusal = { code: 'invalid', message: 'Choose a photo of 5 MB or less.' };
-  phone.services.photos.upload.mockResolvedValueOnce({ status: 422, body: JSON.stringify(refusal) });
+  phone.services.photos.upload.mockResolvedValueOnce({
+    status: 422,
+    body: JSON.stringify(refusal),
+  });
 
   await addPhoto();
 

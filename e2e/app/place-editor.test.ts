@@ -25,7 +25,9 @@ test('a dropped pin is saved where the map was left', async () => {
   await tapThrough('Fenced', 'Save');
 
   await shown(ADDED);
-  expect(await nearestPlaces(owner)).toMatchObject([{ point: kmNorth(0.3), policy: 'Off leash.', amenities: ['fenced'] }]);
+  expect(await nearestPlaces(owner)).toMatchObject([
+    { point: kmNorth(0.3), policy: 'Off leash.', amenities: ['fenced'] },
+  ]);
 });
 
 test('a city’s center is never saved as the door', async () => {

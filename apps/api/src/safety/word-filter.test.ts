@@ -8,9 +8,12 @@ const TITLES = ['Cocktail hour', 'Kung Fu pups', 'Pussy Willow walk'];
 const SPELLINGS = ['Shih-Tzu', 'Shit-zu', 'Cock-a-poo', 'Cocker Spaniel mix'];
 const LANDMARKS = ['Gato Negro', 'Dick Nichols Park', 'Dickies Arena', 'Dyke Marsh'];
 
-test.each([...DOGS, ...PEOPLE, ...PLACES, ...TITLES, ...SPELLINGS, ...LANDMARKS])('lets “%s” through', (name) => {
-  expect(() => requireDecentWords({ name })).not.toThrow();
-});
+test.each([...DOGS, ...PEOPLE, ...PLACES, ...TITLES, ...SPELLINGS, ...LANDMARKS])(
+  'lets “%s” through',
+  (name) => {
+    expect(() => requireDecentWords({ name })).not.toThrow();
+  },
+);
 
 const PLAIN = [
   'Fuck off',

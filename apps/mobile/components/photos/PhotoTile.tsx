@@ -27,9 +27,18 @@ export function PhotoTile({ slot, index, photos }: Props): ReactNode {
   const name = t('photos.numbered', { number: index + 1 });
 
   function openMenu(): Promise<void> {
-const makeFirst: MenuAction = { label: t('photos.makeFirst'), icon: 'star-outline', run: () => photos.makeFirst(slot) };
-const remove: MenuAction = { label: t('photos.remove'), icon: 'trash-outline', destructive: true, run: () => photos.remove(slot) };
-return showMenu(name, index === 0 ? [remove] : [makeFirst, remove]);
+    const makeFirst: MenuAction = {
+      label: t('photos.makeFirst'),
+      icon: 'star-outline',
+      run: () => photos.makeFirst(slot),
+    };
+    const remove: MenuAction = {
+      label: t('photos.remove'),
+      icon: 'trash-outline',
+      destructive: true,
+      run: () => photos.remove(slot),
+    };
+    return showMenu(name, index === 0 ? [remove] : [makeFirst, remove]);
   }
 
   return (

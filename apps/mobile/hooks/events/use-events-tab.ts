@@ -29,9 +29,17 @@ export function useEventsTab(): EventsTab {
     if (!partnerName) return stack.navigate('EventEditor');
 
     await showMenu(t('events.create'), [
-{ label: t('events.kinds.official', { name: partnerName }), icon: 'ribbon-outline', run: () => stack.navigate('EventEditor', { official: true }) },
-{ label: t('events.kinds.own'), icon: 'paw-outline', run: () => stack.navigate('EventEditor') },
-]);
+      {
+        label: t('events.kinds.official', { name: partnerName }),
+        icon: 'ribbon-outline',
+        run: () => stack.navigate('EventEditor', { official: true }),
+      },
+      {
+        label: t('events.kinds.own'),
+        icon: 'paw-outline',
+        run: () => stack.navigate('EventEditor'),
+      },
+    ]);
   }
 
   const toggleOfficial = (): void => setOfficialOnly(!officialOnly);

@@ -33,10 +33,7 @@ export function DogProfileScreen({ navigation, route }: ScreenProps<'DogProfile'
             onPress={() => navigation.navigate('DogEditor', { dog })}
           />
         ) : (
-          <MenuButton
-            floating
-            onPress={() => openMenu(dog)}
-          />
+          <MenuButton floating onPress={() => openMenu(dog)} />
         )}
       </TopBar>
       {!isOwn && (

@@ -17,11 +17,7 @@ export function MenuSheet({ title, items, answer }: Props): ReactNode {
     <Sheet title={title} onClose={() => answer(null)}>
       <RowCard>
         {items.map(({ label, icon, destructive }, index) => (
-          <Tappable
-            key={index}
-            onPress={() => answer(index)}
-            style={styles.item}
-          >
+          <Tappable key={index} onPress={() => answer(index)} style={styles.item}>
             {icon && <Icon name={icon} color={destructive ? 'danger' : 'brand'} />}
             <Text color={destructive ? 'danger' : 'text'} style={styles.label}>
               {label}
