@@ -1,5 +1,6 @@
 import { allItems } from '@wagabout/api/testing/client';
 import { newOwner } from '@wagabout/api/testing/owners';
+import { format } from 'date-fns/format';
 import {
   addPhoto,
   expectGone,
@@ -12,6 +13,8 @@ import {
   type,
 } from './support/gestures';
 import { openAppAs } from './support/phone';
+
+const LAST_YEAR = new Date().getFullYear() - 1;
 
 async function openEditor(owner, entry) {
   const phone = await openAppAs(owner);
@@ -33,13 +36,17 @@ test('an owner adds a second dog and sees it listed', async () => {
 });
 
 test.each([
-  ['by year, month and day is saved', 'Tuesday, March 14', '2023-03-14'],
-  ['without a day is the first of its month', 'Close', '2023-03-01'],
+  [
+    'by year, month and day is saved',
+    format(new Date(LAST_YEAR, 2, 14), 'EEEE, MMMM d'),
+    `${LAST_YEAR}-03-14`,
+  ],
+  ['without a day is the first of its month', 'Close', `${LAST_YEAR}-03-01`],
 ])('a birth date picked %s', async (_how, lastTap, birthDate) => {
   const owner = await newOwner();
   await openEditor(owner, 'Golden Retriever');
 
-  await tapThrough('Birth date', '2023', 'March 2023');
+  await tapThrough('Birth date', `${LAST_YEAR}`, `March ${LAST_YEAR}`);
   await shown('Next month');
   await tapThrough(lastTap, 'Save');
 
