@@ -123,6 +123,19 @@ test('the author edits a place while it is pending', async () => {
   expect(await shown('Closed on Mondays.')).toBeOnTheScreen();
 });
 
+test('correcting a name keeps the policy that a colleague has just changed', async () => {
+  const colleague = await newStaff();
+  const place = await verifiedPlace(colleague);
+  await openDetail(await newStaff(), place);
+  await tap('Edit');
+  await type('Name', 'Cedar Run');
+
+  await colleague.patch(`/places/${place.id}`, { policy: 'Closed on Mondays.' });
+  await tap('Save');
+
+  expect(await shown('Closed on Mondays.')).toBeOnTheScreen();
+});
+
 test.each([
   ['staff', true, newStaff],
   ['an owner', false, newOwner],

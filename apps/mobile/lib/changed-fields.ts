@@ -1,7 +1,6 @@
 import { pickBy } from 'es-toolkit/object/pickBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
-/** Saving only these leaves alone whatever someone else has changed meanwhile. */
 export function changedFields<Fields extends object>(
   before: Partial<NoInfer<Fields>>,
   after: Fields,

@@ -25,7 +25,8 @@ export function useDogEditor(dog: Dog | undefined, onSaved?: () => void): DogEdi
     schema: dogFieldsSchema,
     defaults: dog ?? NEW_DOG,
     draftName: `dog:${dog?.id ?? (isOnboarding ? 'first' : 'new')}`,
-    save: (body) => (dog ? updateDog({ params: { id: dog.id }, body }) : createDog({ body })),
+    save: (body, changes) =>
+      dog ? updateDog({ params: { id: dog.id }, body: changes }) : createDog({ body }),
     onSaved,
   });
 

@@ -8,6 +8,7 @@ import type { z } from 'zod';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
 import { ApiError, messageOf } from '@/lib/api/api-error';
+import { changedFields } from '@/lib/changed-fields';
 import { useDiscardGuard } from './use-discard-guard';
 import { useFormDraft } from './use-form-draft';
 
@@ -16,7 +17,8 @@ interface EditorOptions<Values extends FieldValues, Parsed, Saved> {
   defaults: DefaultValues<NoInfer<Values>>;
   /** Keeps unsaved changes on the phone under this name, in case the app is closed. */
   draftName?: string;
-  save(fields: Parsed): Promise<Saved>;
+  /** An edit sends only `changes`, so that it undoes nobody else's. */
+  save(fields: Parsed, changes: Partial<Parsed>): Promise<Saved>;
   /** Goes back unless told otherwise. */
   onSaved?(saved: Saved): void;
 }
@@ -34,7 +36,7 @@ export interface Editor<Values extends FieldValues, Parsed = Values> extends Edi
 }
 
 /** A form that checks with the contract's schema, and keeps what was typed when a save fails. */
-export function useEditor<Values extends FieldValues, Parsed, Saved>({
+export function useEditor<Values extends FieldValues, Parsed extends object, Saved>({
   schema,
   defaults,
   draftName,
@@ -44,6 +46,7 @@ export function useEditor<Values extends FieldValues, Parsed, Saved>({
   const { t } = useTranslation();
   const stack = useStack();
   const { toast } = useOverlays();
+  const [asOpened] = useState(() => schema.safeParse(defaults).data ?? {});
   const draft = useFormDraft(draftName, defaults);
   const form = useForm<Values, unknown, Parsed>({
     resolver: zodResolver(schema),
@@ -82,7 +85,9 @@ export function useEditor<Values extends FieldValues, Parsed, Saved>({
   async function submit(): Promise<void> {
     Keyboard.dismiss();
     setFailure(null);
-    await form.handleSubmit((fields) => save(fields).then(finish, showFailure))();
+    await form.handleSubmit((fields) =>
+      save(fields, changedFields(asOpened, fields)).then(finish, showFailure),
+    )();
   }
 
   function leave(): void {

@@ -21,8 +21,8 @@ export function useOfferEditor(offer: Offer | undefined): OfferEditor {
     schema: offerFormSchema,
     defaults: toOfferForm(offer),
     draftName: `offer:${offer?.id ?? 'new'}`,
-    save: (body) =>
-      offer ? updateOffer({ params: { id: offer.id }, body }) : createOffer({ body }),
+    save: (body, changes) =>
+      offer ? updateOffer({ params: { id: offer.id }, body: changes }) : createOffer({ body }),
   });
 
   async function remove({ id }: Offer): Promise<void> {

@@ -1,11 +1,9 @@
 import { accountEndpoints, partnerEndpoints, partnerFieldsSchema } from '@wagabout/contract';
 import type { Partner, PartnerFields } from '@wagabout/contract';
-import { useState } from 'react';
 import { z } from 'zod';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
 import { useWrite } from '@/hooks/server/use-write';
 import { EVENT_READS } from '@/lib/cache/outdated-reads';
-import { changedFields } from '@/lib/changed-fields';
 
 const schema = partnerFieldsSchema.extend({
   website: z
@@ -15,7 +13,6 @@ const schema = partnerFieldsSchema.extend({
 });
 
 export function usePartnerEditor(partner: Partner): Editor<z.input<typeof schema>, PartnerFields> {
-  const [asOpened] = useState(partner);
   const update = useWrite(partnerEndpoints.update, [
     partnerEndpoints.get,
     accountEndpoints.get,
@@ -23,7 +20,7 @@ export function usePartnerEditor(partner: Partner): Editor<z.input<typeof schema
   ]);
   return useEditor({
     schema,
-    defaults: { ...asOpened, website: asOpened.website ?? '' },
-    save: (fields) => update({ params: { id: partner.id }, body: changedFields(asOpened, fields) }),
+    defaults: { ...partner, website: partner.website ?? '' },
+    save: (_fields, changes) => update({ params: { id: partner.id }, body: changes }),
   });
 }

@@ -34,8 +34,8 @@ export function usePlaceEditor(place: Place | undefined): PlaceEditor {
     schema: placeFieldsSchema,
     defaults: place ?? NEW_PLACE,
     draftName: `place:${place?.id ?? 'new'}`,
-    save: (body) =>
-      place ? updatePlace({ params: { id: place.id }, body }) : createPlace({ body }),
+    save: (body, changes) =>
+      place ? updatePlace({ params: { id: place.id }, body: changes }) : createPlace({ body }),
     onSaved: place ? undefined : showAdded,
   });
   const { duplicate, maySave } = useDuplicateCheck(editor.form.control, place?.id);
