@@ -10,8 +10,11 @@ const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_MEGAPIXELS = 50;
 const THUMB_PIXELS = 400;
 
-// Decoded photos are large, so only a few are in memory at once and none is cached.
-const inSmallNumbers = pLimit(2);
+/** Optimized coding saves a few percent of the file, but holds the whole photo in memory to do it. */
+const JPEG_OPTIONS = { quality: 82, optimizeCoding: false };
+
+// Decoded photos are large, so only one is in memory at a time and none is cached.
+const oneAtATime = pLimit(1);
 sharp.cache(false);
 
 function refuseUnreadable(): never {
@@ -33,7 +36,7 @@ function toJpeg(photo: Upload, edge: number, fit: ResizeOptions['fit']): Promise
   return sharp(photo, { autoOrient: true, failOn: 'error' })
     .resize(edge, edge, { fit, withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer();
 }
 
@@ -41,7 +44,7 @@ export async function encodePhoto(upload: Upload): Promise<Record<PhotoSize, Buf
   requireAcceptable(
     await sharp(upload, { limitInputPixels: false }).metadata().catch(refuseUnreadable),
   );
-  return inSmallNumbers(async () => {
+  return oneAtATime(async () => {
     const full = await toJpeg(upload, PHOTO_LIMITS.edgePixels, 'inside').catch(refuseUnreadable);
     return { full, thumb: await toJpeg(full, THUMB_PIXELS, 'outside') };
   });
