@@ -17,9 +17,10 @@ export function toSearchWords(text: string): string {
 
 /** Matches search words that have every word of the text, in any spelling, finished or not. */
 export function toSearchQuery(text: string): RawBuilder<unknown> {
-  const terms = searchableWordsOf(text).map(
-    (word) => `(${[`${word}:*`, ...completionsOf(word)].join(' | ')})`,
-  );
+  const terms = searchableWordsOf(text).map((word) => {
+    const otherSpellings = completionsOf(word).filter((spelling) => !spelling.startsWith(word));
+    return `(${[`${word}:*`, ...otherSpellings].join(' | ')})`;
+  });
   // A rare word is best found by the word index, and a common one by the map's.
   return sql`${terms.join(' & ')}::tsquery ${planAfresh}`;
 }

@@ -11,7 +11,7 @@ import { findProfiles, toDogProfile } from './profiles.ts';
 import { passesFilters } from './trait-queries.ts';
 
 /** How far past the cursor each try reaches, before the last one takes the whole radius. */
-const WIDENING_STEPS_KM = [1, 4, 16];
+const WIDENING_STEPS_KM = [1.5, 4, 16];
 
 const sortKeySchema = z.tuple([z.number().min(0).max(RADIUS_KM.max), idSchema]);
 

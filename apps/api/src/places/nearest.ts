@@ -1,5 +1,5 @@
-import { EARTH_RADIUS_KM, idSchema } from '@wagabout/contract';
-import type { NearPlace, NearestPlacesQuery, Page } from '@wagabout/contract';
+import { EARTH_RADIUS_KM, idSchema, searchTerms } from '@wagabout/contract';
+import type { NearPlace, NearestPlacesQuery, Page, PlaceFilters } from '@wagabout/contract';
 import { z } from 'zod';
 import { requireOrigin } from '../accounts/origin.ts';
 import type { Context } from '../platform/context.ts';
@@ -8,10 +8,19 @@ import type { Viewer } from '../platform/viewer.ts';
 import { toPlace } from './place-rows.ts';
 import { selectPlacesInRing, type NearPlaceRow } from './search-queries.ts';
 
-/** The search widens until the page is full, so that a city never sorts the whole country. */
-const RING_WIDTHS_KM = [2, 16, 80, 320, 1280, Math.PI * EARTH_RADIUS_KM];
+const WHOLE_WORLD_KM = Math.PI * EARTH_RADIUS_KM;
 
 const sortKeySchema = z.tuple([z.number().nonnegative(), idSchema]);
+
+/** The search widens until the page is full, so that a city never sorts the whole country. */
+function ringWidthsKm({ q, category, amenity }: PlaceFilters): number[] {
+  // The word index costs as much for a narrow ring as for a wide one, so these are few.
+  if (searchTerms(q) !== '') return [12, 320, WHOLE_WORLD_KM];
+
+  const cityAndBeyond = [16, 80, 320, 1280, WHOLE_WORLD_KM];
+  const isFiltered = category.length > 0 || amenity.length > 0;
+  return isFiltered ? cityAndBeyond : [2, ...cityAndBeyond];
+}
 
 export async function listNearest(
   { db }: Context,
@@ -23,7 +32,7 @@ export async function listNearest(
   const [innerKm] = after ?? [0];
 
   let rows: NearPlaceRow[] = [];
-  for (const widthKm of RING_WIDTHS_KM) {
+  for (const widthKm of ringWidthsKm(filters)) {
     const ring = { center, after, outerKm: innerKm + widthKm };
     rows = await selectPlacesInRing(db, filters, ring, limit + 1);
     if (rows.length > limit) break;

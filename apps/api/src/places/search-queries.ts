@@ -1,5 +1,5 @@
 import { searchTerms, type Bounds, type PlaceFilters, type Point } from '@wagabout/contract';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { toSearchQuery } from '../geocoding/search-words.ts';
 import type { Database } from '../platform/database/connection.ts';
 import { isAnyOf } from '../platform/database/expressions.ts';
@@ -54,17 +54,25 @@ export function selectPlacesInBox(
   return placesInBox(db, filters, box).selectAll().limit(limit).execute();
 }
 
+/** The same as `avg`, which spends longer on each row to track a variance too. */
+function meanOf(column: keyof Point): RawBuilder<number> {
+  return sql`sum(${sql.ref(column)}) / count(*)`;
+}
+
 export function selectCells(
   db: Database,
   filters: PlaceFilters,
   box: Bounds,
   cellDegrees: number,
 ): Promise<CellRow[]> {
-  return placesInBox(db, filters, box)
+  // Asking for the index's order keeps a wide box from scanning the table, which is slower.
+  const points = placesInBox(db, filters, box).select(['lat', 'lng']).orderBy('lat');
+  return db
+    .selectFrom(points.as('points'))
     .select(({ fn }) => [
       fn.countAll<number>().as('count'),
-      fn.avg<number>('lat').as('lat'),
-      fn.avg<number>('lng').as('lng'),
+      meanOf('lat').as('lat'),
+      meanOf('lng').as('lng'),
       fn.min('lng').as('west'),
       fn.min('lat').as('south'),
       fn.max('lng').as('east'),
