@@ -31,6 +31,14 @@ test('counts every one of 3,000 places in at most 200 pins', async () => {
   expect(items.length + clusters.length).toBeLessThanOrEqual(200);
 });
 
+test('clusters a crowded district too', async () => {
+  await addParksAt(Array(201).fill(AUSTIN));
+
+  const map = await mapOf(await newOwner(), { bbox: '-97.8,30.2,-97.7,30.3' });
+
+  expect(map).toMatchObject({ items: [], clusters: [{ count: 201 }] });
+});
+
 test('gives a place that stands alone whole, beside the clusters', async () => {
   const owner = await newOwner();
   await addParksAt(Array(201).fill(AUSTIN));

@@ -1,6 +1,6 @@
-import { tz } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import type { Point } from '@wagabout/contract';
-import { formatISO } from 'date-fns/formatISO';
+import { addMinutes } from 'date-fns/addMinutes';
 import { find, setCache } from 'geo-tz';
 import { LruMap } from 'toad-cache';
 
@@ -15,5 +15,7 @@ export function timeZoneAt(point: Point): string {
 
 /** The date on a calendar in that zone, such as 2027-03-07. */
 export function localDate(instant: Date, timeZone: string): string {
-  return formatISO(instant, { representation: 'date', in: tz(timeZone) });
+  // A zoned date would look its offset up several times, and a list needs this for every event.
+  const wallClock = addMinutes(instant, tzOffset(timeZone, instant));
+  return wallClock.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
