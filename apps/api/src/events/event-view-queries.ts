@@ -22,10 +22,12 @@ export interface EventView extends EventRow {
   sortKey: number;
 }
 
-/** Both are SQL over `events`. */
+/** All are SQL over `events`. */
 export interface EventList {
   where: RawBuilder<boolean>;
   sortKey: RawBuilder<number>;
+  /** A column in the same order as the key, which is quicker to sort by. */
+  sortColumn?: string;
 }
 
 const counts = sql<EventView['counts']>`(
@@ -74,13 +76,13 @@ type SortKey = [sortKey: number, id: string];
 
 /** Sorted apart from the rest, so that of a city's many events only a page is looked at closely. */
 function idsInOrder(
-  { where, sortKey }: EventList,
+  { where, sortKey, sortColumn }: EventList,
   after: SortKey | undefined,
-): RawBuilder<{ id: string; sortKey: number }> {
+): RawBuilder<{ id: string; rank: unknown }> {
   return sql`(
-    select id, ${sortKey} as sort_key from events
+    select id, ${sortColumn ? sql.ref(sortColumn) : sortKey} as rank from events
     where ${where} and ${after ? sql`(${sortKey}, id) > (${sql.join(after)})` : sql`true`}
-    order by sort_key, id
+    order by rank, id
   )`;
 }
 
@@ -107,10 +109,10 @@ export function selectEventViews(
       'own.response as ownResponse',
       ownDogIds.as('ownDogIds'),
       ownWaitlistPlace.as('ownWaitlistPlace'),
-      'sorted.sortKey',
+      list.sortKey.as('sortKey'),
     ])
     .where(isVisibleTo(viewerId))
-    .orderBy('sorted.sortKey')
+    .orderBy('sorted.rank')
     .orderBy('sorted.id')
     .limit(PAGE_LIMIT)
     .execute();

@@ -11,7 +11,11 @@ const latestFirst = sql<number>`-${soonestFirst}`;
 const isOfficial = sql<boolean>`events.partner_id is not null`;
 
 function upcoming(now: Date, condition: RawBuilder<boolean>): EventList {
-  return { where: sql`${isScheduled(now)} and ${condition}`, sortKey: soonestFirst };
+  return {
+    where: sql`${isScheduled(now)} and ${condition}`,
+    sortKey: soonestFirst,
+    sortColumn: 'events.startsAt',
+  };
 }
 
 export function discoverList(

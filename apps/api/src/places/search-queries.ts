@@ -22,11 +22,13 @@ interface Ring {
 
 function matchingPlaces(db: Database, { category, amenity, q }: PlaceFilters): PlacesQuery {
   const terms = searchTerms(q);
+  // PostgreSQL takes `@>` to be cheap, and would test it before the category.
+  const hasEachAmenity = amenity.map((one) => sql<boolean>`${one} = any(amenities)`);
   return db
     .selectFrom('places')
     .where((eb) => eb.ref('listed'))
     .$if(category.length > 0, (query) => query.where(isAnyOf('category', category)))
-    .$if(amenity.length > 0, (query) => query.where(sql<boolean>`amenities @> ${amenity}`))
+    .where(({ and }) => and(hasEachAmenity))
     .$if(terms !== '', (query) =>
       query.where(sql<boolean>`(name_words || address_words) @@ ${toSearchQuery(terms)}`),
     );
