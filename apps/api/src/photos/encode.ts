@@ -16,6 +16,7 @@ const JPEG_OPTIONS = { quality: 82, optimizeCoding: false };
 // Decoded photos are large, so only one is in memory at a time and none is cached.
 const oneAtATime = pLimit(1);
 sharp.cache(false);
+sharp.concurrency(1);
 
 function refuseUnreadable(): never {
   throw invalid({ file: 'This file isn’t a photo we can read. Use a JPEG, PNG or WebP.' });
