@@ -2,12 +2,21 @@ import type { Point } from '@wagabout/contract';
 import { createStore, type StoreApi } from 'zustand';
 import type { Permission } from '@/services/permission';
 
-/** Each is undefined until the phone has first answered. */
 export interface LocationState {
+  /** Undefined until the phone has first answered, as is `position`. */
   permission: Permission | undefined;
   position: Point | null | undefined;
+  /** When the phone last answered, with a fix or without. */
+  locatedAt: number;
+  /** The server has been told where the phone is since the app came to the front. */
+  isOriginCurrent: boolean;
 }
 
 export function createLocationStore(): StoreApi<LocationState> {
-  return createStore<LocationState>(() => ({ permission: undefined, position: undefined }));
+  return createStore<LocationState>(() => ({
+    permission: undefined,
+    position: undefined,
+    locatedAt: 0,
+    isOriginCurrent: false,
+  }));
 }

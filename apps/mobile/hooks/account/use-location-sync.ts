@@ -4,6 +4,7 @@ import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useIsOnline } from '@/hooks/app/use-is-online';
 import { useSession } from '@/hooks/app/use-session';
+import { createLocationStore } from '@/stores/location-store';
 import { useAccount, useSetAccount } from './use-account';
 import { useLocating, useLocation } from './use-location';
 
@@ -11,10 +12,11 @@ import { useLocating, useLocation } from './use-location';
 const SMALLEST_MOVE_KM = 0.1;
 
 function useSendPosition(): void {
-  const { api } = useSession();
+  const { api, own } = useSession();
+  const store = own(createLocationStore);
   const account = useAccount();
   const setAccount = useSetAccount();
-  const { position } = useLocation();
+  const { position, locatedAt } = useLocation();
   const isOnline = useIsOnline();
 
   const send = useEffectEvent(async (point: Point | null): Promise<void> => {
@@ -26,9 +28,12 @@ function useSendPosition(): void {
   });
 
   useEffect(() => {
+    if (!isOnline || position === undefined) return;
     // After a failure the old origin serves until the next fix.
-    if (isOnline && position !== undefined) send(position).catch(noop);
-  }, [position, isOnline]);
+    void send(position)
+      .catch(noop)
+      .then(() => store.setState({ isOriginCurrent: true }));
+  }, [position, locatedAt, isOnline, store]);
 }
 
 function useRefreshOnMove(): void {

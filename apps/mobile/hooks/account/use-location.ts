@@ -23,7 +23,7 @@ export function useLocation(): PhoneLocation {
       store.setState({ permission, position: undefined });
     }
     const position = permission === 'granted' ? await location.getPosition() : null;
-    store.setState({ position });
+    store.setState({ position, locatedAt: Date.now() });
     return position;
   }
 
@@ -44,9 +44,13 @@ export function usePosition(): Point | null {
 
 /** Takes a fix now and at each return to the foreground, which may be from Settings. */
 export function useLocating(): void {
+  const store = useSession().own(createLocationStore);
   const locate = useEffectEvent(useLocation().locate);
   useEffect(() => {
     void locate();
-    return focusManager.subscribe((isInFront) => isInFront && void locate());
-  }, []);
+    return focusManager.subscribe((isInFront) => {
+      if (isInFront) void locate();
+      else store.setState({ isOriginCurrent: false });
+    });
+  }, [store]);
 }
