@@ -10,8 +10,10 @@ import { Banner } from '@/components/ui/Banner';
 import { RowCard } from '@/components/ui/Card';
 import { EditorScreen } from '@/components/ui/forms/EditorScreen';
 import { LinkField, ParagraphField, TextField } from '@/components/ui/forms/TextField';
+import { UnloadedScreen } from '@/components/ui/ReadStates';
 import { Section } from '@/components/ui/Section';
 import { useAccount } from '@/hooks/account/use-account';
+import { useMyDogs } from '@/hooks/dogs/use-my-dogs';
 import { useEventEditor } from '@/hooks/events/use-event-editor';
 import type { EventEditorParams, ScreenProps } from '@/lib/routes';
 
@@ -21,9 +23,7 @@ function purposeOf(params: EventEditorParams): 'edit' | 'again' | 'official' | '
   return params.official ? 'official' : 'create';
 }
 
-export function EventEditorScreen({
-  route: { params = {} },
-}: ScreenProps<'EventEditor'>): ReactNode {
+function EventEditor({ params }: { params: EventEditorParams }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const editor = useEventEditor(params);
@@ -74,4 +74,13 @@ export function EventEditorScreen({
       <InviteesField control={control} eventId={params.event?.id} isCopy={Boolean(params.copyOf)} />
     </EditorScreen>
   );
+}
+
+export function EventEditorScreen({
+  route: { params = {} },
+}: ScreenProps<'EventEditor'>): ReactNode {
+  const dogs = useMyDogs();
+  // A play date's title names the host's dog.
+  if (params.invitee && !dogs.data && !dogs.error) return <UnloadedScreen read={dogs} />;
+  return <EventEditor params={params} />;
 }
