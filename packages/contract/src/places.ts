@@ -19,6 +19,17 @@ export const amenitySchema = z.enum(
 );
 export type Amenity = z.infer<typeof amenitySchema>;
 
+/** The app and a place's shared web page use the same words. */
+export const AMENITY_LABELS: Record<Amenity, string> = {
+  water_bowls: 'Water bowls',
+  treats: 'Treats',
+  indoor_allowed: 'Indoor allowed',
+  patio: 'Patio',
+  off_leash_area: 'Off-leash area',
+  fenced: 'Fenced',
+  waste_bags: 'Waste bags',
+};
+
 /** Each amenity once and in a fixed order, so that two lists can be compared. */
 const amenitiesSchema = z
   .array(amenitySchema, 'Choose amenities from the list.')

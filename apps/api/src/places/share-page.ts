@@ -1,20 +1,10 @@
-import { idSchema, type Amenity } from '@wagabout/contract';
+import { AMENITY_LABELS, idSchema } from '@wagabout/contract';
 import { capitalize } from 'es-toolkit';
 import { renderNotice, renderPage } from '../pages/render-page.ts';
 import type { Context } from '../platform/context.ts';
 import type { FileReply } from '../platform/http/route.ts';
 import { selectPlace } from './place-queries.ts';
 import { toPlace } from './place-rows.ts';
-
-const AMENITY_LABELS: Record<Amenity, string> = {
-  water_bowls: 'Water bowls',
-  treats: 'Treats',
-  indoor_allowed: 'Indoor allowed',
-  patio: 'Patio',
-  off_leash_area: 'Off-leash area',
-  fenced: 'Fenced',
-  waste_bags: 'Waste bags',
-};
 
 export async function getPlacePage({ db, settings }: Context, id: string): Promise<FileReply> {
   const row = idSchema.safeParse(id).success ? await selectPlace(db, id) : undefined;

@@ -1,3 +1,5 @@
+import { AMENITY_LABELS } from '@wagabout/contract';
+
 export const places = {
   category: {
     park: 'Park',
@@ -9,15 +11,7 @@ export const places = {
     vet: 'Vet',
     other: 'Other',
   },
-  amenity: {
-    water_bowls: 'Water bowls',
-    treats: 'Treats',
-    indoor_allowed: 'Indoor allowed',
-    patio: 'Patio',
-    off_leash_area: 'Off-leash area',
-    fenced: 'Fenced',
-    waste_bags: 'Waste bags',
-  },
+  amenity: AMENITY_LABELS,
   status: { pending: 'Community added', verified: 'Verified', removed: 'Removed' },
   policy: 'Pet policy',
   noPolicy: 'No pet policy listed yet',
