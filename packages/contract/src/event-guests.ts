@@ -62,7 +62,9 @@ export const eventGuestEndpoints = {
     response: pageOf(guestSchema),
   },
   remove: {
-    summary: 'Removes a guest, who cannot come back unless the host invites them again.',
+    summary:
+      'Removes a guest, who cannot come back unless the host invites them again. ' +
+      'One who is going, maybe or waiting is told, unless the event is over or cancelled.',
     method: 'DELETE',
     path: '/events/:id/guests/:userId',
     access: 'owner',

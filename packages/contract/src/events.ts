@@ -139,7 +139,9 @@ export const eventEndpoints = {
     idempotent: true,
   },
   update: {
-    summary: 'Changes the fields that are sent. `inviteeIds` invites more, and removes nobody.',
+    summary:
+      'Changes the fields that are sent. `inviteeIds` invites more, and removes nobody. ' +
+      'Those going, maybe or waiting are told of a new time or place.',
     method: 'PATCH',
     path: '/events/:id',
     access: 'owner',

@@ -30,14 +30,15 @@ export function actorIdOf(viewer: Viewer, event: EventRow): string | undefined {
   return event.partnerId ? undefined : viewer.id;
 }
 
-/** Tells those going or maybe of something that the viewer did. */
-export async function tellAttendees(
+/** Tells the guests who gave one of these responses of something that the viewer did. */
+export async function tellGuests(
   context: Context,
   viewer: Viewer,
   event: EventRow,
+  responses: GuestResponse[],
   notice: EventNotice,
 ): Promise<void> {
-  const to = await selectGuestIds(context.db, event.id, ATTENDING, viewer.id);
+  const to = await selectGuestIds(context.db, event.id, responses, viewer.id);
   await notifyOfEvent(context, event, to, { ...notice, actorId: actorIdOf(viewer, event) });
 }
 

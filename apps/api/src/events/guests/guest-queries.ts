@@ -96,6 +96,22 @@ export async function promoteWaitlist(db: Database, event: EventRow, now: Date):
   return rows.map((row) => row.userId);
 }
 
+/** Undefined when they are not a guest. */
+export async function selectResponse(
+  db: Database,
+  eventId: string,
+  userId: string,
+): Promise<GuestResponse | undefined> {
+  const guest = await db
+    .selectFrom('eventGuests')
+    .select('response')
+    .where((eb) => eb.and({ eventId, userId }))
+    .where('response', '<>', 'removed')
+    .$narrowType<{ response: GuestResponse }>()
+    .executeTakeFirst();
+  return guest?.response;
+}
+
 export async function selectGuestIds(
   db: Database,
   eventId: string,

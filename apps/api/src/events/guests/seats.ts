@@ -1,18 +1,16 @@
-import type { Event, GuestParams, GuestResponse, Rsvp } from '@wagabout/contract';
+import type { Event, GuestResponse, Rsvp } from '@wagabout/contract';
 import { areOwnDogs } from '../../dogs/own-dogs.ts';
 import type { Context } from '../../platform/context.ts';
 import { conflict, forbidden, invalid } from '../../platform/errors.ts';
 import type { Viewer } from '../../platform/viewer.ts';
-import { isHost, withEvent, withManagedEvent } from '../access.ts';
+import { isHost, withEvent } from '../access.ts';
 import type { EventRow } from '../event-queries.ts';
 import type { EventView } from '../event-view-queries.ts';
 import { getEvent } from '../event-view.ts';
 import { emitEventUpdated, notifyOfEvent } from '../notices.ts';
-import { recordIfOfficial } from '../official-record.ts';
 import { requireScheduled, statusOf } from '../status.ts';
 import { describeTime } from '../wording.ts';
-import { promoteWaitlist, updateGuest, upsertAnswer } from './guest-queries.ts';
-import { guestNotFound } from './roster.ts';
+import { promoteWaitlist, upsertAnswer } from './guest-queries.ts';
 import { tellHostOfAnswer } from './tell-host.ts';
 
 /** Call it under the lock that freed the seat, so that nobody can jump the waitlist. */
@@ -63,25 +61,5 @@ export function answerEvent(
     if (event.ownResponse === 'going') await fillFreeSeats(context, event);
     await emitEventUpdated(context, event);
     return getEvent(context, viewer, id);
-  });
-}
-
-export function removeGuest(
-  context: Context,
-  viewer: Viewer,
-  { id, userId }: GuestParams,
-): Promise<void> {
-  return withManagedEvent(context, viewer, id, async (context, event) => {
-    if (isHost(userId, event)) throw invalid({ userId: 'The host can’t be removed.' });
-
-    const wasGuest = await updateGuest(context.db, id, userId, {
-      response: 'removed',
-      checkedIn: false,
-      updatedAt: context.clock.now(),
-    });
-    if (!wasGuest) throw guestNotFound();
-    await recordIfOfficial(context, viewer, event, 'guests_changed');
-    await fillFreeSeats(context, event);
-    await emitEventUpdated(context, event, [userId]);
   });
 }

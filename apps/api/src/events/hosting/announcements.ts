@@ -3,7 +3,7 @@ import type { Context } from '../../platform/context.ts';
 import { toPage } from '../../platform/database/paging.ts';
 import type { Viewer } from '../../platform/viewer.ts';
 import { findEvent, withManagedEvent } from '../access.ts';
-import { emitEventUpdated, tellAttendees } from '../notices.ts';
+import { ATTENDING, emitEventUpdated, tellGuests } from '../notices.ts';
 import { recordIfOfficial } from '../official-record.ts';
 import {
   insertAnnouncement,
@@ -36,7 +36,7 @@ export function announce(
   return withManagedEvent(context, viewer, eventId, async (context, event) => {
     const { db, clock } = context;
     const row = await insertAnnouncement(db, { eventId, text, createdAt: clock.now() });
-    await tellAttendees(context, viewer, event, {
+    await tellGuests(context, viewer, event, ATTENDING, {
       kind: 'event_announcement',
       title: event.title,
       body: text,

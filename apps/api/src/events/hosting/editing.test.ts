@@ -31,6 +31,18 @@ test.each(['going', 'maybe'])('tells a guest who said %s the new time', async (r
   ]);
 });
 
+test('tells a guest on the waitlist the new time and place', async () => {
+  await edit({ capacity: 2 });
+  await newGuest(event);
+  const waiting = await newGuest(event, 'waitlisted');
+
+  await edit({ start: '2027-03-07T22:00:00Z', point: kmNorth(2), address: '9 Elm St' });
+
+  expect(await noticesOf(waiting, 'event_changed')).toMatchObject([
+    { body: 'New time: Sun, Mar 7, 4:00 – 5:00 PM CST. New place: 9 Elm St.' },
+  ]);
+});
+
 test('does not tell a guest who said no of a new time', async () => {
   const guest = await newGuest(event, 'no');
 

@@ -8,7 +8,7 @@ import { getEvent, toEvent } from '../event-view.ts';
 import { closeGuestList } from '../guests/guest-queries.ts';
 import { sendInvitations } from '../guests/invitations.ts';
 import { fillFreeSeats } from '../guests/seats.ts';
-import { emitEventUpdated, tellAttendees } from '../notices.ts';
+import { ATTENDING_OR_WAITING, emitEventUpdated, tellGuests } from '../notices.ts';
 import { recordIfOfficial } from '../official-record.ts';
 import { requireScheduled } from '../status.ts';
 import { describeTime, describeVenue } from '../wording.ts';
@@ -49,8 +49,11 @@ export function editEvent(
     await fillFreeSeats(context, after);
     const body = describeChanges(before, after);
     if (body) {
-      const title = `${after.title} has changed`;
-      await tellAttendees(context, viewer, after, { kind: 'event_changed', title, body });
+      await tellGuests(context, viewer, after, ATTENDING_OR_WAITING, {
+        kind: 'event_changed',
+        title: `${after.title} has changed`,
+        body,
+      });
     }
     await sendInvitations(context, viewer, id, changes.inviteeIds);
     await emitEventUpdated(context, after);

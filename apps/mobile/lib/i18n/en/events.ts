@@ -123,7 +123,8 @@ export const events = {
     remove: {
       action: 'Remove from event',
       title: 'Remove {{name}}?',
-      message: 'They lose their spot, and can’t come back unless you invite them again.',
+      message:
+        'They lose their spot, and can’t come back unless you invite them again. If they were planning to come, they’ll be told.',
     },
   },
   invitees: {
