@@ -62,8 +62,11 @@ export function editDog(
   });
 }
 
-export async function removeDog({ db }: Context, viewer: Viewer, id: string): Promise<void> {
-  if (!(await deleteOwnDog(db, viewer.id, id))) throw dogNotFound();
+/** One statement, but it reaches wags that other dogs share, and so can lose a deadlock. */
+export function removeDog(context: Context, viewer: Viewer, id: string): Promise<void> {
+  return inTransaction(context, async ({ db }) => {
+    if (!(await deleteOwnDog(db, viewer.id, id))) throw dogNotFound();
+  });
 }
 
 export async function areOwnDogs({ db }: Context, viewer: Viewer, ids: string[]): Promise<boolean> {

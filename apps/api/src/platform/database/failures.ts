@@ -45,6 +45,11 @@ export function isDatabaseOutage(error: unknown): boolean {
   );
 }
 
+/** PostgreSQL rolled this transaction back, so that one that it was waiting for could go on. */
+export function isDeadlock(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === RACE_STATES.deadlock;
+}
+
 /** Another request changed or deleted a row between our check of it and our use of it. */
 export function isLostRace(error: unknown): boolean {
   return hasState(error, RACE_STATES) || error instanceof NoResultError;
