@@ -7,13 +7,14 @@ import type { Area } from '../area.ts';
 import { connect } from '../database/connection.ts';
 import { JOB_SILENCE_MS, keepAsking } from '../database/silence.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { releaseCutOffJobsJob } from './cut-off-jobs.ts';
 import { EVERY_MINUTE, type Job } from './job.ts';
 
 const CONCURRENT_JOBS = 2;
 const RESTART_AFTER_MS = 1000;
 
 function jobsOf(areas: Area[]): Job[] {
-  return areas.flatMap((area) => area.jobs ?? []);
+  return [releaseCutOffJobsJob, ...areas.flatMap((area) => area.jobs ?? [])];
 }
 
 /** Runs that fell due while no server ran are made up, and the key folds them into one. */
