@@ -1,7 +1,20 @@
 import { distanceKm, type GeocodeResult, type Point } from '@wagabout/contract';
-import { sortBy } from 'es-toolkit';
+import { findKey, sortBy } from 'es-toolkit';
 import type { Gazetteer, Locality } from './gazetteer.ts';
 import { toTownResult } from './towns.ts';
+
+/** The bundled data places none of these, so they tell only the territory. */
+const TERRITORY_POSTCODES = {
+  PR: /^00[679]/,
+  VI: /^008/,
+  AS: /^96799/,
+  GU: /^969[123]/,
+  MP: /^9695/,
+};
+
+export function territoryOf(postcode: string): string | undefined {
+  return findKey(TERRITORY_POSTCODES, (pattern) => pattern.test(postcode));
+}
 
 /** The ZIP codes that begin with the digits, nearest first. */
 export function findPostcodes(

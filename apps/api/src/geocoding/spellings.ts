@@ -1,7 +1,8 @@
 import { wordsOf } from '@wagabout/contract';
 
 const DIRECTIONS = `
-  north n, south s, east e, west w, northeast ne, northwest nw, southeast se, southwest sw`;
+  north n no, south s so, east e, west w,
+  northeast ne, northwest nw, southeast se, southwest sw`;
 
 // Saint and street share a group because nothing in "St" tells them apart.
 const ABBREVIATIONS = `

@@ -1,8 +1,12 @@
 import type { Point } from '@wagabout/contract';
 
 const COUNTRY = /[\s,]+(u\.?s\.?(a\.?)?|united states( of america)?)$/i;
-const POSTCODE = /(?<=^|[\s,])(\d{5})(?:[-\s]?\d{4}|-\d{0,3})?[\s,.]*$|^(\d{3,4})$/;
-const FLOOR = /\b\d+(st|nd|rd|th) (floor|fl)\b\.?|\bfl\.? \d{1,2}\b/gi;
+const POSTCODE = /(?<=^|[\s,]|\b[a-z]{2})(\d{5})(?:[-–\s]?\d{4}|-\d{0,3})?[\s,.]*$|^(\d{3,4})$/i;
+const COUNTY = /,[^,\d]+ (county|parish)(?=,|$)/i;
+const PO_BOX = /\bp\.? ?o\.? ?box[\s#]*\d+/i;
+
+/** With no house number before it, "FL 32" is Florida and the start of a ZIP code. */
+const FLOOR = /\b\d+(st|nd|rd|th) (floor|fl)\b\.?|\bfl(?<=\d.*)\.? \d{1,2}\b/gi;
 const UNIT =
   /(\b(apt|apartment|suite|ste|unit|floor|room|rm|bldg|building)\b[.\s#]*|#\s*)([a-z]?-?\d[\w-]*|[a-z])\b/gi;
 
@@ -34,6 +38,8 @@ export function readTypedAddress(text: string): TypedAddress {
   const line = text
     .replace(/\s+/g, ' ')
     .replace(COUNTRY, '')
+    .replace(COUNTY, '')
+    .replace(PO_BOX, '')
     .replace(FLOOR, '')
     .replace(UNIT, '')
     .trim();

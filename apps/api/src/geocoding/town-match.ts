@@ -1,18 +1,21 @@
 import { isSpelledAlike, wordsOf } from '@wagabout/contract';
 import { memoize, range, uniq } from 'es-toolkit';
 import type { Gazetteer, Town } from './gazetteer.ts';
+import { territoryOf } from './postcodes.ts';
 import { addressWordsOf, isStreetWord, nameKey } from './spellings.ts';
 import type { TypedAddress } from './street-address.ts';
 
 const MAX_WORDS_IN_TOWN = 4;
 const MAX_WORDS_IN_STATE = 3;
 
-/** Nearly every word is the name of some hamlet, so a guess takes only towns of this size. */
+/** Nearly every word is the name of some hamlet, so a guess with no state takes towns of this size. */
 const WELL_KNOWN_POPULATION = 50_000;
 
 const TOWN_NICKNAMES = new Map([
   ['atx', 'austin'],
   ['dc', 'washington'],
+  ['dfw', 'dallas'],
+  ['indy', 'indianapolis'],
   ['kc', 'kansascity'],
   ['la', 'losangeles'],
   ['newyorkcity', 'newyork'],
@@ -29,8 +32,12 @@ const TOWN_NICKNAMES = new Map([
 
 /** The other newspaper abbreviations, such as "Calif.", are just the start of the name. */
 const STATE_ABBREVIATIONS = new Map([
+  ['cnmi', 'MP'],
   ['fla', 'FL'],
+  ['nyc', 'NY'],
   ['penna', 'PA'],
+  ['usvi', 'VI'],
+  ['usvirginislands', 'VI'],
   ['wva', 'WV'],
 ]);
 
@@ -73,11 +80,24 @@ function townsNamed(gazetteer: Gazetteer, words: string[], states: Set<string>):
     .map((town) => ({ town, isWholeName: town.key === whole }));
 }
 
-function townsSpelledLike({ towns }: Gazetteer, words: string[], states: Set<string>): TownMatch[] {
+/** The word with each pair of neighboring letters swapped. */
+function swapsOf(word: string): string[] {
+  return range(1, word.length).map(
+    (at) => word.slice(0, at - 1) + word.charAt(at) + word.charAt(at - 1) + word.slice(at + 1),
+  );
+}
+
+function townsSpelledLike(gazetteer: Gazetteer, words: string[], states: Set<string>): TownMatch[] {
+  if (states.size === 0) return [];
   const typed = nameKey(words);
-  return towns
-    .filter(({ population, state }) => population >= WELL_KNOWN_POPULATION && states.has(state))
-    .filter(({ key }) => key[0] === typed[0] && isSpelledAlike(key, typed))
+  // To `isSpelledAlike` a swap is two mistakes, which is too many for a short name.
+  const swaps = swapsOf(typed);
+  const leastPopulation = states.size === 1 ? 1 : WELL_KNOWN_POPULATION;
+  const isLikely = ({ population, state }: Town): boolean =>
+    population >= leastPopulation && states.has(state);
+  return uniq([typed.charAt(0), typed.charAt(1)])
+    .flatMap((initial) => gazetteer.townsByInitial.get(initial)?.filter(isLikely) ?? [])
+    .filter(({ key }) => swaps.includes(key) || (key[0] === typed[0] && isSpelledAlike(key, typed)))
     .map((town) => ({ town, isWholeName: true }));
 }
 
@@ -88,11 +108,15 @@ function matchTowns(gazetteer: Gazetteer, words: string[], find = townsNamed): T
   );
 }
 
-/** Someone who types only "Hawaii" is offered its towns. */
-function townsOfState({ towns, stateNames }: Gazetteer, words: string[]): TownMatch[] {
-  const typed = nameKey(words);
-  const [code] = [...stateNames].find(([, name]) => stateKey(name) === typed) ?? [];
-  if (!code) return [];
+/** "Hawaii", or "Washington State". */
+function stateSpelledOut({ stateNames }: Gazetteer, words: string[]): string | undefined {
+  const typed = nameKey(words).replace(/state$/, '');
+  return [...stateNames].find(([, name]) => stateKey(name) === typed)?.[0];
+}
+
+/** Someone who names only a state is offered its towns. */
+function townsOfState({ towns, stateNames }: Gazetteer, code = ''): TownMatch[] {
+  if (!stateNames.has(code)) return [];
   return towns.filter(({ state }) => state === code).map((town) => ({ town, isWholeName: false }));
 }
 
@@ -116,21 +140,40 @@ function townsAtEnd(
       const hasState = !mayBeStreet && nameKey(ending) !== town.key;
       return isSetApart || hasState || town.population >= WELL_KNOWN_POPULATION;
     };
-    const matches = matchTowns(gazetteer, ending).filter(isMeant);
+    const named = matchTowns(gazetteer, ending).filter(isMeant);
+    const mayBeMisspelled = named.length === 0 && wordCount === countAfterComma;
+    const matches = mayBeMisspelled ? matchTowns(gazetteer, ending, townsSpelledLike) : named;
     if (matches.length > 0) return { matches, wordCount };
   }
   return { matches: [], wordCount: 0 };
 }
 
+/** A state's code is only a guess, since "De" is more often the start of Denver than Delaware. */
+function guessTowns(gazetteer: Gazetteer, words: string[]): TownMatch[] {
+  return [
+    ...townsOfState(gazetteer, words.join('').toUpperCase()),
+    ...matchTowns(gazetteer, words, townsSpelledLike),
+  ];
+}
+
 /** The towns that the text names or ends with. */
-export function townsIn(gazetteer: Gazetteer, { number, rest }: TypedAddress): TownReading {
+function townsInText(gazetteer: Gazetteer, { number, rest }: TypedAddress): TownReading {
   const text = rest.replace(UNFINISHED_POSTCODE, '');
   if (number) return townsAtEnd(gazetteer, text, { hasNumber: true });
 
   const words = addressWordsOf(text);
-  const named = [...matchTowns(gazetteer, words), ...townsOfState(gazetteer, words)];
-  const matches = named.length > 0 ? named : matchTowns(gazetteer, words, townsSpelledLike);
+  const named = [
+    ...matchTowns(gazetteer, words),
+    ...townsOfState(gazetteer, stateSpelledOut(gazetteer, words)),
+  ];
+  const matches = named.length > 0 ? named : guessTowns(gazetteer, words);
   return matches.length > 0
     ? { matches, wordCount: words.length }
     : townsAtEnd(gazetteer, text, { hasNumber: false });
+}
+
+export function townsIn(gazetteer: Gazetteer, typed: TypedAddress): TownReading {
+  const reading = townsInText(gazetteer, typed);
+  if (reading.matches.length > 0) return reading;
+  return { matches: townsOfState(gazetteer, territoryOf(typed.postcode)), wordCount: 0 };
 }

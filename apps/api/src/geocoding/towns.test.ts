@@ -41,13 +41,50 @@ test.each([
   ['San Fransisco', 'San Francisco, CA'],
   ['Albuquerqe NM', 'Albuquerque, NM'],
   ['Hawaii', 'Honolulu, HI'],
+  ['TX', 'Houston, TX'],
+  ['Washington State', 'Seattle, WA'],
+  ['Autsin', 'Austin, TX'],
+  ['Dnever', 'Denver, CO'],
+  ['uAstin', 'Austin, TX'],
+  ['Reon NV', 'Reno, NV'],
+  ['Bosie', 'Boise, ID'],
+  ['Mrafa TX', 'Marfa, TX'],
+  ['Bozman, Montana', 'Bozeman, MT'],
+  ['100 Congress Ave, Autsin, TX', 'Austin, TX'],
+  ['20 W 26th St, Nwe York', 'New York, NY'],
+  ['Austin, Travis County, Texas', 'Austin, TX'],
+  ['Brooklyn NYC', 'Brooklyn, NY'],
+  ['So. San Francisco', 'South San Francisco, CA'],
+  ['No. Hollywood', 'North Hollywood, CA'],
+  ['Charlotte Amalie, U.S. Virgin Islands', 'Charlotte Amalie, VI'],
+  ['Cruz Bay USVI', 'Cruz Bay, VI'],
 ])('finds the town in %j', async (typed, label) => {
   const [best] = await lookUp(await signIn(), typed);
 
   expect(best).toMatchObject({ label, precision: 'city' });
 });
 
-test.each(['78701', '78701-4321', 'Austin, TX 78701'])(
+test.each([
+  ['00901', 'San Juan, PR'],
+  ['00680', 'San Juan, PR'],
+  ['Mayaguez 00680', 'Mayagüez, PR'],
+  ['00802', 'Saint Croix, VI'],
+  ['96910', 'Dededo Village, GU'],
+  ['96950', 'Saipan, MP'],
+  ['96799', 'Pago Pago, AS'],
+])('offers the towns of a territory for its ZIP code in %j', async (typed, label) => {
+  const [best] = await lookUp(await signIn(), typed);
+
+  expect(best).toMatchObject({ label, precision: 'city' });
+});
+
+test('does not read Florida and the start of a ZIP code as a floor', async () => {
+  const results = await lookUp(await signIn(), 'Jacksonville FL 32');
+
+  expect(results.map(({ label }) => label)).toEqual(['Jacksonville, FL', 'Jacksonville Beach, FL']);
+});
+
+test.each(['78701', '78701-4321', '78701–4321', 'Austin, TX 78701', 'Austin TX78701'])(
   'finds the ZIP code in %j',
   async (typed) => {
     const [best] = await lookUp(await signIn(), typed);
@@ -80,7 +117,7 @@ test('puts a near town ahead of a larger one that is far away', async () => {
   expect(best.label).toBe('Portland, ME');
 });
 
-test.each(['', '%_\\', 'Xqzzy', 'Winnipeg', '00000', '🐕'])(
+test.each(['', '%_\\', 'Xqzzy', 'Winnipeg', '00000', '🐕', 'P.O. Box 12345'])(
   'finds nothing for %j',
   async (typed) => {
     expect(await lookUp(await signIn(), typed)).toEqual([]);
