@@ -5,8 +5,8 @@ import { Skip, type SourceRecord } from './source-record.ts';
 /** The names that each field's column goes by, best first, in lower case without punctuation. */
 export type Columns<Field extends string = string> = Record<Field, RegExp[]>;
 
-/** What a decoder puts in place of bytes that are not UTF-8. */
-const REPLACEMENT_CHARACTER = '\uFFFD';
+/** In a file of two encodings, the "ñ" of one comes out as a replacement character or as "Ã±". */
+const GARBLED_LETTER = /\uFFFD|[ÂÃ]\P{ASCII}|â€/u;
 
 function findColumn(patterns: RegExp[], names: string[]): string | undefined {
   return patterns.flatMap((pattern) =>
@@ -21,7 +21,7 @@ export function missingColumns(columns: Columns, names: string[]): string[] {
 }
 
 export function cleanText(cell = ''): string {
-  if (cell.includes(REPLACEMENT_CHARACTER) || !cell.isWellFormed()) {
+  if (GARBLED_LETTER.test(cell) || !cell.isWellFormed()) {
     throw new Skip('unreadable letters; save the file as UTF-8');
   }
   return cell.replace(/[\s\p{Cc}\u200B]+/gu, ' ').trim();

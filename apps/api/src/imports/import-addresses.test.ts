@@ -88,8 +88,24 @@ test('reads a file that was saved as UTF-16', async () => {
   expect(best.label).toBe('1 Cañada Rd, Austin, TX');
 });
 
-test('names the cause when a row’s letters are not Unicode', async () => {
-  const { skipped } = await run('a.csv', Buffer.from(csvOf('-97.74,30.27,1,Cañada Rd'), 'latin1'));
+test.each([
+  ['UTF-8', (rows) => Buffer.from(`${rows}Peña’s Rd`)],
+  ['Windows-1252', (rows) => Buffer.from(`${rows}Peña\x92s Rd`, 'latin1')],
+])('reads %s whose first accent comes late in the file', async (_, save) => {
+  await run('a.csv.gz', gzipSync(save(`${oakStreet(10_000)}\n-97.74,30.27,1,`)));
 
-  expect([...skipped.keys()]).toEqual(['unreadable letters; save the file as UTF-8']);
+  const [best] = await lookUp(await signIn(), '1 Penas Rd');
+
+  expect(best.label).toBe('1 Peña’s Rd, Austin, TX');
+});
+
+test('names the cause, and stores no garbled name, when a file mixes two encodings', async () => {
+  const inUtf8 = Buffer.from(csvOf('-97.74,30.27,1,Cañada Rd'));
+  const inWindows1252 = Buffer.from('\n-97.74,30.27,1,SÃO JOÃO ST', 'latin1');
+
+  const { skipped } = await run('a.csv', Buffer.concat([inUtf8, inWindows1252]));
+
+  expect([...skipped]).toEqual([
+    ['unreadable letters; save the file as UTF-8', { count: 1, firstAt: 'line 2' }],
+  ]);
 });

@@ -7,7 +7,7 @@ import { positionOf } from './position.ts';
 import { readRecords } from './read-records.ts';
 import { runImport, type ImportReport, type OnProgress } from './run-import.ts';
 import { Skip, type SourceRecord } from './source-record.ts';
-import { streamedFile } from './text-file.ts';
+import { textFile } from './text-file.ts';
 
 const BATCH_SIZE = 500;
 const MAX_ADDRESS_LENGTH = 200;
@@ -44,13 +44,13 @@ function readAddress(record: SourceRecord): StreetAddress {
   };
 }
 
-export function importAddresses(
+export async function importAddresses(
   { db }: Pick<Context, 'db'>,
   file: string,
   onProgress?: OnProgress,
 ): Promise<ImportReport> {
   return runImport(
-    readRecords(streamedFile(file), REQUIRED_COLUMNS),
+    readRecords(await textFile(file), REQUIRED_COLUMNS),
     { batchSize: BATCH_SIZE, read: readAddress, save: (batch) => insertAddresses(db, batch) },
     onProgress,
   );

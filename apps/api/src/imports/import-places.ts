@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { placeFieldsSchema, type PlaceCategory } from '@wagabout/contract';
 import { attempt, compact, noop } from 'es-toolkit';
-import type { ImportedPlace } from './known-places.ts';
+import { contentsOf, type ImportedPlace } from './known-places.ts';
 import { NAME_COLUMN, describeListedPlace, soundsLikeAPark } from './listed-places.ts';
 import { OSM_CREDIT, describeOsmFeature, isOsmFeature } from './osm-places.ts';
 import type { PlaceDescription } from './place-description.ts';
@@ -10,7 +10,7 @@ import { readRecords } from './read-records.ts';
 import { runImport, type ImportReport, type OnProgress } from './run-import.ts';
 import { savePlaces, type ImportContext } from './save-places.ts';
 import { Skip, type LeaveOut, type SourceRecord } from './source-record.ts';
-import { wholeFile } from './text-file.ts';
+import { textFile } from './text-file.ts';
 
 const BATCH_SIZE = 200;
 
@@ -61,9 +61,9 @@ function readPlace(
   return { ...fields, reachKm, sourceCredit: source.credit };
 }
 
-function namesIn(records: SourceRecord[], source: Source): Set<string> {
-  const attempts = records.map((record) => attempt(() => source.describe(record, noop).name));
-  return new Set(compact(attempts.map(([, name]) => name)));
+function placesIn(records: SourceRecord[], source: Source): ImportedPlace[] {
+  const attempts = records.map((record) => attempt(() => readPlace(record, noop, source)));
+  return compact(attempts.map(([, place]) => place));
 }
 
 export async function importPlaces(
@@ -73,15 +73,15 @@ export async function importPlaces(
   onProgress?: OnProgress,
 ): Promise<ImportReport> {
   const records: SourceRecord[] = [];
-  for await (const record of readRecords(await wholeFile(file), NAME_COLUMN)) records.push(record);
+  for await (const record of readRecords(await textFile(file), NAME_COLUMN)) records.push(record);
   const source = sourceOf(file, records, credit);
-  const namesInFile = namesIn(records, source);
+  const contents = contentsOf(placesIn(records, source));
   return runImport(
     records,
     {
       batchSize: BATCH_SIZE,
       read: (record, leaveOut) => readPlace(record, leaveOut, source, category),
-      save: (batch) => savePlaces(context, batch, { verified, namesInFile }),
+      save: (batch) => savePlaces(context, batch, { verified, contents }),
     },
     onProgress,
   );

@@ -21,6 +21,43 @@ test.each([
   expect(await run('list.csv', second)).toMatchObject({ added: 0, alreadyThere: 1 });
 });
 
+/** Dog parks side by side, with their middles 19 m apart. */
+function outlinesNamed(...names) {
+  const features = names.map((name, index) => {
+    const [west, east] = [index, index + 1].map((edge) => -97.75 + edge * 0.0002);
+    const ring = [
+      [west, 30.25],
+      [east, 30.25],
+      [east, 30.2502],
+      [west, 30.25],
+    ];
+    return {
+      type: 'Feature',
+      properties: { leisure: 'dog_park', name },
+      geometry: { type: 'Polygon', coordinates: [ring] },
+    };
+  });
+  return JSON.stringify({ features });
+}
+
+test.each([
+  [null, null, 2],
+  [null, 'Oak Dog Park', 2],
+  ['Oak Dog Park', 'Oak Small Dog Park', 2],
+  ['Oak Dog Park', 'Oak Dog Park', 1],
+])('counts adjoining outlines named %j and %j as %d', async (one, other, added) => {
+  expect(await run('osm.geojson', outlinesNamed(one, other))).toMatchObject({ added });
+});
+
+test('adds only the unnamed outline that a file has gained', async () => {
+  await run('osm.geojson', outlinesNamed(null, null));
+
+  expect(await run('osm.geojson', outlinesNamed(null, null, null))).toMatchObject({
+    added: 1,
+    alreadyThere: 2,
+  });
+});
+
 const OAK_RUN = 'name,lat,lng,off_leash\nOak Run,30.25,-97.75,yes';
 const ELM_RUN_ROW = 'Elm Run,30.2501,-97.75,yes';
 

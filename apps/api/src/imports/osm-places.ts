@@ -6,6 +6,8 @@ import { Skip, type SourceRecord } from './source-record.ts';
 
 export const OSM_CREDIT = '© OpenStreetMap contributors';
 
+export const UNNAMED_DOG_PARK = 'Dog park';
+
 const OSM_KEYS = ['@id', 'osm_id', 'dog', 'leisure', 'amenity', 'tourism', 'shop', 'highway'];
 
 /** What each value of the `dog` tag states. */
@@ -38,9 +40,9 @@ function requireWelcome(tag: Tag): void {
 /** Half of all dog parks have no name, and their two sides are often mapped apart. */
 function nameOf(tag: Tag): string {
   if (tag('name') || !isDogPark(tag)) return tag('name');
-  if (tag('small_dog') === tag('large_dog')) return 'Dog park';
+  if (tag('small_dog') === tag('large_dog')) return UNNAMED_DOG_PARK;
   if (tag('small_dog') === 'designated') return 'Small dog park';
-  return tag('large_dog') === 'designated' ? 'Large dog park' : 'Dog park';
+  return tag('large_dog') === 'designated' ? 'Large dog park' : UNNAMED_DOG_PARK;
 }
 
 function policyOf(tag: Tag): string {

@@ -5,13 +5,13 @@ import { insertPlace } from '../places/place-queries.ts';
 import { toPlaceColumns } from '../places/place-rows.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { insertPlaceImport, lockImports } from './imported-place-queries.ts';
-import { findKnownPlace, type ImportedPlace } from './known-places.ts';
+import { findKnownPlace, type FileContents, type ImportedPlace } from './known-places.ts';
 
 export type ImportContext = Pick<Context, 'db' | 'clock'>;
 
 interface SaveOptions {
   verified?: boolean;
-  namesInFile: Set<string>;
+  contents: FileContents;
 }
 
 /** Most parks come with no address, and a list of them all called "Dog park" says nothing. */
@@ -24,14 +24,14 @@ function vicinityOf(gazetteer: Gazetteer, point: Point): string {
 export async function savePlaces(
   context: ImportContext,
   places: ImportedPlace[],
-  { verified, namesInFile }: SaveOptions,
+  { verified, contents }: SaveOptions,
 ): Promise<number> {
   const gazetteer = await loadGazetteer();
   return inTransaction(context, async ({ db, clock }) => {
     await lockImports(db);
     let added = 0;
     for (const place of places) {
-      const known = await findKnownPlace(db, place, namesInFile);
+      const known = await findKnownPlace(db, place, contents);
       // An owner added it first, and staff may yet rename or move it.
       if (known?.sourceCredit === null) await insertPlaceImport(db, known.id, place);
       if (known) continue;

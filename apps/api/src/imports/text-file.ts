@@ -1,10 +1,14 @@
+import { isAscii } from 'node:buffer';
 import { createReadStream } from 'node:fs';
-import { Readable, pipeline } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
+import { pipeline, type Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { DecodeStream } from 'encoding-sniffer';
-import { ensureString } from 'ensure-string';
 import { noop } from 'es-toolkit';
+import { detect } from 'jschardet';
+
+/** Excel saves the second. A byte-order mark, as UTF-16 has, overrules both. */
+const ENCODINGS_WITHOUT_A_MARK = ['utf-8', 'windows-1252'];
+const SAMPLE_CHUNKS = 3;
 
 export interface TextFile {
   name: string;
@@ -17,16 +21,15 @@ function bytesOf(name: string): Readable {
   return /\.gz$/i.test(name) ? pipeline(bytes, createGunzip(), noop) : bytes;
 }
 
-/** For a file of any size, in UTF-8 or UTF-16. */
-export function streamedFile(name: string): TextFile {
-  return {
-    name,
-    open: () => pipeline(bytesOf(name), new DecodeStream({ defaultEncoding: 'utf-8' }), noop),
-  };
+/** Plain ASCII says nothing of an encoding, and the first accent may be a million rows down. */
+async function sampleOf(name: string): Promise<Buffer> {
+  const chunks = bytesOf(name).filter((chunk: Buffer) => !isAscii(chunk));
+  return Buffer.concat(await chunks.take(SAMPLE_CHUNKS).toArray());
 }
 
-/** Also reads Excel's Windows-1252, which only the whole of a file tells from UTF-8. */
-export async function wholeFile(name: string): Promise<TextFile> {
-  const text = ensureString(await buffer(bytesOf(name)));
-  return { name, open: () => Readable.from(text) };
+/** Streams a file of any size. */
+export async function textFile(name: string): Promise<TextFile> {
+  const { encoding } = detect(await sampleOf(name), { detectEncodings: ENCODINGS_WITHOUT_A_MARK });
+  const options = { userEncoding: encoding ?? undefined, defaultEncoding: 'utf-8' };
+  return { name, open: () => pipeline(bytesOf(name), new DecodeStream(options), noop) };
 }
