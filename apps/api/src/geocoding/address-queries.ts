@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../platform/database/connection.ts';
 import { isAnyOf } from '../platform/database/expressions.ts';
 import { kmFrom } from '../platform/database/geo.ts';
-import { toSearchQuery } from './search-words.ts';
+import { hasEveryWordOf } from './search-words.ts';
 import { completionsOf, keywordOf, standardWordsOf } from './spellings.ts';
 import type { StreetAddress } from './street-address.ts';
 
@@ -43,7 +43,7 @@ export function selectPlaceAddresses(
     .selectFrom('places')
     .select(['address', 'lat', 'lng'])
     .where('listed', '=', true)
-    .where(sql<boolean>`address_words @@ ${toSearchQuery(`${number} ${keyword}`)}`)
+    .where(hasEveryWordOf(`${number} ${keyword}`))
     .where('address', 'ilike', `${number} %`)
     .orderBy(kmFromNearestOf(near))
     .limit(MAX_CANDIDATES)

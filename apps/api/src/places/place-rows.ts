@@ -1,7 +1,7 @@
 import { searchableName, type Amenity, type Place, type PlaceFields } from '@wagabout/contract';
 import type { Insertable } from 'kysely';
 import type { Gazetteer } from '../geocoding/gazetteer.ts';
-import { toSearchWords } from '../geocoding/search-words.ts';
+import { toWordStarts } from '../geocoding/search-words.ts';
 import { spellOut, townAround } from '../geocoding/towns.ts';
 import type { Places } from '../platform/database/tables.ts';
 import type { PlaceRow } from './place-queries.ts';
@@ -22,6 +22,7 @@ export function toPlaceColumns(
 ): Omit<Insertable<Places>, 'createdAt'> {
   // A search by city also finds the places whose address leaves the city out.
   const town = townAround(gazetteer, point);
+  const fullAddress = town ? `${address} ${spellOut(gazetteer, town.name, town.state)}` : address;
   return {
     name,
     category,
@@ -29,9 +30,6 @@ export function toPlaceColumns(
     address,
     policy,
     amenities,
-    nameWords: toSearchWords(searchableName({ name, category, amenities })),
-    addressWords: toSearchWords(
-      town ? `${address} ${spellOut(gazetteer, town.name, town.state)}` : address,
-    ),
+    wordStarts: toWordStarts(`${searchableName({ name, category, amenities })} ${fullAddress}`),
   };
 }

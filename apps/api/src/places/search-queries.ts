@@ -1,6 +1,6 @@
 import { searchTerms, type Bounds, type PlaceFilters, type Point } from '@wagabout/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { toSearchQuery } from '../geocoding/search-words.ts';
+import { hasEveryWordOf } from '../geocoding/search-words.ts';
 import type { Database } from '../platform/database/connection.ts';
 import { isAnyOf } from '../platform/database/expressions.ts';
 import { isInBounds, isWithinKm, kmFrom } from '../platform/database/geo.ts';
@@ -29,9 +29,7 @@ function matchingPlaces(db: Database, { category, amenity, q }: PlaceFilters): P
     .where((eb) => eb.ref('listed'))
     .$if(category.length > 0, (query) => query.where(isAnyOf('category', category)))
     .where(({ and }) => and(hasEachAmenity))
-    .$if(terms !== '', (query) =>
-      query.where(sql<boolean>`(name_words || address_words) @@ ${toSearchQuery(terms)}`),
-    );
+    .$if(terms !== '', (query) => query.where(hasEveryWordOf(terms)));
 }
 
 function placesInBox(db: Database, filters: PlaceFilters, box: Bounds): PlacesQuery {

@@ -107,6 +107,15 @@ test.each(['joes cafe', 'CAF', '86 Rainey Street', 'rainey stre', 'Austin, Texas
   },
 );
 
+test('finds a place by a word of 27 letters', async () => {
+  const owner = await newOwner();
+  const place = await newPlace(owner, { name: 'Lake Chargoggagoggmanchauggagogg' });
+
+  const found = await nearestPlaces(owner, { q: 'chargoggagoggmanchauggagogg' });
+
+  expect(names(found)).toEqual([place.name]);
+});
+
 test.each([
   ['dog parks', 'Genesee'],
   ['Dog-friendly hotels in Austin', 'Hound & Hare'],

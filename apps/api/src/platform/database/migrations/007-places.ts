@@ -18,9 +18,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       amenities text[] not null default '{}' check (amenities <@ array[
         'water_bowls', 'treats', 'indoor_allowed', 'patio', 'off_leash_area', 'fenced', 'waste_bags'
       ]),
-      -- The name and kind in standard spelling, and likewise the address with its town.
-      name_words tsvector not null default '',
-      address_words tsvector not null default '',
+      -- Every start of each word in the name, kind, address and town, in standard spelling.
+      word_starts tsvector not null default '',
       status place_status not null default 'pending',
       open_flags integer not null default 0,
       listed boolean not null generated always as (status <> 'removed' and open_flags < 3) stored,
@@ -31,8 +30,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) not null
     );
     create index places_on_map on places (lat, lng) include (listed, category, amenities, id);
-    create index places_words on places using gin ((name_words || address_words));
-    create index places_address_words on places using gin (address_words);
+    create index places_words on places using gin (word_starts);
     create index places_author on places (added_by) where added_by is not null;
     create index places_pending on places ((source_credit is not null), created_at, id)
       where status = 'pending';
