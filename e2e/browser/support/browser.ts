@@ -31,7 +31,8 @@ const named = (page, name) =>
 /** The preview in a window of a phone's size, with a phone's safe areas. It allows what it is asked. */
 export async function openPreview(browser, url, look = {}) {
   const page = await browser.newPage({ timezoneId: 'America/Chicago' });
-  page.on('dialog', (dialog) => dialog.accept());
+  // A real dialog swallows a tap that lands while it is open, and may open as the browser closes.
+  await page.addInitScript('window.confirm = () => true');
   const devTools = await page.context().newCDPSession(page);
 
   async function become({ width = 390, colorScheme = 'light' }) {
