@@ -1,5 +1,5 @@
 import '@rnmapbox/maps/setup-jest';
-import { render, screen } from '@testing-library/react-native';
+import { configure, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { AppRegistry } from 'react-native';
 import appConfig from './app.config';
@@ -13,6 +13,9 @@ jest.mock('expo-constants', () => ({
 
 // The presets lack its Android modules. Nothing calls it before Sign-in.
 jest.mock('expo-notifications', () => ({}));
+
+// The default is one second, which a busy machine can take to boot the app.
+configure({ asyncUtilTimeout: 40_000 });
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 

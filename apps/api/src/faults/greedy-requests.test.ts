@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { signIn } from '../testing/owners.ts';
+import { startProcess } from '../testing/processes.ts';
 import { serverForTests } from '../testing/server.ts';
 import { beginRequest } from '../testing/unfinished-request.ts';
 
@@ -20,7 +21,9 @@ test('a caller with no session is refused without waiting for the body', async (
 });
 
 test('a request whose body stalls is hung up on', async () => {
-  const { outcome } = await beginRequest(`${server.url}/auth/session`, { start: '{' });
+  const { url } = await startProcess(server);
+
+  const { outcome } = await beginRequest(`${url}/auth/session`, { start: '{' });
 
   expect(await outcome).toBe('closed');
 });

@@ -2,13 +2,24 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildApp } from '../app.ts';
+import { loadGazetteer } from '../geocoding/gazetteer.ts';
+import { connect } from '../platform/database/connection.ts';
 import { migrate } from '../platform/database/migrate.ts';
 import { createDependencies } from '../platform/dependencies.ts';
 import { serverSettingsSchema } from '../platform/settings.ts';
 import { addControlRoutes } from './control-routes.ts';
 import { createScratchDatabase } from './databases.ts';
 
-/** The real app on a database of its own. An ID token is taken as the provider's subject. */
+function connectPatiently(url) {
+  const connection = connect(url);
+  connection.pool.options.connectionTimeoutMillis = 0;
+  return connection;
+}
+
+/**
+ * The real app on a database of its own. An ID token is taken as the provider's subject. Its requests
+ * have no time limits, which a busy machine would trip: test those on `startProcess`.
+ */
 export async function startTestServer({ settings: extraSettings = {}, ...replacements } = {}) {
   const database = await createScratchDatabase();
   const settings = serverSettingsSchema.parse({
@@ -22,11 +33,13 @@ export async function startTestServer({ settings: extraSettings = {}, ...replace
   });
   const context = {
     ...createDependencies(settings),
+    ...connectPatiently(database.url),
     verifyIdToken: async (idToken) => idToken,
     ...replacements,
   };
-  await migrate(context);
+  await Promise.all([migrate(context), loadGazetteer()]);
   const app = await buildApp(context);
+  Object.assign(app.server, { timeout: 0, keepAliveTimeout: 0 });
   addControlRoutes(app, context);
 
   return {
