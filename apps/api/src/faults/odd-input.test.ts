@@ -33,12 +33,16 @@ beforeEach(async () => {
   staff = await newStaff();
   the = accessRecords({ staff, partner: await newPartner() });
   // Records for lists to hold, and for a field to name.
-  await Promise.all([the.chat(), the.event(), the.place(), the.report()]);
+  for (const record of [the.chat, the.event, the.place, the.report]) await record();
 });
 
+/** Oldest first, so that one seed picks the same records in every run. */
 async function realIds() {
   const tables = ['users', 'dogs', 'conversations', 'events', 'places', 'reports'];
-  const selects = [...tables.map((table) => `select id from ${table}`), 'select key from photos'];
+  const selects = [
+    ...tables.map((table) => `select id from ${table}`),
+    'select key from photos',
+  ].map((select) => `(${select} order by created_at)`);
   const { rows } = await server.context.pool.query(selects.join(' union all '));
   return rows.map(({ id }) => id);
 }

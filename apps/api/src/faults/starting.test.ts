@@ -12,13 +12,21 @@ const server = serverForTests();
 
 const startTwo = (env) => Promise.all([startProcess(server, env), startProcess(server, env)]);
 
+async function countWaitingIn({ url }) {
+  const { rowCount } = await server.context.pool.query(
+    "select from pg_stat_activity where datname = $1 and wait_event_type = 'Lock'",
+    [new URL(url).pathname.slice(1)],
+  );
+  return rowCount;
+}
+
 test('two servers that reach an empty database at the same moment both come up', async () => {
   const empty = await createScratchDatabase();
   onTestFinished(empty.drop);
   const gate = await hold(server, 'create table kysely_migration ()', empty.url);
 
   const starting = startTwo({ DATABASE_URL: empty.url });
-  await gate.untilWaitedFor(2);
+  await until(async () => (await countWaitingIn(empty)) >= 2);
   await gate.query('rollback');
 
   for (const started of await starting) {
@@ -30,7 +38,7 @@ test('two servers make up a daily job that fell due while none ran, once between
   const { pool } = server.context;
   await pool.query(`
     insert into graphile_worker._private_known_crontabs (identifier, known_since)
-    values ('collect-news', now() - interval '3 days')
+    values ('collect-news', '2020-03-01')
     on conflict (identifier) do update set known_since = excluded.known_since, last_execution = null
   `);
   const gate = await hold(server, 'lock graphile_worker._private_known_crontabs');
@@ -41,7 +49,8 @@ test('two servers make up a daily job that fell due while none ran, once between
   }
 
   await whileServing([feed], async (feeds) => {
-    const both = await startTwo({ NEWS_FEEDS: feeds });
+    // On a running clock, the next day's run could fall due during the test.
+    const both = await startTwo({ NEWS_FEEDS: feeds, CLOCK_STOPPED_AT: '2020-03-04T12:00:30Z' });
     await gate.untilWaitedFor(2);
     await gate.release();
     await until(() => downloads > 0);

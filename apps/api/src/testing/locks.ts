@@ -2,6 +2,24 @@ import pg from 'pg';
 import { onTestFinished } from 'vitest';
 import { until } from './until.ts';
 
+/** Directly or down a line. Any other wait, such as a commit's turn to notify, is not ours. */
+const WAITING_BEHIND = `
+  with recursive line (pid) as (
+    select $1::int
+    union
+    select waiter.pid from line, pg_stat_activity as waiter
+    where waiter.wait_event_type = 'Lock' and line.pid = any(pg_blocking_pids(waiter.pid))
+  )
+  select pid from line where pid <> $1
+`;
+
+const STILL_CONNECTED = 'select pid from pg_stat_activity where pid = any($1)';
+
+async function pidsFrom(database, query, ...values) {
+  const { rows } = await database.query(query, values);
+  return rows.map(({ pid }) => pid);
+}
+
 /** Holds work midway: runs the statement in a transaction, and keeps its locks until released. */
 export async function hold(
   { context: { pool, settings } },
@@ -11,15 +29,10 @@ export async function hold(
   const client = new pg.Client(url);
   await client.connect();
   onTestFinished(() => client.end());
+  const [holder] = await pidsFrom(client, 'select pg_backend_pid() as pid');
   await client.query(`begin; ${statement}`);
 
-  async function backendsWhere(condition, value) {
-    const { rows } = await pool.query(`select pid from pg_stat_activity where ${condition}`, [
-      value,
-    ]);
-    return rows.map(({ pid }) => pid);
-  }
-  const waiters = () => backendsWhere("datname = $1 and wait_event_type = 'Lock'", client.database);
+  const waiters = () => pidsFrom(pool, WAITING_BEHIND, holder);
   const release = () => client.query('commit');
 
   return {
@@ -30,7 +43,7 @@ export async function hold(
     async releaseToTheDead() {
       const dead = await waiters();
       await release();
-      await until(async () => (await backendsWhere('pid = any($1)', dead)).length === 0);
+      await until(async () => (await pidsFrom(pool, STILL_CONNECTED, dead)).length === 0);
     },
   };
 }

@@ -4,6 +4,16 @@ import { noop } from 'es-toolkit';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
 
+/** One idle connection keeps the system from giving the port away while the server is closed. */
+async function listenOnKeptPort() {
+  const server = createServer();
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const keeper = connect(server.address().port, '127.0.0.1');
+  onTestFinished(() => keeper.destroy());
+  await once(server, 'connection');
+  return server;
+}
+
 /** A way to the database through loopback, which a test can break. It lasts until the test ends. */
 export async function startRelay(databaseUrl) {
   const { host, port } = new pg.Client(databaseUrl);
@@ -11,14 +21,14 @@ export async function startRelay(databaseUrl) {
   const sockets = [];
   let isSilent = false;
 
-  const relay = createServer((caller) => {
+  const relay = await listenOnKeptPort();
+  relay.on('connection', (caller) => {
     sockets.push(caller.on('error', noop));
     if (isSilent) return;
     const onward = connect(database).on('error', noop);
     sockets.push(onward);
     caller.pipe(onward).pipe(caller);
   });
-  await once(relay.listen(0, '127.0.0.1'), 'listening');
   const url = new URL(databaseUrl);
   url.host = `127.0.0.1:${relay.address().port}`;
   url.searchParams.delete('host');
