@@ -15,6 +15,16 @@ const MAX_BODY_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 const STALLED_CONNECTION_MS = 20_000;
 
+/** Many clients say on every call that the body is JSON, and Fastify would refuse an empty one. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+}
+
 export async function buildApp(dependencies: Dependencies): Promise<FastifyInstance> {
   const app: FastifyInstance = Fastify({
     loggerInstance: dependencies.log,
@@ -34,6 +44,7 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
   app.addHook('onSend', async (_request, reply) => {
     if (!app.server.listening) reply.header('connection', 'close');
   });
+  acceptEmptyJson(app);
   await app.register(multipart, { limits: { files: 1, fields: 5, fileSize: PHOTO_LIMITS.bytes } });
 
   const host = { app, context: dependencies, authenticate };

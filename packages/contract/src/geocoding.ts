@@ -13,7 +13,7 @@ const geocodeResultSchema = z.object({
 export type GeocodeResult = z.infer<typeof geocodeResultSchema>;
 
 const geocodeQuerySchema = z.object({
-  q: line(200),
+  q: line(200).default(''),
   /** `towns` leaves street addresses out, for choosing a home city. */
   scope: z.enum(['all', 'towns']).default('all'),
 });

@@ -1,4 +1,5 @@
 import type { Endpoint } from '@wagabout/contract';
+import { omitBy } from 'es-toolkit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
 import { parseOrRefuse } from '../errors.ts';
@@ -9,9 +10,11 @@ import type { Host } from './host.ts';
 import type { FileReply, Route } from './route.ts';
 
 function parseRequest(endpoint: Endpoint, request: FastifyRequest): Record<string, unknown> {
+  // An empty value, as in `?radiusKm=`, would otherwise be read as zero.
+  const query = omitBy(request.query as Record<string, unknown>, (value) => value === '');
   return {
     params: endpoint.params && parseOrRefuse(endpoint.params, request.params, 'params'),
-    query: endpoint.query && parseOrRefuse(endpoint.query, request.query, 'query'),
+    query: endpoint.query && parseOrRefuse(endpoint.query, query, 'query'),
     body: endpoint.body && parseOrRefuse(endpoint.body, request.body ?? {}, 'body'),
   };
 }
