@@ -20,17 +20,25 @@ export function rankTowns(matches: TownMatch[], origin: Point | null): Town[] {
   return uniq(orderBy(matches, [pull], ['desc']).map(({ town }) => town));
 }
 
-/** The town that a point most likely belongs to. A larger town reaches farther. */
-export function townAround({ towns }: Gazetteer, point: Point): Town | undefined {
-  const close = towns.filter(
-    (town) =>
-      Math.abs(town.lat - point.lat) < TOWN_REACH_DEGREES &&
-      Math.abs(town.lng - point.lng) < TOWN_REACH_DEGREES,
+function isInReach(locality: Locality, point: Point): boolean {
+  return (
+    Math.abs(locality.lat - point.lat) < TOWN_REACH_DEGREES &&
+    Math.abs(locality.lng - point.lng) < TOWN_REACH_DEGREES
   );
+}
+
+/** A larger town reaches farther. It may be a neighborhood, or lie across a river. */
+export function nearestTown({ towns }: Gazetteer, point: Point): Town | undefined {
   return minBy(
-    close,
+    towns.filter((town) => isInReach(town, point)),
     (town) => distanceKm(point, town) / Math.cbrt(town.population + HAMLET_POPULATION),
   );
+}
+
+/** The town that a point most likely belongs to: that of the nearest ZIP code, where there is one. */
+export function townAround(gazetteer: Gazetteer, point: Point): Locality | undefined {
+  const close = [...gazetteer.postcodes.values()].filter((middle) => isInReach(middle, point));
+  return minBy(close, (middle) => distanceKm(point, middle)) ?? nearestTown(gazetteer, point);
 }
 
 export function toTownResult({ name, state, lat, lng }: Locality): GeocodeResult {

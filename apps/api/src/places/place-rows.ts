@@ -1,8 +1,9 @@
 import { searchableName, type Amenity, type Place, type PlaceFields } from '@wagabout/contract';
+import { compact } from 'es-toolkit';
 import type { Insertable } from 'kysely';
 import type { Gazetteer } from '../geocoding/gazetteer.ts';
 import { toWordStarts } from '../geocoding/search-words.ts';
-import { spellOut, townAround } from '../geocoding/towns.ts';
+import { nearestTown, spellOut, townAround } from '../geocoding/towns.ts';
 import type { Places } from '../platform/database/tables.ts';
 import type { PlaceRow } from './place-queries.ts';
 
@@ -21,8 +22,8 @@ export function toPlaceColumns(
   { name, category, point, address = '', policy, amenities }: PlaceFields,
 ): Omit<Insertable<Places>, 'createdAt'> {
   // A search by city also finds the places whose address leaves the city out.
-  const town = townAround(gazetteer, point);
-  const fullAddress = town ? `${address} ${spellOut(gazetteer, town.name, town.state)}` : address;
+  const towns = compact([townAround(gazetteer, point), nearestTown(gazetteer, point)]);
+  const townWords = towns.map((town) => spellOut(gazetteer, town.name, town.state));
   return {
     name,
     category,
@@ -30,6 +31,8 @@ export function toPlaceColumns(
     address,
     policy,
     amenities,
-    wordStarts: toWordStarts(`${searchableName({ name, category, amenities })} ${fullAddress}`),
+    wordStarts: toWordStarts(
+      [searchableName({ name, category, amenities }), address, ...townWords].join(' '),
+    ),
   };
 }

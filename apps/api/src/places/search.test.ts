@@ -107,6 +107,19 @@ test.each(['joes cafe', 'CAF', '86 Rainey Street', 'rainey stre', 'Austin, Texas
   },
 );
 
+test.each([
+  ['Seattle', { lat: 47.685, lng: -122.253 }],
+  ['Staten Island', { lat: 40.5, lng: -74.25 }],
+  ['Brooklyn', { lat: 40.697, lng: -73.996 }],
+  ['Washington Heights', { lat: 40.847, lng: -73.941 }],
+  ['San Juan', { lat: 18.466, lng: -66.11 }],
+])('finds a place in %s whose address names no town', async (q, point) => {
+  const owner = await newOwner();
+  const place = await newPlace(owner, { address: '', point });
+
+  expect(names(await nearestPlaces(owner, { q }))).toEqual([place.name]);
+});
+
 test('finds a place by a word of 27 letters', async () => {
   const owner = await newOwner();
   const place = await newPlace(owner, { name: 'Lake Chargoggagoggmanchauggagogg' });
@@ -118,6 +131,7 @@ test('finds a place by a word of 27 letters', async () => {
 
 test.each([
   ['dog parks', 'Genesee'],
+  ['dog runs', 'Genesee'],
   ['Dog-friendly hotels in Austin', 'Hound & Hare'],
   ['hotels near me', 'Hound & Hare'],
   ['the hound and hare', 'Hound & Hare'],
