@@ -60,7 +60,7 @@ test('a flag from a chat says that its messages go along', async () => {
 
   await tapThrough('More actions', 'Report');
 
-  expect(await shown(/^The last 20 messages of this chat/)).toBeOnTheScreen();
+  expect(await shown(/^The last 20 messages of your chat/)).toBeOnTheScreen();
 });
 
 test('past a rate limit, the form says when to try again and keeps the note', async () => {

@@ -30,6 +30,12 @@ const flagSchema = z.object({
 });
 export type Flag = z.infer<typeof flagSchema>;
 
+const blockedOwnerSchema = ownerCardSchema.extend({
+  /** The caller's chat with them, to send with a flag. Null unless it has messages. */
+  conversationId: idSchema.nullable(),
+});
+export type BlockedOwner = z.infer<typeof blockedOwnerSchema>;
+
 const userIdParamsSchema = z.object({ userId: idSchema });
 
 export const safetyEndpoints = {
@@ -39,7 +45,7 @@ export const safetyEndpoints = {
     path: '/me/blocks',
     access: 'owner',
     query: pageQuerySchema,
-    response: pageOf(ownerCardSchema),
+    response: pageOf(blockedOwnerSchema),
   },
   block: {
     summary: 'Hides the caller and this owner from each other. The owner is not told.',

@@ -50,10 +50,19 @@ export function selectBlocks(
   db: Database,
   blockerId: string,
   cursor: string | undefined,
-): Promise<{ owner: OwnerCard; createdAt: Date }[]> {
+): Promise<{ owner: OwnerCard; conversationId: string | null; createdAt: Date }[]> {
   const blocks = db
     .selectFrom('blocks')
     .select([ownerCardOf('blocks.blockedId').$notNull().as('owner'), 'createdAt'])
+    .select((eb) =>
+      eb
+        .selectFrom('conversationMembers')
+        .select('conversationId')
+        .where('userId', '=', blockerId)
+        .whereRef('otherUserId', '=', 'blocks.blockedId')
+        .where('lastMessageAt', 'is not', null)
+        .as('conversationId'),
+    )
     .where('blockerId', '=', blockerId);
   return newestFirst(blocks, ['createdAt', 'blockedId'], cursor).execute();
 }

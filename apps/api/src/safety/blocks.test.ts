@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { newChat, newMessage } from '../testing/chat.ts';
 import { allItems } from '../testing/client.ts';
 import { finishJobs } from '../testing/controls.ts';
 import { activityOf } from '../testing/notifications.ts';
@@ -21,6 +22,16 @@ test('lists a blocked owner once, and only to the blocker', async () => {
 
   expect(await blockedBy(sam)).toMatchObject([{ id: priya.id, displayName: 'Priya' }]);
   expect(await blockedBy(priya)).toEqual([]);
+});
+
+test('names the blocker’s own chat with a blocked owner, and nobody else’s', async () => {
+  const [{ sam, priya, chat }, stranger] = [await newChat(), await newOwner()];
+  await newMessage(priya, chat, 'Hi!');
+
+  await Promise.all([block(sam, priya), block(stranger, priya)]);
+
+  expect(await blockedBy(sam)).toMatchObject([{ conversationId: chat.id }]);
+  expect(await blockedBy(stranger)).toMatchObject([{ conversationId: null }]);
 });
 
 test('pages through many blocks without losing any', async () => {

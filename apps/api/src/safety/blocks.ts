@@ -1,4 +1,4 @@
-import type { OwnerCard, Page, PageQuery } from '@wagabout/contract';
+import type { BlockedOwner, Page, PageQuery } from '@wagabout/contract';
 import { selectAccount } from '../accounts/account-queries.ts';
 import { ownerNotFound } from '../accounts/accounts.ts';
 import { separateInEvents } from '../events/removals/departures.ts';
@@ -12,10 +12,10 @@ export async function listBlockedOwners(
   { db }: Context,
   viewer: Viewer,
   { cursor }: PageQuery,
-): Promise<Page<OwnerCard>> {
+): Promise<Page<BlockedOwner>> {
   return toPage(
     await selectBlocks(db, viewer.id, cursor),
-    ({ owner }) => owner,
+    ({ owner, conversationId }) => ({ ...owner, conversationId }),
     ({ owner, createdAt }) => [createdAt, owner.id],
   );
 }

@@ -1,23 +1,34 @@
-import { safetyEndpoints, type OwnerCard } from '@wagabout/contract';
+import { safetyEndpoints, type BlockedOwner } from '@wagabout/contract';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useSession } from '@/hooks/app/use-session';
+import { useStack } from '@/hooks/app/use-stack';
 import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
 import { useWrite } from '@/hooks/server/use-write';
 
 interface BlockedOwners {
-  owners: PagedRead<OwnerCard>;
-  unblock(owner: OwnerCard): Promise<void>;
+  owners: PagedRead<BlockedOwner>;
+  report(owner: BlockedOwner): void;
+  unblock(owner: BlockedOwner): Promise<void>;
 }
 
 export function useBlockedOwners(): BlockedOwners {
   const { t } = useTranslation();
+  const stack = useStack();
   const { queryClient } = useSession();
   const { confirm } = useOverlays();
   const owners = usePagedRead(safetyEndpoints.blocked, { query: {} });
   const unblockOwner = useWrite(safetyEndpoints.unblock);
 
-  async function unblock({ id: userId, displayName: name }: OwnerCard): Promise<void> {
+  function report({ id, conversationId }: BlockedOwner): void {
+    stack.navigate('FlagEditor', {
+      targetType: 'user',
+      targetId: id,
+      conversationId: conversationId ?? undefined,
+    });
+  }
+
+  async function unblock({ id: userId, displayName: name }: BlockedOwner): Promise<void> {
     const confirmed = await confirm({
       title: t('safety.unblock.title', { name }),
       message: t('safety.unblock.message'),
@@ -28,5 +39,5 @@ export function useBlockedOwners(): BlockedOwners {
     void queryClient.invalidateQueries();
   }
 
-  return { owners, unblock };
+  return { owners, report, unblock };
 }

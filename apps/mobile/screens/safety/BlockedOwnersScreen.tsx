@@ -1,37 +1,49 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/photos/Avatar';
 import { BlankSlate } from '@/components/ui/BlankSlate';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { TextButton } from '@/components/ui/TextButton';
 import { TopBar } from '@/components/ui/TopBar';
 import { useBlockedOwners } from '@/hooks/safety/use-blocked-owners';
+import { space } from '@/theme/tokens';
 
 export function BlockedOwnersScreen(): ReactNode {
   const { t } = useTranslation();
-  const { owners, unblock } = useBlockedOwners();
+  const { owners, report, unblock } = useBlockedOwners();
 
   return (
     <Screen>
       <TopBar title={t('safety.blocked.title')} />
       <PagedList
         read={owners}
+        hasOwnCard={() => true}
         renderItem={(owner) => (
-          <Row
-            leading={<Avatar photoKey={owner.dog?.photoKey} />}
-            title={owner.displayName}
-            strong
-            detail={owner.dog?.name}
-            trailing={
-              <TextButton
-                key={owner.id}
-                label={t('safety.unblock.action')}
-                onPress={() => unblock(owner)}
-              />
-            }
-          />
+          <>
+            <Row
+              leading={<Avatar photoKey={owner.dog?.photoKey} />}
+              title={owner.displayName}
+              strong
+              detail={owner.dog?.name}
+            />
+            <View key={owner.id} style={styles.actions}>
+              <ButtonRow>
+                <Button
+                  label={t('safety.menu.report')}
+                  variant="secondary"
+                  onPress={() => report(owner)}
+                />
+                <Button
+                  label={t('safety.unblock.action')}
+                  variant="secondary"
+                  onPress={() => unblock(owner)}
+                />
+              </ButtonRow>
+            </View>
+          </>
         )}
         empty={
           <BlankSlate
@@ -44,3 +56,7 @@ export function BlockedOwnersScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

@@ -45,7 +45,7 @@ export const safety = {
     noteRequired: 'Tell us what’s wrong.',
     isPrivate: 'Only moderators see your report: our team and our charity partners.',
     sharesMessages:
-      'The last {{count}} messages of this chat go with your report. Only our own team can read them.',
+      'The last {{count}} messages of your chat go with your report. Only our own team can read them.',
     send: 'Send report',
     sent: 'Thanks. Our team will take a look.',
   },
