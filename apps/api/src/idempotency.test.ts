@@ -66,11 +66,11 @@ test('a malformed key is refused by name', async () => {
   expect((await save()).body.fields).toHaveProperty('idempotency-key');
 });
 
-test('a key is forgotten after a day', async () => {
+test('a key is forgotten after a week', async () => {
   const { save } = await ownerAtTheDogEditor();
   await save();
 
-  await setServerTime(addDays(Date.now(), 2));
+  await setServerTime(addDays(Date.now(), 8));
   await runJob('delete-old-receipts');
 
   expect((await save({ name: 'Salt' })).status).toBe(201);

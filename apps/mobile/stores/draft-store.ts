@@ -3,8 +3,14 @@ import { createStore, type Mutate, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Session } from '@/lib/session';
 
-/** Each unfinished form's changes, under its draft's name. */
-type Drafts = Record<string, FieldValues | undefined>;
+export interface Draft {
+  values: FieldValues;
+  /** The idempotency key under which the form was sent, and when that first was. */
+  sent?: { key: string; at: number };
+}
+
+/** Each unfinished form, under its draft's name. */
+type Drafts = Record<string, Draft | undefined>;
 
 type DraftStore = Mutate<StoreApi<Drafts>, [['zustand/persist', unknown]]>;
 

@@ -25,8 +25,8 @@ export function useDogEditor(dog: Dog | undefined, onSaved?: () => void): DogEdi
     schema: dogFieldsSchema,
     defaults: dog ?? NEW_DOG,
     draftName: `dog:${dog?.id ?? (isOnboarding ? 'first' : 'new')}`,
-    save: (body, changes) =>
-      dog ? updateDog({ params: { id: dog.id }, body: changes }) : createDog({ body }),
+    save: (body, { changes, claimKey }) =>
+      dog ? updateDog({ params: { id: dog.id }, body: changes }) : createDog({ body }, claimKey),
     onSaved,
   });
 

@@ -13,6 +13,6 @@ export function useAnnouncementEditor(eventId: string): Editor<Pick<Announcement
     schema: announcementFieldsSchema,
     defaults: { text: '' },
     draftName: `announcement:${eventId}`,
-    save: (body) => announce({ params: { id: eventId }, body }),
+    save: (body, { claimKey }) => announce({ params: { id: eventId }, body }, claimKey),
   });
 }

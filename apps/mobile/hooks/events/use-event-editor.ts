@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useAccount } from '@/hooks/account/use-account';
 import { useStack } from '@/hooks/app/use-stack';
 import { useEditor, type Editor } from '@/hooks/forms/use-editor';
-import { useWrite } from '@/hooks/server/use-write';
+import { useWrite, type ClaimKey } from '@/hooks/server/use-write';
 import { messageOf } from '@/lib/api/api-error';
 import { EVENT_READS } from '@/lib/cache/outdated-reads';
 import { endAfterMove, type EventDraft } from '@/lib/events/event-draft';
@@ -39,16 +39,18 @@ export function useEventEditor(params: EventEditorParams): EventEditor {
   const update = useWrite(eventEndpoints.update, EVENT_READS);
   const hostAgain = useWrite(eventEndpoints.hostAgain, EVENT_READS);
 
-  function send(body: EventFields): Promise<Event> {
+  function send(body: EventFields, claimKey: ClaimKey): Promise<Event> {
     if (event) return update({ params: { id: event.id }, body: changesTo(event, body) });
-    return copyOf ? hostAgain({ params: { id: copyOf.id }, body }) : create({ body });
+    return copyOf
+      ? hostAgain({ params: { id: copyOf.id }, body }, claimKey)
+      : create({ body }, claimKey);
   }
 
   const editor = useEditor({
     schema: eventDraftSchema(account.timeZone, event),
     defaults: useFirstDraft(params),
     draftName: draftNameOf(params),
-    save: (fields) => send(fields).catch(rethrowForEditor),
+    save: (fields, { claimKey }) => send(fields, claimKey).catch(rethrowForEditor),
     onSaved(saved) {
       keepEvent(saved);
       if (event) stack.goBack();

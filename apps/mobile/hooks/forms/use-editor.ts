@@ -7,18 +7,25 @@ import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import { useStack } from '@/hooks/app/use-stack';
+import type { ClaimKey } from '@/hooks/server/use-write';
 import { ApiError, messageOf } from '@/lib/api/api-error';
 import { changedFields } from '@/lib/changed-fields';
 import { useDiscardGuard } from './use-discard-guard';
 import { useFormDraft } from './use-form-draft';
+
+interface Saving<Parsed> {
+  /** An edit sends only these, so that it undoes nobody else's. */
+  changes: Partial<Parsed>;
+  /** A create hands this to its write. */
+  claimKey: ClaimKey;
+}
 
 interface EditorOptions<Values extends FieldValues, Parsed, Saved> {
   schema: z.ZodType<Parsed, Values>;
   defaults: DefaultValues<NoInfer<Values>>;
   /** Keeps unsaved changes on the phone under this name, in case the app is closed. */
   draftName?: string;
-  /** An edit sends only `changes`, so that it undoes nobody else's. */
-  save(fields: Parsed, changes: Partial<Parsed>): Promise<Saved>;
+  save(fields: Parsed, saving: Saving<Parsed>): Promise<Saved>;
   /** Goes back unless told otherwise. */
   onSaved?(saved: Saved): void;
 }
@@ -26,6 +33,8 @@ interface EditorOptions<Values extends FieldValues, Parsed, Saved> {
 export interface EditorStatus {
   /** Why the last save did not go through. */
   problem: string | null;
+  /** How many saves have been tried to their end. */
+  submitCount: number;
   submit(): Promise<void>;
 }
 
@@ -52,10 +61,10 @@ export function useEditor<Values extends FieldValues, Parsed extends object, Sav
     resolver: zodResolver(schema),
     defaultValues: { ...defaults, ...draft.restored },
   });
-  const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
+  const { isDirty, submitCount, errors } = useFormState({ control: form.control });
   const liftGuard = useDiscardGuard(isDirty || draft.restored !== undefined, draft.drop);
   const [failure, setFailure] = useState<string | null>(null);
-  const hasMarkedFields = isSubmitted && Object.keys(errors).length > 0;
+  const hasMarkedFields = submitCount > 0 && Object.keys(errors).length > 0;
   const problem = failure ?? (hasMarkedFields ? t('common.errors.fields') : null);
 
   const startDraft = useEffectEvent(() => {
@@ -76,8 +85,10 @@ export function useEditor<Values extends FieldValues, Parsed extends object, Sav
 
   function showFailure(error: unknown): void {
     setFailure(messageOf(error));
-    const fields = error instanceof ApiError ? error.fields : {};
-    for (const [name, message] of Object.entries(fields)) {
+    if (!(error instanceof ApiError)) return;
+    // Any other refusal leaves open whether an earlier try went through, so the key stays.
+    if (error.code === 'already_saved') draft.forgetKey();
+    for (const [name, message] of Object.entries(error.fields)) {
       form.setError(name as Path<Values>, { message });
     }
   }
@@ -85,8 +96,12 @@ export function useEditor<Values extends FieldValues, Parsed extends object, Sav
   async function submit(): Promise<void> {
     Keyboard.dismiss();
     setFailure(null);
+    const claimKey: ClaimKey = () => draft.claimKey(form.getValues());
     await form.handleSubmit((fields) =>
-      save(fields, changedFields(asOpened, fields)).then(finish, showFailure),
+      save(fields, { changes: changedFields(asOpened, fields), claimKey }).then(
+        finish,
+        showFailure,
+      ),
     )();
   }
 
@@ -96,5 +111,5 @@ export function useEditor<Values extends FieldValues, Parsed extends object, Sav
     stack.goBack();
   }
 
-  return { form, problem, submit, leave };
+  return { form, problem, submitCount, submit, leave };
 }

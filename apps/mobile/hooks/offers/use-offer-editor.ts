@@ -21,8 +21,10 @@ export function useOfferEditor(offer: Offer | undefined): OfferEditor {
     schema: offerFormSchema,
     defaults: toOfferForm(offer),
     draftName: `offer:${offer?.id ?? 'new'}`,
-    save: (body, changes) =>
-      offer ? updateOffer({ params: { id: offer.id }, body: changes }) : createOffer({ body }),
+    save: (body, { changes, claimKey }) =>
+      offer
+        ? updateOffer({ params: { id: offer.id }, body: changes })
+        : createOffer({ body }, claimKey),
   });
 
   async function remove({ id }: Offer): Promise<void> {

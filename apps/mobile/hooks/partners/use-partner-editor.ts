@@ -21,6 +21,6 @@ export function usePartnerEditor(partner: Partner): Editor<z.input<typeof schema
   return useEditor({
     schema,
     defaults: { ...partner, website: partner.website ?? '' },
-    save: (_fields, changes) => update({ params: { id: partner.id }, body: changes }),
+    save: (_fields, { changes }) => update({ params: { id: partner.id }, body: changes }),
   });
 }

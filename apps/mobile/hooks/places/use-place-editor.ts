@@ -34,8 +34,10 @@ export function usePlaceEditor(place: Place | undefined): PlaceEditor {
     schema: placeFieldsSchema,
     defaults: place ?? NEW_PLACE,
     draftName: `place:${place?.id ?? 'new'}`,
-    save: (body, changes) =>
-      place ? updatePlace({ params: { id: place.id }, body: changes }) : createPlace({ body }),
+    save: (body, { changes, claimKey }) =>
+      place
+        ? updatePlace({ params: { id: place.id }, body: changes })
+        : createPlace({ body }, claimKey),
     onSaved: place ? undefined : showAdded,
   });
   const { duplicate, maySave } = useDuplicateCheck(editor.form.control, place?.id);

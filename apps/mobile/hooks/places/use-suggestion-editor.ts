@@ -15,8 +15,8 @@ export function useSuggestionEditor({ id, policy, amenities }: Place): Editor<Su
     schema: suggestedEditFieldsSchema,
     defaults: { policy, amenities },
     draftName: `suggestion:${id}`,
-    async save(body) {
-      await suggest({ params: { id }, body });
+    async save(body, { claimKey }) {
+      await suggest({ params: { id }, body }, claimKey);
       toast(t('places.suggestion.sent'));
     },
   });

@@ -37,7 +37,7 @@ export function useReportEditor(): ReportEditor {
     schema: reportFormSchema,
     defaults: blankReportForm(here),
     draftName: 'report',
-    save: (body) => postReport({ body }),
+    save: (body, { claimKey }) => postReport({ body }, claimKey),
     onSaved({ id }) {
       stack.replace('ReportDetail', { reportId: id });
       toast(t('reports.editor.posted', { km: ALERT_RADIUS_KM }));

@@ -1,9 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { Endpoint, RequestOf, ResponseOf } from '@wagabout/contract';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useCallback } from 'react';
 import { useSession } from '@/hooks/app/use-session';
-import { isRefusal } from '@/lib/api/api-error';
 import { keyOf } from '@/lib/cache/query-keys';
 
 /** Returns a function that reloads every cached read of the given endpoints. */
@@ -20,25 +18,29 @@ export function useRefresh(): (endpoints: Endpoint[]) => void {
   };
 }
 
+/** Gives the idempotency key of the form that is being saved. */
+export type ClaimKey = () => Promise<string>;
+
+/** A create cannot be called without a key, so that none adds twice after a lost reply. */
+type Write<E extends Endpoint> = (
+  request: RequestOf<E>,
+  ...claimKey: E extends { idempotent: true } ? [ClaimKey] : []
+) => Promise<ResponseOf<E>>;
+
 /** Returns a function that makes the call, then reloads the reads that it outdates. */
-export function useWrite<E extends Endpoint>(
-  endpoint: E,
-  outdates: Endpoint[] = [],
-): (request: RequestOf<E>) => Promise<ResponseOf<E>> {
+export function useWrite<E extends Endpoint>(endpoint: E, outdates: Endpoint[] = []): Write<E> {
   const { api } = useSession();
   const refresh = useRefresh();
-  // Kept until the server answers, so that saving again after a lost reply adds nothing twice.
-  const [idempotencyKey, setIdempotencyKey] = useState(() => randomUUID());
 
   const { mutateAsync } = useMutation({
     meta: { endpoint },
-    mutationFn: (request: RequestOf<E>) =>
-      api.call(endpoint, request, endpoint.idempotent && { idempotencyKey }),
-    onSettled(_answer, error) {
-      if (!error || isRefusal(error)) setIdempotencyKey(randomUUID());
-      // A refusal shows that the screen was behind, and a write with no reply may have landed.
-      refresh(outdates);
-    },
+    mutationFn: async ({ request, claimKey }: { request: RequestOf<E>; claimKey?: ClaimKey }) =>
+      api.call(endpoint, request, { idempotencyKey: await claimKey?.() }),
+    // A refusal shows that the screen was behind, and a write with no reply may have landed.
+    onSettled: () => refresh(outdates),
   });
-  return mutateAsync;
+  return useCallback(
+    (request: RequestOf<E>, claimKey?: ClaimKey) => mutateAsync({ request, claimKey }),
+    [mutateAsync],
+  );
 }

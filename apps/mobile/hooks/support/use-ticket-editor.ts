@@ -9,7 +9,7 @@ export function useTicketEditor(onSent: () => void): Editor<TicketFields> {
     schema: ticketFieldsSchema,
     defaults: { category: 'feedback', message: '' },
     draftName: 'ticket',
-    save: (body) => openTicket({ body }),
+    save: (body, { claimKey }) => openTicket({ body }, claimKey),
     onSaved: onSent,
   });
 }

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { IDEMPOTENCY_HEADER, idSchema } from '@wagabout/contract';
+import { IDEMPOTENCY_HEADER, IDEMPOTENCY_KEY_DAYS, idSchema } from '@wagabout/contract';
 import { subDays } from 'date-fns/subDays';
 import type { FastifyRequest } from 'fastify';
 import { inTransaction, type Context } from '../context.ts';
@@ -38,5 +38,5 @@ export async function answerOnce(
 export const deleteOldReceiptsJob: Job = {
   name: 'delete-old-receipts',
   schedule: '15 * * * *',
-  run: ({ db, clock }) => deleteReceiptsBefore(db, subDays(clock.now(), 1)),
+  run: ({ db, clock }) => deleteReceiptsBefore(db, subDays(clock.now(), IDEMPOTENCY_KEY_DAYS)),
 };
