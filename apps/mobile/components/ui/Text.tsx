@@ -1,12 +1,12 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { Text as NativeText } from 'react-native';
 import { usePalette, type ColorName } from '@/theme/palette';
 import { textStyles, type TextVariant } from '@/theme/tokens';
 
 /** Twice the size, as WCAG asks, and no more, so that a row can still hold its words. */
 export const MAX_TEXT_SCALE = 2;
 
-interface Props extends TextProps {
+interface Props extends ComponentProps<typeof NativeText> {
   variant?: TextVariant;
   color?: ColorName;
   centered?: boolean;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import type { EditorStatus } from '@/hooks/forms/use-editor';
+import { MarksContext, useFirstMark } from '@/hooks/forms/use-first-mark';
 import { size, space } from '@/theme/tokens';
 import { Banner } from '../Banner';
 import { RoundButton } from '../RoundButton';
@@ -23,6 +24,7 @@ export function FormBody({
   roomAboveKeyboard = ROOM_ABOVE_KEYBOARD,
   children,
 }: Props & { roomAboveKeyboard?: number }): ReactNode {
+  const { scrollRef, contentRef, marks, onLayout } = useFirstMark(editor.submitCount);
   return (
     <>
       {editor.problem !== null && (
@@ -31,11 +33,17 @@ export function FormBody({
         </View>
       )}
       <KeyboardAwareScrollView
+        ref={scrollRef}
+        onLayout={onLayout}
         bottomOffset={roomAboveKeyboard}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
       >
-        <Column>{children}</Column>
+        <View ref={contentRef}>
+          <MarksContext value={marks}>
+            <Column>{children}</Column>
+          </MarksContext>
+        </View>
       </KeyboardAwareScrollView>
     </>
   );

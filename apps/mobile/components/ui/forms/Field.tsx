@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useMarkRef } from '@/hooks/forms/use-first-mark';
 import { size, space } from '@/theme/tokens';
 import { Text } from '../Text';
 
@@ -11,9 +12,10 @@ export interface FieldProps<Values extends FieldValues, Parsed> {
 }
 
 export function FieldError({ message }: { message: string | null | undefined }): ReactNode {
+  const markRef = useMarkRef();
   if (!message) return null;
   return (
-    <Text role="alert" variant="caption" color="danger" style={styles.footnote}>
+    <Text ref={markRef} role="alert" variant="caption" color="danger" style={styles.footnote}>
       {message}
     </Text>
   );
