@@ -19,7 +19,7 @@ export function LocationRow(): ReactNode {
       strong
       detail={isDenied ? t('account.location.denied') : t('account.location.whileOpen')}
       value={isAllowed ? t('account.location.allowed') : undefined}
-      trailing={!isAllowed && <TextButton label={action} onPress={turnOn} />}
+      aside={!isAllowed && <TextButton label={action} onPress={turnOn} />}
     />
   );
 }

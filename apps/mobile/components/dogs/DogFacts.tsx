@@ -7,6 +7,7 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/app/use-has-large-text';
 import { formatAge } from '@/lib/dogs/dog-age';
 import { formatKm, joinDetails } from '@/lib/format';
 import { size, space } from '@/theme/tokens';
@@ -15,11 +16,12 @@ import { DogPills } from './DogPills';
 export function DogFacts({ dog, isMatch }: { dog: DogProfile; isMatch: boolean }): ReactNode {
   const { t } = useTranslation();
   const { name, breed, birthDate, sex, bio, owner, distanceKm } = dog;
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <View>
-        <View style={styles.heading}>
-          <Text role="heading" variant="title" style={styles.name}>
+        <View style={hasLargeText ? styles.stacked : styles.heading}>
+          <Text role="heading" variant="title" style={!hasLargeText && styles.name}>
             {name}
           </Text>
           {distanceKm !== null && (
@@ -46,5 +48,6 @@ export function DogFacts({ dog, isMatch }: { dog: DogProfile; isMatch: boolean }
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stacked: { alignItems: 'flex-start' },
   name: { flex: 1 },
 });

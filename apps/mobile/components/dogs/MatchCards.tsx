@@ -11,6 +11,9 @@ import { formatKm, joinDetails } from '@/lib/format';
 import { usePalette } from '@/theme/palette';
 import { radius, space } from '@/theme/tokens';
 
+/** A card is a third of the screen wide, whatever the size of its text. */
+const MAX_CARD_TEXT_SCALE = 1.3;
+
 interface Props {
   dogs: DogProfile[];
   onOpen(dog: DogProfile): void;
@@ -36,10 +39,10 @@ function MatchCard({ dog, onPress }: { dog: DogProfile; onPress(): void }): Reac
         </View>
       )}
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={MAX_CARD_TEXT_SCALE}>
           {dog.name}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_CARD_TEXT_SCALE}>
           {distance}
         </Text>
       </View>

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useCopy } from '@/hooks/app/use-copy';
+import { useHasLargeText } from '@/hooks/app/use-has-large-text';
 import { useServices } from '@/hooks/app/use-services';
 import { formatDate, formatTimeOfDay, joinDetails } from '@/lib/format';
 import { usePalette } from '@/theme/palette';
@@ -16,6 +17,7 @@ import { radius, size, space } from '@/theme/tokens';
 function CopyableCode({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
   const copy = useCopy();
+  const hasLargeText = useHasLargeText();
   const { brandSoft: backgroundColor, brand: borderColor } = usePalette();
 
   return (
@@ -28,9 +30,11 @@ function CopyableCode({ code }: { code: string }): ReactNode {
         {code}
       </Text>
       <Icon name="copy-outline" color="brand" size={18} />
-      <Text variant="secondaryStrong" color="brand">
-        {t('common.copy')}
-      </Text>
+      {!hasLargeText && (
+        <Text variant="secondaryStrong" color="brand">
+          {t('common.copy')}
+        </Text>
+      )}
     </Tappable>
   );
 }
@@ -72,5 +76,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderStyle: 'dashed',
   },
-  code: { flex: 1, letterSpacing: 1 },
+  code: { flex: 1, minWidth: 0, letterSpacing: 1 },
 });

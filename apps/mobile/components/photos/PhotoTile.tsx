@@ -10,9 +10,18 @@ import { Text } from '@/components/ui/Text';
 import { useOverlays } from '@/hooks/app/use-overlays';
 import type { PhotoSlot, PhotoSlots } from '@/hooks/photos/use-photo-slots';
 import type { MenuAction } from '@/stores/overlay-store';
-import { usePalette } from '@/theme/palette';
+import { usePalette, type ColorName } from '@/theme/palette';
 import { radius, size, space } from '@/theme/tokens';
 import { Photo } from './Photo';
+
+/** A tile does not grow with its words. */
+function Caption({ text, color }: { text: string; color: ColorName }): ReactNode {
+  return (
+    <Text variant="captionStrong" color={color} centered maxFontSizeMultiplier={1.3}>
+      {text}
+    </Text>
+  );
+}
 
 interface Props {
   slot: PhotoSlot;
@@ -57,27 +66,24 @@ export function PhotoTile({ slot, index, photos }: Props): ReactNode {
         {slot.key === null && slot.problem === null && (
           <View style={scrim}>
             <Spinner color="onScrim" />
-            <Text variant="captionStrong" color="onScrim" centered>
-              {t('photos.uploading', { percent: Math.round(slot.progress * 100) })}
-            </Text>
+            <Caption
+              color="onScrim"
+              text={t('photos.uploading', { percent: Math.round(slot.progress * 100) })}
+            />
           </View>
         )}
       </Tappable>
       {slot.isUnusable && (
         <Tappable onPress={() => photos.remove(slot)} style={scrim}>
           <Icon name="trash-outline" color="onScrim" />
-          <Text variant="captionStrong" color="onScrim" centered>
-            {t('photos.remove')}
-          </Text>
+          <Caption color="onScrim" text={t('photos.remove')} />
         </Tappable>
       )}
       {slot.problem !== null && !slot.isUnusable && (
         <>
           <Tappable onPress={() => photos.retry(slot)} style={scrim}>
             <Icon name="refresh" color="onScrim" />
-            <Text variant="captionStrong" color="onScrim" centered>
-              {t('photos.retry')}
-            </Text>
+            <Caption color="onScrim" text={t('photos.retry')} />
           </Tappable>
           <Tappable
             aria-label={t('photos.remove')}
@@ -107,9 +113,7 @@ export function AddPhotoTile({ onPress }: { onPress(): Promise<void> }): ReactNo
           ) : (
             <Icon name="camera-outline" color="brand" size={28} />
           )}
-          <Text variant="captionStrong" color="brand" centered>
-            {t('photos.add')}
-          </Text>
+          <Caption color="brand" text={t('photos.add')} />
         </>
       )}
     </Tappable>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { Wrap } from '@/components/ui/Wrap';
+import { useHasLargeText } from '@/hooks/app/use-has-large-text';
 import { useStack } from '@/hooks/app/use-stack';
 import { useDirections } from '@/hooks/map/use-directions';
 import { useWhereabouts } from '@/hooks/map/use-origin';
@@ -17,6 +18,8 @@ export function PlacePreview({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   const stack = useStack();
   const openDirections = useDirections();
+  // Large text leaves the buttons no room under the facts, which Details shows too.
+  const showsFacts = !useHasLargeText();
   const km = distanceKm(useWhereabouts(), place.point);
 
   return (
@@ -32,10 +35,14 @@ export function PlacePreview({ place }: { place: Place }): ReactNode {
           <PlaceStatusPill status={place.status} />
         </Wrap>
       </View>
-      <Text variant="secondary" color={place.policy ? 'text' : 'muted'} numberOfLines={2}>
-        {place.policy || t('places.noPolicy')}
-      </Text>
-      {place.amenities.length > 0 && <AmenityPills amenities={place.amenities} oneLine />}
+      {showsFacts && (
+        <Text variant="secondary" color={place.policy ? 'text' : 'muted'} numberOfLines={2}>
+          {place.policy || t('places.noPolicy')}
+        </Text>
+      )}
+      {showsFacts && place.amenities.length > 0 && (
+        <AmenityPills amenities={place.amenities} oneLine />
+      )}
       <ButtonRow>
         <Button
           label={t('places.details')}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '@/hooks/app/use-has-large-text';
 import type { PressHandler } from '@/hooks/app/use-press';
 import type { IconName } from '@/theme/icons';
 import { usePalette, type Tone } from '@/theme/palette';
@@ -17,13 +18,24 @@ interface Props {
 
 export function Banner({ icon, message, tone = 'notice', action }: Props): ReactNode {
   const backgroundColor = usePalette()[`${tone}Soft`];
+  const hasLargeText = useHasLargeText();
+  const button = action && <TextButton {...action} color={tone} />;
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} color={tone} size={20} />
-      <Text role="alert" aria-live="polite" variant="secondary" color={tone} style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextButton {...action} color={tone} />}
+      <View style={styles.words}>
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="secondary"
+          color={tone}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+        {hasLargeText && button}
+      </View>
+      {!hasLargeText && button}
     </View>
   );
 }
@@ -37,5 +49,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderRadius: radius.md,
   },
-  message: { flex: 1, paddingVertical: space.sm },
+  words: { flex: 1, alignItems: 'flex-start' },
+  message: { alignSelf: 'stretch', paddingVertical: space.sm },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '@/hooks/app/use-has-large-text';
 import type { PressHandler } from '@/hooks/app/use-press';
 import type { IconName } from '@/theme/icons';
 import { size, space } from '@/theme/tokens';
@@ -14,6 +15,8 @@ interface Props {
   strong?: boolean;
   detail?: string | null;
   value?: string;
+  /** A text button or pill. Like the value, it goes under the title when text is large. */
+  aside?: ReactNode;
   icon?: IconName;
   /** A photo or disc in place of the icon. */
   leading?: ReactNode;
@@ -27,11 +30,27 @@ export function Row({
   strong,
   detail,
   value,
+  aside,
   icon,
   leading,
   trailing,
   onPress,
 }: Props): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const extras = (
+    <>
+      {value ? (
+        <Text
+          color="muted"
+          numberOfLines={hasLargeText ? 2 : 1}
+          style={hasLargeText ? styles.valueBelow : styles.value}
+        >
+          {value}
+        </Text>
+      ) : null}
+      {aside}
+    </>
+  );
   const content = (
     <>
       {icon ? <Icon name={icon} color="brand" /> : leading}
@@ -42,12 +61,9 @@ export function Row({
             {detail}
           </Text>
         ) : null}
+        {hasLargeText && <View style={styles.below}>{extras}</View>}
       </View>
-      {value ? (
-        <Text color="muted" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!hasLargeText && extras}
     </>
   );
 
@@ -92,5 +108,7 @@ const styles = StyleSheet.create({
   },
   centered: { justifyContent: 'center' },
   words: { flex: 1, minWidth: '30%' },
+  below: { alignItems: 'flex-start' },
+  valueBelow: { alignSelf: 'stretch' },
   value: { flexShrink: 1, maxWidth: '55%' },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '@/hooks/app/use-has-large-text';
 import { usePalette } from '@/theme/palette';
 import { radius, size, space } from '@/theme/tokens';
 import { CountBadge } from './CountBadge';
@@ -28,8 +29,12 @@ export function Segments<Value extends string>({
   countOf,
 }: Props<Value>): ReactNode {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   return (
-    <View role="radiogroup" style={[styles.track, { backgroundColor: palette.fill }]}>
+    <View
+      role="radiogroup"
+      style={[styles.track, hasLargeText && styles.wrapping, { backgroundColor: palette.fill }]}
+    >
       {options.map((option) => (
         <Tappable
           key={option}
@@ -40,7 +45,11 @@ export function Segments<Value extends string>({
             bottom: (size.touch - SEGMENT_HEIGHT) / 2,
           }}
           onPress={() => onChange(option)}
-          style={[styles.segment, option === value && { backgroundColor: palette.card }]}
+          style={[
+            styles.segment,
+            hasLargeText ? styles.fitted : styles.even,
+            option === value && { backgroundColor: palette.card },
+          ]}
         >
           <Text
             variant="secondaryStrong"
@@ -59,8 +68,10 @@ export function Segments<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: radius.sm + TRACK_PADDING },
+  wrapping: { flexWrap: 'wrap' },
+  even: { flex: 1 },
+  fitted: { flexGrow: 1 },
   segment: {
-    flex: 1,
     minHeight: SEGMENT_HEIGHT,
     paddingHorizontal: space.xs,
     borderRadius: radius.sm,

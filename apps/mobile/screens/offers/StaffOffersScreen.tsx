@@ -35,7 +35,8 @@ export function StaffOffersScreen({ navigation }: ScreenProps<'StaffOffers'>): R
               start: formatDate(offer.startsAt),
               end: formatDate(offer.endsAt),
             })}
-            trailing={
+            trailing={false}
+            aside={
               <Pill label={t(`offers.status.${offer.status}`)} tone={STATUS_TONES[offer.status]} />
             }
             onPress={() => navigation.navigate('OfferEditor', { offer })}

@@ -23,7 +23,7 @@ export function SuspendedOwnersScreen(): ReactNode {
             title={owner.displayName}
             strong
             detail={`${owner.reason}\n${t('staff.suspended.since', { date: formatDate(owner.suspendedAt) })}`}
-            trailing={
+            aside={
               <TextButton
                 key={owner.id}
                 label={t('staff.suspended.reinstate.action')}

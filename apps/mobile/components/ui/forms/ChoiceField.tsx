@@ -3,6 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
+import { useHasLargeText } from '@/hooks/app/use-has-large-text';
 import { usePalette } from '@/theme/palette';
 import { floatingShadow, radius, size, space, textStyles } from '@/theme/tokens';
 import { Icon } from '../Icon';
@@ -21,9 +22,10 @@ export function SegmentsField<Values extends FieldValues, Parsed, Option extends
   ...choices
 }: Props<Values, Parsed, Option>): ReactNode {
   const { field, fieldState } = useController({ control, name });
+  const hasLargeText = useHasLargeText();
   return (
     <Field label={label} error={fieldState.error?.message}>
-      <View style={styles.segments}>
+      <View style={[styles.segments, !hasLargeText && styles.segmentsBesideLabel]}>
         <Segments {...choices} value={field.value} onChange={field.onChange} />
       </View>
     </Field>
@@ -40,6 +42,7 @@ export function DropdownField<Values extends FieldValues, Parsed, Option extends
 }: Props<Values, Parsed, Option>): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const textAlign = useHasLargeText() ? 'left' : 'right';
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label={label} error={fieldState.error?.message}>
@@ -60,17 +63,18 @@ export function DropdownField<Values extends FieldValues, Parsed, Option extends
           styles.list,
           { backgroundColor: palette.card, borderColor: palette.hairline },
         ]}
-        placeholderStyle={[styles.value, { color: palette.muted }]}
-        selectedTextStyle={[styles.value, { color: palette.text }]}
+        placeholderStyle={[styles.value, { color: palette.muted, textAlign }]}
+        selectedTextStyle={[styles.value, { color: palette.text, textAlign }]}
       />
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  segments: { flex: 1, maxWidth: 200, paddingVertical: space.sm },
+  segments: { flex: 1, paddingVertical: space.sm },
+  segmentsBesideLabel: { maxWidth: 200 },
   dropdown: { flex: 1, height: size.row },
-  value: { ...textStyles.body, textAlign: 'right', marginRight: space.md },
+  value: { ...textStyles.body, marginRight: space.md },
   list: { borderRadius: radius.md, overflow: 'hidden', boxShadow: floatingShadow },
   item: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

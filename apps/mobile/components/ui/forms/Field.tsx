@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '@/hooks/app/use-has-large-text';
 import { useMarkRef } from '@/hooks/forms/use-first-mark';
 import { size, space } from '@/theme/tokens';
 import { Text } from '../Text';
@@ -37,10 +38,16 @@ interface Props {
 
 /** A row of a form: its label, then its control, with its error underneath. */
 export function Field({ label, error, children }: Props): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View>
+      {label && hasLargeText ? (
+        <Text variant="captionStrong" color="muted" style={styles.labelAbove}>
+          {label}
+        </Text>
+      ) : null}
       <View style={styles.row}>
-        {label ? <Text style={styles.label}>{label}</Text> : null}
+        {label && !hasLargeText ? <Text style={styles.label}>{label}</Text> : null}
         {children}
       </View>
       <FieldError message={error} />
@@ -58,5 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   label: { maxWidth: '50%' },
+  labelAbove: { paddingHorizontal: space.lg, paddingTop: space.sm },
   footnote: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

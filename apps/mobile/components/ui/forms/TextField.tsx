@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { useHasLargeText } from '@/hooks/app/use-has-large-text';
 import { space } from '@/theme/tokens';
 import { Input } from '../Input';
 import { Text } from '../Text';
@@ -19,13 +20,14 @@ export function TextField<Values extends FieldValues, Parsed>({
   ...input
 }: Props<Values, Parsed> & { wide?: boolean }): ReactNode {
   const { field, fieldState } = useController({ control, name });
+  const hasLargeText = useHasLargeText();
   return (
     <Field label={wide ? undefined : input.label} error={fieldState.error?.message}>
       <Input
         value={field.value ?? ''}
         onChangeText={field.onChange}
         returnKeyType="done"
-        style={[styles.fill, !wide && styles.besideLabel]}
+        style={[styles.fill, !wide && !hasLargeText && styles.besideLabel]}
         {...input}
       />
     </Field>

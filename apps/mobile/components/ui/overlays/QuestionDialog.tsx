@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Question } from '@/stores/overlay-store';
 import { usePalette } from '@/theme/palette';
 import { space } from '@/theme/tokens';
@@ -20,10 +20,12 @@ export function QuestionDialog(props: Props): ReactNode {
   return (
     <Layer position="center" onClose={() => answer(false)}>
       <View role="alertdialog" style={[styles.dialog, { backgroundColor: palette.card }]}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        {message ? <Text color="muted">{message}</Text> : null}
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {message ? <Text color="muted">{message}</Text> : null}
+        </ScrollView>
         <ButtonRow>
           <Button
             label={cancelLabel ?? t('common.cancel')}
@@ -42,5 +44,13 @@ export function QuestionDialog(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: '88%', maxWidth: 360, gap: space.md, padding: space.xl, borderRadius: space.xl },
+  dialog: {
+    width: '88%',
+    maxWidth: 360,
+    maxHeight: '88%',
+    gap: space.md,
+    padding: space.xl,
+    borderRadius: space.xl,
+  },
+  words: { gap: space.md },
 });
