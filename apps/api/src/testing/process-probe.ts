@@ -1,8 +1,8 @@
 // Loaded ahead of the production entry in a process that a test forks.
 import { mock } from 'node:test';
 
-const { CLOCK_STOPPED_AT } = process.env;
-if (CLOCK_STOPPED_AT) mock.timers.enable({ apis: ['Date'], now: new Date(CLOCK_STOPPED_AT) });
+const stoppedAt = process.env.CLOCK_STOPPED_AT;
+if (stoppedAt) mock.timers.enable({ apis: ['Date'], now: new Date(stoppedAt) });
 
 process.on('message', () => {
   // Buffers that one collection frees leave the count only at the next.
