@@ -141,6 +141,15 @@ test('text that the server refuses returns to the composer', async () => {
   expect(await field('Message')).toHaveDisplayValue('Still on for ten?');
 });
 
+test('an open chat reads "Deleted user" once a send finds the account gone', async () => {
+  const { priya } = await inChat();
+  await priya.delete('/me');
+
+  await send('Still on for ten?');
+
+  expect(await shown('Deleted user')).toBeOnTheScreen();
+});
+
 test('text over the limit stays in the composer, with the reason', async () => {
   await inChat();
 

@@ -24,7 +24,7 @@ export function useLiveChats(): void {
 
   useFrame('message.rejected', ({ clientId, message }) => {
     if (clientId) outbox.takeBack(clientId, message);
-    refresh(INBOX_READS);
+    refresh([...INBOX_READS, chatEndpoints.get]);
   });
 
   useFrame('conversation.read', () => refresh(INBOX_READS));

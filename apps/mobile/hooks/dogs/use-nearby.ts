@@ -3,6 +3,7 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccount } from '@/hooks/account/use-account';
+import { useReloadOnReturn } from '@/hooks/app/use-reload-on-return';
 import { useServices } from '@/hooks/app/use-services';
 import { useSession } from '@/hooks/app/use-session';
 import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
@@ -32,6 +33,7 @@ export function useNearby(): Nearby {
     { query: { radiusKm, ...filters } },
     { keepOffline: true },
   );
+  useReloadOnReturn([nearbyEndpoints.list, nearbyEndpoints.matches]);
 
   return {
     dogs: {

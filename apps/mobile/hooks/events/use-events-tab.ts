@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/account/use-account';
 import { useOverlays } from '@/hooks/app/use-overlays';
+import { useReloadOnReturn } from '@/hooks/app/use-reload-on-return';
 import { useStack } from '@/hooks/app/use-stack';
 import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
 
@@ -24,6 +25,7 @@ export function useEventsTab(): EventsTab {
   const [officialOnly, setOfficialOnly] = useState(false);
   const query = { view, official: view === 'discover' && officialOnly };
   const events = usePagedRead(eventEndpoints.list, { query }, { keepOffline: true });
+  useReloadOnReturn([eventEndpoints.list]);
 
   async function host(): Promise<void> {
     if (!partnerName) return stack.navigate('EventEditor');

@@ -1,5 +1,6 @@
 import { placeSearchEndpoints } from '@wagabout/contract';
 import type { NearPlace, PlaceFilters, Point } from '@wagabout/contract';
+import { useReloadOnReturn } from '@/hooks/app/use-reload-on-return';
 import { usePagedRead, type PagedRead } from '@/hooks/server/use-read';
 import { isRefusal } from '@/lib/api/api-error';
 import { searchSavedPlaces } from '@/lib/map/saved-places';
@@ -13,6 +14,7 @@ export function usePlaceList(from: Point, filters: PlaceFilters): PagedRead<Near
     { query: { ...from, ...filters } },
     { keepPrevious: true },
   );
+  useReloadOnReturn([placeSearchEndpoints.nearest]);
   useSaveBrowsedPlaces(live);
   if (!live.error || isRefusal(live.error) || !saved.data) return live;
 

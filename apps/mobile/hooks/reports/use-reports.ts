@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { reportEndpoints, type Report } from '@wagabout/contract';
 import { useAccount } from '@/hooks/account/use-account';
+import { useReloadOnReturn } from '@/hooks/app/use-reload-on-return';
 import { useFrame } from '@/hooks/server/use-frame';
 import { usePagedRead, useRead, type PagedRead, type Read } from '@/hooks/server/use-read';
 import { useRefresh } from '@/hooks/server/use-write';
@@ -29,7 +29,8 @@ export function useAlerts(): PagedRead<Report> {
   useFrame('notification.new', ({ kind }) => {
     if (kind === 'alert' || kind === 'moderation') refresh(REPORT_READS);
   });
-  return useListedReports({ enabled: useIsFocused() });
+  useReloadOnReturn(REPORT_READS);
+  return useListedReports({ enabled: true });
 }
 
 /** Shows the list's copy until the server answers, so that a report also opens offline. */

@@ -48,7 +48,7 @@ export const account = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'Your dogs, photos, wags and reports go for good, and events you host are canceled. Places you added and messages you sent stay, without your name.',
+      'Your dogs, photos, wags and reports go for good, and events you host are cancelled. Places you added and messages you sent stay, without your name.',
   },
   suspended: {
     title: 'Your account is suspended',
