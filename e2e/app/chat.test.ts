@@ -6,6 +6,7 @@ import { subDays } from 'date-fns/subDays';
 import { expectBubbles, expectInboxCount, inChat, openPriyasChat, send } from './support/chat';
 import { isShown, shown, tap, tapThrough } from './support/gestures';
 import { openAppAs } from './support/phone';
+import { moveToNoon } from './support/time-zones';
 
 test('two owners chat live', async () => {
   const { priya, chat } = await inChat();
@@ -66,9 +67,7 @@ test('what arrives once the chat is closed stays unread', async () => {
 });
 
 test('each day’s messages sit under its name', async () => {
-  // The zone where it is noon now, so that midnight cannot fall within the test.
-  const hoursWest = new Date().getUTCHours() - 12;
-  globalThis.setTimeZone(`Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`);
+  moveToNoon();
   const { sam, priya, chat } = await newChat();
   await setServerTime(subDays(Date.now(), 1).toISOString());
   await newMessage(priya, chat, 'Hi!');

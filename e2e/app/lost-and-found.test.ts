@@ -14,6 +14,7 @@ import { formatDate } from '@/lib/format';
 import { addPhoto, field, isShown, shown, tap, tapThrough, type } from './support/gestures';
 import { moveMapTo } from './support/map';
 import { openAppAs } from './support/phone';
+import { moveToNoon } from './support/time-zones';
 
 const DESCRIPTION = 'Black and tan, green collar.';
 
@@ -73,6 +74,7 @@ test('filling in from a dog keeps the description that was typed', async () => {
 });
 
 test('the last-seen time can be set to an earlier day', async () => {
+  moveToNoon();
   const owner = await newOwner();
   const day = setDate(subMonths(Date.now(), 1), 15);
   await openAlerts(owner);
