@@ -3,10 +3,10 @@ import { createStore, type Mutate, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Session } from '@/lib/session';
 
-export interface Draft {
+interface Draft {
   values: FieldValues;
-  /** The idempotency key under which the form was sent, and when that first was. */
-  sent?: { key: string; at: number };
+  /** The idempotency key under which the form was sent. */
+  sentKey?: string;
 }
 
 /** Each unfinished form, under its draft's name. */

@@ -30,9 +30,6 @@ export interface Endpoint {
 
 export const IDEMPOTENCY_HEADER = 'idempotency-key';
 
-/** How long the server remembers a key. */
-export const IDEMPOTENCY_KEY_DAYS = 7;
-
 export type Endpoints = Record<string, Endpoint>;
 
 type Part<E extends Endpoint> = keyof E & ('params' | 'query' | 'body');

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { IDEMPOTENCY_HEADER, IDEMPOTENCY_KEY_DAYS, idSchema } from '@wagabout/contract';
+import { IDEMPOTENCY_HEADER, idSchema } from '@wagabout/contract';
 import { subDays } from 'date-fns/subDays';
 import type { FastifyRequest } from 'fastify';
 import { inTransaction, type Context } from '../context.ts';
@@ -7,6 +7,9 @@ import { conflict, parseOrRefuse } from '../errors.ts';
 import type { Job } from '../jobs/job.ts';
 import type { Viewer } from '../viewer.ts';
 import { deleteReceiptsBefore, openReceipt, saveReply } from './receipt-queries.ts';
+
+/** An owner whose app was killed before the reply came may not open it again for days. */
+const RECEIPT_DAYS = 7;
 
 const SAVED_WITHOUT_CHANGES =
   'Your first try went through after all, without your latest changes. Saving again adds a second one.';
@@ -38,5 +41,5 @@ export async function answerOnce(
 export const deleteOldReceiptsJob: Job = {
   name: 'delete-old-receipts',
   schedule: '15 * * * *',
-  run: ({ db, clock }) => deleteReceiptsBefore(db, subDays(clock.now(), IDEMPOTENCY_KEY_DAYS)),
+  run: ({ db, clock }) => deleteReceiptsBefore(db, subDays(clock.now(), RECEIPT_DAYS)),
 };

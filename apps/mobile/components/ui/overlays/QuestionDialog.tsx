@@ -20,7 +20,11 @@ export function QuestionDialog(props: Props): ReactNode {
   return (
     <Layer position="center" onClose={() => answer(false)}>
       <View role="alertdialog" style={[styles.dialog, { backgroundColor: palette.card }]}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.fitted}
+          contentContainerStyle={styles.words}
+        >
           <Text role="heading" variant="heading">
             {title}
           </Text>
@@ -52,5 +56,6 @@ const styles = StyleSheet.create({
     padding: space.xl,
     borderRadius: space.xl,
   },
+  fitted: { flexGrow: 0 },
   words: { gap: space.md },
 });
