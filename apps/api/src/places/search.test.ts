@@ -133,11 +133,13 @@ test.each([
   ['dog parks', 'Genesee'],
   ['dog runs', 'Genesee'],
   ['Dog-friendly hotels in Austin', 'Hound & Hare'],
+  ['fenced dog park', 'Genesee'],
+  ['park with an off-leash area', 'Genesee'],
   ['hotels near me', 'Hound & Hare'],
   ['the hound and hare', 'Hound & Hare'],
 ])('takes %j to mean %s', async (q, name) => {
   const owner = await newOwner();
-  await newPlace(owner, { name: 'Genesee', amenities: ['off_leash_area'] });
+  await newPlace(owner, { name: 'Genesee', amenities: ['off_leash_area', 'fenced'] });
   await newPlace(owner, { name: 'Rose Garden' });
   await newPlace(owner, { name: 'Hound & Hare', category: 'hotel' });
 
