@@ -2,6 +2,7 @@ import path from 'node:path';
 import { wordsOf, type Point } from '@wagabout/contract';
 import { once, uniqBy } from 'es-toolkit';
 import { cachedOutputOf } from './cached-output.ts';
+import { indexPoints, type PointIndex } from './point-index.ts';
 import { nameKey } from './spellings.ts';
 import { toStreetAddress, type StreetAddress } from './street-address.ts';
 
@@ -29,7 +30,9 @@ export interface Gazetteer {
   towns: Town[];
   /** The same towns, by the first character of their key. */
   townsByInitial: Map<string, Town[]>;
+  townsNear: PointIndex<Town>;
   postcodes: Map<string, Locality>;
+  postcodesNear: PointIndex<Locality>;
   /** By state code. */
   stateNames: Map<string, string>;
   addresses: StreetAddress[];
@@ -59,7 +62,9 @@ function toGazetteer({ cities, postcodes, stateNames, addresses }: UsData): Gaze
   return {
     towns,
     townsByInitial: Map.groupBy(towns, ({ key }) => key.charAt(0)),
+    townsNear: indexPoints(towns),
     postcodes: new Map(postcodes),
+    postcodesNear: indexPoints(postcodes.map(([, locality]) => locality)),
     stateNames: new Map(stateNames),
     addresses: addresses.map(({ line, point, ...locality }) => ({
       ...toStreetAddress(line, point),

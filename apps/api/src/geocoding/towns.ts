@@ -20,24 +20,17 @@ export function rankTowns(matches: TownMatch[], origin: Point | null): Town[] {
   return uniq(orderBy(matches, [pull], ['desc']).map(({ town }) => town));
 }
 
-function isInReach(locality: Locality, point: Point): boolean {
-  return (
-    Math.abs(locality.lat - point.lat) < TOWN_REACH_DEGREES &&
-    Math.abs(locality.lng - point.lng) < TOWN_REACH_DEGREES
-  );
-}
-
 /** A larger town reaches farther. It may be a neighborhood, or lie across a river. */
-export function nearestTown({ towns }: Gazetteer, point: Point): Town | undefined {
+export function nearestTown({ townsNear }: Gazetteer, point: Point): Town | undefined {
   return minBy(
-    towns.filter((town) => isInReach(town, point)),
+    townsNear(point, TOWN_REACH_DEGREES),
     (town) => distanceKm(point, town) / Math.cbrt(town.population + HAMLET_POPULATION),
   );
 }
 
 /** The town that a point most likely belongs to: that of the nearest ZIP code, where there is one. */
 export function townAround(gazetteer: Gazetteer, point: Point): Locality | undefined {
-  const close = [...gazetteer.postcodes.values()].filter((middle) => isInReach(middle, point));
+  const close = gazetteer.postcodesNear(point, TOWN_REACH_DEGREES);
   return minBy(close, (middle) => distanceKm(point, middle)) ?? nearestTown(gazetteer, point);
 }
 
