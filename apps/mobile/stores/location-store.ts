@@ -6,8 +6,8 @@ export interface LocationState {
   /** Undefined until the phone has first answered, as is `position`. */
   permission: Permission | undefined;
   position: Point | null | undefined;
-  /** When the phone last answered, with a fix or without. */
-  locatedAt: number;
+  /** When the phone last answered, with a fix or without. Null once it may have moved unseen. */
+  locatedAt: number | null;
   /** The server has been told where the phone is since the app came to the front. */
   isOriginCurrent: boolean;
 }
@@ -16,7 +16,7 @@ export function createLocationStore(): StoreApi<LocationState> {
   return createStore<LocationState>(() => ({
     permission: undefined,
     position: undefined,
-    locatedAt: 0,
+    locatedAt: null,
     isOriginCurrent: false,
   }));
 }

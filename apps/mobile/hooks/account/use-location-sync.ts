@@ -28,11 +28,11 @@ function useSendPosition(): void {
   });
 
   useEffect(() => {
-    if (!isOnline || position === undefined) return;
+    if (!isOnline || position === undefined || locatedAt === null) return;
     // After a failure the old origin serves until the next fix.
     void send(position)
       .catch(noop)
-      .then(() => store.setState({ isOriginCurrent: true }));
+      .then(() => store.setState((state) => ({ isOriginCurrent: state.locatedAt !== null })));
   }, [position, locatedAt, isOnline, store]);
 }
 

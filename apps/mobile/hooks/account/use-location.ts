@@ -47,10 +47,15 @@ export function useLocating(): void {
   const store = useSession().own(createLocationStore);
   const locate = useEffectEvent(useLocation().locate);
   useEffect(() => {
+    const loseTrack = (): void => store.setState({ locatedAt: null, isOriginCurrent: false });
     void locate();
-    return focusManager.subscribe((isInFront) => {
+    const unsubscribe = focusManager.subscribe((isInFront) => {
       if (isInFront) void locate();
-      else store.setState({ isOriginCurrent: false });
+      else loseTrack();
     });
+    return () => {
+      unsubscribe();
+      loseTrack();
+    };
   }, [store]);
 }
