@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { HeadedCard } from '@/components/ui/HeadedCard';
 import { PagedList } from '@/components/ui/PagedList';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +13,6 @@ import { useFlaggedItems } from '@/hooks/staff/use-queues';
 import { EvidencePhotos } from './EvidencePhotos';
 import { FlaggedHeading } from './FlaggedHeading';
 import { FlagReason } from './FlagReason';
-import { QueueCard } from './QueueCard';
 
 interface CardProps {
   item: FlaggedItem;
@@ -26,7 +26,7 @@ function FlaggedCard({ item, onDismiss }: CardProps): ReactNode {
   const warnLabel = t(`staff.flagged.${item.canSuspend ? 'warnOrSuspend' : 'warn'}`);
 
   return (
-    <QueueCard heading={<FlaggedHeading item={item} />}>
+    <HeadedCard heading={<FlaggedHeading item={item} />}>
       <EvidencePhotos photoKeys={item.photoKeys} />
       {item.detail ? <Text variant="secondaryStrong">{item.detail}</Text> : null}
       {item.text ? <Text variant="secondary">{item.text}</Text> : null}
@@ -81,7 +81,7 @@ function FlaggedCard({ item, onDismiss }: CardProps): ReactNode {
           />
         )}
       </ButtonRow>
-    </QueueCard>
+    </HeadedCard>
   );
 }
 

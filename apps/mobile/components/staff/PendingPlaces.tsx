@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useStack } from '@/hooks/app/use-stack';
 import { usePendingPlaces } from '@/hooks/staff/use-queues';
 import { formatAgo } from '@/lib/format';
-import { PlaceQueueCard } from './QueueCard';
+import { PlaceQueueCard } from './PlaceQueueCard';
 
 export function PendingPlaces(): ReactNode {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useSuggestedEdits } from '@/hooks/staff/use-queues';
 import { formatAgo } from '@/lib/format';
 import { space } from '@/theme/tokens';
-import { PlaceQueueCard } from './QueueCard';
+import { PlaceQueueCard } from './PlaceQueueCard';
 
 const SIDES = [
   { side: 'now', ground: 'floor', ink: 'muted' },

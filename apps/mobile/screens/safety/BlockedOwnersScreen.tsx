@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/photos/Avatar';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { HeadedCard } from '@/components/ui/HeadedCard';
 import { PagedList } from '@/components/ui/PagedList';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useBlockedOwners } from '@/hooks/safety/use-blocked-owners';
-import { space } from '@/theme/tokens';
 
 export function BlockedOwnersScreen(): ReactNode {
   const { t } = useTranslation();
@@ -22,28 +21,30 @@ export function BlockedOwnersScreen(): ReactNode {
         read={owners}
         hasOwnCard={() => true}
         renderItem={(owner) => (
-          <>
-            <Row
-              leading={<Avatar photoKey={owner.dog?.photoKey} />}
-              title={owner.displayName}
-              strong
-              detail={owner.dog?.name}
-            />
-            <View key={owner.id} style={styles.actions}>
-              <ButtonRow>
-                <Button
-                  label={t('safety.menu.report')}
-                  variant="secondary"
-                  onPress={() => report(owner)}
-                />
-                <Button
-                  label={t('safety.unblock.action')}
-                  variant="secondary"
-                  onPress={() => unblock(owner)}
-                />
-              </ButtonRow>
-            </View>
-          </>
+          <HeadedCard
+            key={owner.id}
+            heading={
+              <Row
+                leading={<Avatar photoKey={owner.dog?.photoKey} />}
+                title={owner.displayName}
+                strong
+                detail={owner.dog?.name}
+              />
+            }
+          >
+            <ButtonRow>
+              <Button
+                label={t('safety.menu.report')}
+                variant="secondary"
+                onPress={() => report(owner)}
+              />
+              <Button
+                label={t('safety.unblock.action')}
+                variant="secondary"
+                onPress={() => unblock(owner)}
+              />
+            </ButtonRow>
+          </HeadedCard>
         )}
         empty={
           <BlankSlate
@@ -56,7 +57,3 @@ export function BlockedOwnersScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-});
