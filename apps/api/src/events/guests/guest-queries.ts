@@ -43,20 +43,18 @@ export async function upsertAnswer(db: Database, answer: Insertable<EventGuests>
     .execute();
 }
 
-/** False when they are not a guest. */
 export async function updateGuest(
   db: Database,
   eventId: string,
   userId: string,
   changes: Updateable<EventGuests>,
-): Promise<boolean> {
-  const { numUpdatedRows } = await db
+): Promise<void> {
+  await db
     .updateTable('eventGuests')
     .set(changes)
     .where((eb) => eb.and({ eventId, userId }))
     .where('response', '<>', 'removed')
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+    .execute();
 }
 
 /** False when they are not a guest. The record that a host removed them stays. */
