@@ -7,6 +7,10 @@ export const home = ({ page }) => page.reload();
 
 export const type = (label, text) => (phone) => phone.type(label, text);
 
+export const shown = (words) => (phone) => phone.shown(words);
+
+export const gone = (words) => (phone) => phone.gone(words);
+
 export const offline = ({ page }) => page.context().setOffline(true);
 
 export const online = ({ page }) => page.context().setOffline(false);

@@ -1,4 +1,4 @@
-import { addPhoto, failing, home, offline, online, type } from './steps.ts';
+import { addPhoto, failing, gone, home, offline, online, shown, type } from './steps.ts';
 
 const LONGEST_OWNER_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Montgomery IV';
 const LONGEST_DOG_NAME = 'Sir Wigglebottom Woofington IV';
@@ -71,7 +71,9 @@ export const TOURS = {
     'alerts-offline': [/^(Back|Close)$/, offline, 'Alerts'],
     'map-offline': ['Map'],
     'nearby-offline': ['Nearby'],
-    'nearby-error': [failing('**/dogs/nearby*'), online, home],
+    'nearby-error': [failing('**/dogs/nearby*'), online, home, shown(/^Couldn’t refresh/)],
+    'block-question': ['Scout', 'More actions', /^Block /],
+    'blocked-owners': ['Block', 'More', 'Blocked owners', gone(/is blocked$/)],
   },
   Dana: {
     'staff-of-partner': ['More', 'Staff'],
